@@ -1,0 +1,77 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import minBy from 'lodash/minBy.js';
+import { convertRowsToRecords, findHeader } from './header';
+import {
+  assertRowCount,
+  decodeText,
+  MAX_HEADER_ROW_NUMBER,
+  MAX_ROW_COUNT,
+  normalizeCell,
+  type SheetRow,
+  type TableRecord,
+} from './table';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+/** Allows a title, and a blank row after every data row. */
+const MAX_SHEET_ROW_COUNT = 2 * MAX_ROW_COUNT + MAX_HEADER_ROW_NUMBER;
+
+/**
+ * Splits `content` into at most `maxRowCount` rows. A stray quotation mark would swallow the rows
+ * after it, so parsing resumes on the line after the start of a row that fails.
+ */
+function splitRows(content: Buffer, delimiter: string, maxRowCount: number): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let remainingContent = content;
+  while (remainingContent.length > 0 && rows.length < maxRowCount) {
+    let parsedByteCount = 0;
+    try {
+      parse(remainingContent, {
+        delimiter,
+        record_delimiter: '\n',
+        relax_column_count: true,
+        ltrim: true,
+        rtrim: true,
+        to: maxRowCount - rows.length,
+        on_record: (cells: string[], { bytes }) => {
+          rows.push(cells.map(normalizeCell));
+          parsedByteCount = bytes;
+          return cells;
+        },
+      });
+      break;
+    } catch (error) {
+      if (!(error instanceof CsvError)) {
+        throw error;
+      }
+      rows.push({ syntaxError: 'has an unmatched quotation mark' });
+      const lineEndIndex = remainingContent.indexOf('\n', parsedByteCount);
+      if (lineEndIndex === -1) {
+        break;
+      }
+      remainingContent = remainingContent.subarray(lineEndIndex + 1);
+    }
+  }
+  return rows;
+}
+
+/** Returns the delimiter with which the header names the most of `requiredColumns`. */
+function findDelimiter(content: Buffer, requiredColumns: readonly string[]): string {
+  const countMissingColumns = (delimiter: string): number => {
+    const firstRows = splitRows(content, delimiter, MAX_HEADER_ROW_NUMBER);
+    return (findHeader(firstRows, requiredColumns)?.missingColumns ?? requiredColumns).length;
+  };
+  return minBy(DELIMITERS, countMissingColumns) ?? ',';
+}
+
+export function readCsvTable(bytes: Uint8Array, requiredColumns: readonly string[]): TableRecord[] {
+  // Excel can write thousands of rows of bare delimiters below the data.
+  const lines = decodeText(bytes).split(/\r\n?|\n/);
+  const lastDataIndex = lines.findLastIndex((line) => /[^\s,;|]/.test(line));
+  const content = Buffer.from(lines.slice(0, lastDataIndex + 1).join('\n'));
+
+  const rows = splitRows(content, findDelimiter(content, requiredColumns), MAX_SHEET_ROW_COUNT + 1);
+  if (rows.length > MAX_SHEET_ROW_COUNT) {
+    assertRowCount(rows.length);
+  }
+  return convertRowsToRecords(rows, requiredColumns);
+}
