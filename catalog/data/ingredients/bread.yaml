@@ -1,7 +1,7 @@
 - id: rye-bread
   name: { da: Rugbrød, en: Rye bread }
-  foodDbCode: '1671' # Rye bread, dark, whole grains, industrially produced
-  per100g: { kcal: 199.45, protein: 5.095, carb: 37.26, fibre: 8.471, addedSugar: 3.78, fat: 1.454 }
+  foodDbCode: '379' # Rye bread, dark, wholemeal, imported
+  per100g: { kcal: 200.22, protein: 5.655, carb: 36.375, fibre: 8.4, addedSugar: 0, fat: 1.7 }
   allergens: [gluten]
   starchGroup: bread
   gramsPerPiece: 1000

@@ -308,8 +308,8 @@
 
 - id: mustard
   name: { da: Sennep, en: Mustard }
-  foodDbCode: '433' # Mustard, yellow, ready made
-  per100g: { kcal: 164.6, protein: 5.7, carb: 20.2, fibre: 1.7, addedSugar: 18, fat: 6.4 }
+  foodDbCode: '204' # Mustard, brown, ready made
+  per100g: { kcal: 145.59, protein: 5, carb: 14.43, fibre: 3.2, addedSugar: 3, fat: 6.83 }
   allergens: [mustard, sulphites]
   isShelfStable: true
   gramsPerMilliliter: 1.05
