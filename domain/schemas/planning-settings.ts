@@ -37,3 +37,8 @@ export const INITIAL_PLANNING_SETTINGS: PlanningSettings = {
   weeklyBudgetOre: 90_000,
   isStudent: false,
 };
+
+/** Returns only the planning settings of `user`, or null until onboarding is complete. */
+export function findPlanningSettings(user: PlanningSettings): PlanningSettings | null {
+  return user.storeIds.length === 0 ? null : planningSettingsSchema.parse(user);
+}

@@ -34,6 +34,8 @@ export const userSchema = planningSettingsSchema.extend({
    */
   familyAccessExpiresAt: timestampSchema.nullable(),
   studentVerifiedAt: timestampSchema.nullable(),
+  /** ID tokens from a sign-in before this instant are refused. Uses the time of Firebase Auth. */
+  sessionsRevokedAt: timestampSchema.nullable(),
   /** The user's own id, or the owner's id while the user is a member of another household. */
   householdId: entityIdSchema,
   createdAt: timestampSchema,

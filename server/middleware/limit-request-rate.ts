@@ -1,0 +1,29 @@
+import { createHash } from 'node:crypto';
+import { ApiError } from '@sparegryde/domain/api/errors';
+import type { Request, RequestHandler } from 'express';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+
+export const MAX_REQUESTS_PER_MINUTE = 600;
+
+function getCallerKey(request: Request): string {
+  const authorization = request.get('Authorization');
+  return authorization
+    ? createHash('sha256').update(authorization).digest('base64')
+    : ipKeyGenerator(request.ip ?? '');
+}
+
+/**
+ * Refuses a flood from one session or address before it costs a Firestore read. The count is kept
+ * per instance; limits that protect codes and mail are counted in Firestore instead.
+ */
+export function limitRequestRate(): RequestHandler {
+  return rateLimit({
+    windowMs: 60_000,
+    limit: MAX_REQUESTS_PER_MINUTE,
+    legacyHeaders: false,
+    standardHeaders: true,
+    keyGenerator: getCallerKey,
+    handler: (_request, _response, next) =>
+      next(new ApiError('rate-limited', `more than ${MAX_REQUESTS_PER_MINUTE} requests a minute`)),
+  });
+}

@@ -1,0 +1,56 @@
+import { ApiError } from '@sparegryde/domain/api/errors';
+import { INITIAL_PLANNING_SETTINGS } from '@sparegryde/domain/schemas/planning-settings';
+import { userSchema, type User } from '@sparegryde/domain/schemas/user';
+import { defineCollection, type Database, type Transaction } from './collection';
+import { createHousehold } from './households';
+
+export const userCollection = defineCollection('users', userSchema);
+
+export async function getUser(
+  database: Database,
+  userId: string,
+  transaction?: Transaction,
+): Promise<User> {
+  const user = await userCollection.find(database, userId, transaction);
+  if (!user) {
+    throw new ApiError('not-found', `user does not exist (userId=${userId})`);
+  }
+  return user;
+}
+
+/** Creates the free user and their empty household, unless the user already exists. */
+export function ensureUser(database: Database, userId: string, nowMs: number): Promise<User> {
+  return database.runTransaction(async (transaction) => {
+    const existingUser = await userCollection.find(database, userId, transaction);
+    if (existingUser) return existingUser;
+
+    const user: User = {
+      ...INITIAL_PLANNING_SETTINGS,
+      schemaVersion: 1,
+      id: userId,
+      authId: userId,
+      displayName: '',
+      tier: 'free',
+      tierExpiresAt: null,
+      billingPeriod: null,
+      trialEndsAt: null,
+      familyAccessExpiresAt: null,
+      studentVerifiedAt: null,
+      sessionsRevokedAt: null,
+      householdId: userId,
+      createdAt: nowMs,
+    };
+    transaction.set(userCollection.getDocumentReference(database, userId), user);
+    createHousehold(database, userId, transaction);
+    return user;
+  });
+}
+
+export function updateUser(
+  database: Database,
+  userId: string,
+  changes: Partial<User>,
+  transaction: Transaction,
+): void {
+  transaction.update(userCollection.getDocumentReference(database, userId), changes);
+}
