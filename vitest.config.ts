@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const EMULATOR_TEST_TIMEOUT_MS = 60_000;
+const BROWSER_TEST_TIMEOUT_MS = 240_000;
 
 export default defineConfig({
   test: {
@@ -19,6 +20,18 @@ export default defineConfig({
           include: ['e2e/api/**/*.test.ts'],
           testTimeout: EMULATOR_TEST_TIMEOUT_MS,
           hookTimeout: EMULATOR_TEST_TIMEOUT_MS,
+        },
+      },
+      {
+        test: {
+          name: 'browser',
+          include: ['e2e/{acceptance,journeys}/**/*.test.ts'],
+          testTimeout: BROWSER_TEST_TIMEOUT_MS,
+          hookTimeout: BROWSER_TEST_TIMEOUT_MS,
+          expect: { poll: { timeout: 20_000 } },
+          // Runs after the other projects and one file at a time, since check 9 has a time limit.
+          sequence: { groupOrder: 1 },
+          maxWorkers: 1,
         },
       },
     ],
