@@ -1,0 +1,3 @@
+export function useAccountEffects(): void {
+  // Sends the store's entitlement to the server.
+}

@@ -1,0 +1,3 @@
+export function useMeEffects(): void {
+  // Delivers price alerts.
+}

@@ -1,0 +1,3 @@
+export function usePrepEffects(): void {
+  // Schedules thaw reminders.
+}

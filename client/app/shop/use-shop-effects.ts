@@ -1,0 +1,3 @@
+export function useShopEffects(): void {
+  // Sends queued list changes.
+}

@@ -1,0 +1,36 @@
+import { useContext, type ReactElement } from 'react';
+import { Toaster } from 'sonner-native';
+import { ColorSchemeContext, useColors } from '../../hooks/use-theme';
+import { FONT_FAMILIES } from '../../theme';
+import { Icon } from './icon';
+
+export function ToastHost(): ReactElement {
+  const colors = useColors();
+  return (
+    <Toaster
+      theme={useContext(ColorSchemeContext)}
+      position="top-center"
+      visibleToasts={2}
+      icons={{
+        success: <Icon name="check-circle" size={20} color="success" />,
+        info: <Icon name="information" size={20} color="text-muted" />,
+        error: <Icon name="alert-circle" size={20} color="primary" />,
+      }}
+      toastOptions={{
+        style: { backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: 1 },
+        titleStyle: { color: colors.text, fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' },
+        actionButtonStyle: {
+          backgroundColor: colors['primary-container'],
+          borderWidth: 0,
+          justifyContent: 'center',
+          minHeight: 44,
+        },
+        actionButtonTextStyle: {
+          color: colors.primary,
+          fontFamily: FONT_FAMILIES.medium,
+          fontWeight: 'normal',
+        },
+      }}
+    />
+  );
+}

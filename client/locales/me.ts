@@ -1,0 +1,6 @@
+import { defineTranslations } from './define-translations';
+
+export const me = defineTranslations({
+  en: {},
+  da: {},
+});

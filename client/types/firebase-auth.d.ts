@@ -1,0 +1,7 @@
+import type AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Persistence } from 'firebase/auth';
+
+// The React Native build of firebase/auth exports this function, but its typings omit it.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
+}
