@@ -14,13 +14,13 @@ ingredients:
   - { ingredientId: pointed-cabbage, qty: 600, unit: g }
   - { ingredientId: carrot, qty: 300, unit: g }
   - { ingredientId: garlic, qty: 3, unit: clove }
-  - { ingredientId: noodles, qty: 320, unit: g }
+  - { ingredientId: noodles, qty: 375, unit: g }
   - { ingredientId: sesame-oil, qty: 1, unit: tbsp }
   - { ingredientId: rapeseed-oil, qty: 2, unit: tbsp }
   - { ingredientId: chili-flakes, qty: 0.25, unit: tsp }
   - { ingredientId: soy-sauce, qty: 5, unit: tbsp }
   - { ingredientId: vinegar, qty: 1, unit: tbsp }
-  - { ingredientId: peanuts, qty: 90, unit: g }
+  - { ingredientId: peanuts, qty: 60, unit: g }
 steps:
   - id: slice-vegetables
     text:
