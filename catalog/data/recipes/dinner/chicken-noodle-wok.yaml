@@ -11,8 +11,8 @@ vegetarian: false
 fish: false
 childFriendly: true
 ingredients:
-  - { ingredientId: chicken-breast, qty: 400, unit: g }
-  - { ingredientId: pointed-cabbage, qty: 500, unit: g }
+  - { ingredientId: chicken-breast, qty: 350, unit: g }
+  - { ingredientId: pointed-cabbage, qty: 600, unit: g }
   - { ingredientId: carrot, qty: 400, unit: g }
   - { ingredientId: ginger, qty: 25, unit: g }
   - { ingredientId: noodles, qty: 400, unit: g }

@@ -18,7 +18,7 @@ ingredients:
   - { ingredientId: butter, qty: 50, unit: g }
   - { ingredientId: wheat-flour, qty: 110, unit: g }
   - { ingredientId: egg, qty: 2, unit: pcs }
-  - { ingredientId: water, qty: 2200, unit: ml }
+  - { ingredientId: water, qty: 2000, unit: ml }
   - { ingredientId: dried-thyme, qty: 1, unit: tsp }
   - { ingredientId: bay-leaf, qty: 2, unit: pcs }
   - { ingredientId: salt, qty: 2.5, unit: tsp }
@@ -26,13 +26,13 @@ ingredients:
 steps:
   - id: simmer-chicken
     text:
-      da: Bring kyllingen i kog i vandet, og skum af. Tilsæt laurbær, timian og salt, og lad den simre under låg i 55 minutter.
-      en: Bring the chicken to the boil in the water and skim. Add the bay, thyme and salt, cover and simmer for 55 minutes.
+      da: Bring kyllingen i kog i ni tiendedele af vandet, og skum af. Tilsæt laurbær, timian og salt, og lad den simre under låg i 55 minutter.
+      en: Bring the chicken to the boil in nine tenths of the water and skim. Add the bay, thyme and salt, cover and simmer for 55 minutes.
     activeMin: 12
     passiveMin: 55
     equipment: pot
     ingredientIds: [whole-chicken, water, bay-leaf, dried-thyme, salt]
-    ingredientShares: { water: 0.91 }
+    ingredientShares: { water: 0.9 }
   - id: cut-vegetables
     text:
       da: Skær gulerødder og pastinakker i små tern. Skær porrerne i ringe, og skyl dem.
@@ -41,13 +41,13 @@ steps:
     ingredientIds: [carrot, parsnip, leek]
   - id: make-dough
     text:
-      da: Kog smørret op med den sidste tiendedel af vandet. Rør alt melet i på én gang, til dejen slipper gryden. Lad den køle af i 10 minutter.
-      en: Boil the butter with the last tenth of the water. Beat in all the flour at once until the dough leaves the pan. Cool for 10 minutes.
+      da: Kog smørret op med resten af vandet. Rør alt melet i på én gang, til dejen slipper gryden. Lad den køle af i 10 minutter.
+      en: Boil the butter with the remaining water. Beat in all the flour at once until the dough leaves the pan. Cool for 10 minutes.
     activeMin: 5
     passiveMin: 10
     equipment: pot
     ingredientIds: [butter, water, wheat-flour]
-    ingredientShares: { water: 0.09 }
+    ingredientShares: { water: 0.1 }
   - id: poach-dumplings
     text:
       da: Rør æggene i dejen ét ad gangen. Sæt små boller i en gryde næsten kogende vand med en teske, og lad dem trække i 6 minutter uden at koge.

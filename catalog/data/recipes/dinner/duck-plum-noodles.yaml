@@ -15,7 +15,7 @@ ingredients:
   - { ingredientId: pointed-cabbage, qty: 500, unit: g }
   - { ingredientId: spring-onion, qty: 4, unit: pcs }
   - { ingredientId: ginger, qty: 20, unit: g }
-  - { ingredientId: noodles, qty: 375, unit: g }
+  - { ingredientId: noodles, qty: 400, unit: g }
   - { ingredientId: soy-sauce, qty: 4, unit: tbsp }
   - { ingredientId: water, qty: 75, unit: ml }
   - { ingredientId: cinnamon, qty: 0.25, unit: tsp }

@@ -11,14 +11,14 @@ vegetarian: false
 fish: false
 childFriendly: true
 ingredients:
-  - { ingredientId: diced-pork, qty: 450, unit: g }
+  - { ingredientId: diced-pork, qty: 400, unit: g }
   - { ingredientId: lemon, qty: 1, unit: pcs }
   - { ingredientId: garlic, qty: 3, unit: clove }
   - { ingredientId: bulgur, qty: 400, unit: g }
   - { ingredientId: cucumber, qty: 1, unit: pcs }
-  - { ingredientId: plain-yoghurt, qty: 300, unit: g, note: { da: græsk, en: Greek } }
+  - { ingredientId: plain-yoghurt, qty: 250, unit: g, note: { da: græsk, en: Greek } }
   - { ingredientId: tomato, qty: 4, unit: pcs }
-  - { ingredientId: olive-oil, qty: 1.5, unit: tbsp }
+  - { ingredientId: olive-oil, qty: 1, unit: tbsp }
   - { ingredientId: water, qty: 800, unit: ml }
   - { ingredientId: dried-oregano, qty: 3, unit: tsp }
   - { ingredientId: salt, qty: 1.5, unit: tsp }

@@ -36,8 +36,8 @@ steps:
     ingredientIds: [pork-roast, salt, bay-leaf]
   - id: roast-pork
     text:
-      da: Læg stegen vandret på en rist over et fad med vandet, og steg den i ca. 60 minutter, til den er 58-60 °C i midten.
-      en: Set the joint level on a rack over a dish holding the water and roast for about 60 minutes, until 58–60 °C in the centre.
+      da: Læg stegen vandret på en rist over et fad med tre fjerdedele af vandet, og steg den i ca. 60 minutter, til den er 58-60 °C i midten.
+      en: Set the joint level on a rack over a dish holding three quarters of the water and roast for about 60 minutes, until 58–60 °C in the centre.
     activeMin: 2
     passiveMin: 60
     equipment: oven

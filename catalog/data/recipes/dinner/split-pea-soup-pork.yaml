@@ -12,7 +12,12 @@ fish: false
 ingredients:
   - { ingredientId: pork-roast, qty: 450, unit: g, note: { da: nakkefilet, en: neck fillet } }
   - { ingredientId: onion, qty: 2, unit: pcs }
-  - { ingredientId: yellow-split-peas, qty: 350, unit: g }
+  - {
+      ingredientId: yellow-split-peas,
+      qty: 350,
+      unit: g,
+      note: { da: flækærter uden iblødsætning, en: no-soak },
+    }
   - { ingredientId: carrot, qty: 500, unit: g }
   - { ingredientId: leek, qty: 2, unit: pcs }
   - { ingredientId: potato, qty: 300, unit: g }
