@@ -11,7 +11,7 @@ function isSameItem(firstRow: FlyerRow, secondRow: FlyerRow): boolean {
 
 /** Sorts results into rows and errors. Of the items that share an id, the first is kept. */
 export function collectRows(results: readonly RowResult[]): FlyerContent {
-  const content: FlyerContent = { rows: [], rowErrors: [], duplicateCount: 0 };
+  const content: FlyerContent = { rows: [], rowErrors: [], duplicateRows: [] };
   const resultsById = new Map<string, { location: string; row: FlyerRow }>();
   for (const result of results) {
     if (!('row' in result)) {
@@ -25,7 +25,7 @@ export function collectRows(results: readonly RowResult[]): FlyerContent {
       resultsById.set(id, result);
       content.rows.push(row);
     } else if (isSameItem(earlierResult.row, row)) {
-      content.duplicateCount += 1;
+      content.duplicateRows.push(row);
     } else {
       const message = `id "${row.sourceId}" is already used by ${earlierResult.location}, with other values`;
       content.rowErrors.push({ location, storeId: row.storeId, message });

@@ -1,38 +1,41 @@
-import type { PurchaseLimit } from '@sparegryde/domain/schemas/offer';
-import type { StoreId } from '@sparegryde/domain/schemas/store';
+import { isoDateSchema, oreSchema } from '@sparegryde/domain/schemas/common';
+import { purchaseLimitSchema } from '@sparegryde/domain/schemas/offer';
+import { storeIdSchema, type StoreId } from '@sparegryde/domain/schemas/store';
+import { z } from 'zod';
 
 export const FLYER_UNITS = ['g', 'kg', 'ml', 'cl', 'l', 'pcs'] as const;
 export type FlyerUnit = (typeof FLYER_UNITS)[number];
 
 /** One advertised item as its source states it, before its text is interpreted. */
-export interface FlyerRow {
-  storeId: StoreId;
+export const flyerRowSchema = z.object({
+  storeId: storeIdSchema,
   /** Unique within a store's flyer. */
-  sourceId: string;
-  heading: string;
-  description: string;
-  priceOre: number;
-  previousPriceOre: number | null;
+  sourceId: z.string(),
+  heading: z.string(),
+  description: z.string(),
+  priceOre: oreSchema,
+  previousPriceOre: oreSchema.nullable(),
   /** The size of one piece, in `unit`. A source that states no size gives 1 pcs. */
-  sizeFrom: number;
-  sizeTo: number;
-  unit: FlyerUnit;
-  pieceCount: number;
-  /** Calendar dates, both inclusive. */
-  validFrom: string;
-  validTo: string;
+  sizeFrom: z.number(),
+  sizeTo: z.number(),
+  unit: z.enum(FLYER_UNITS),
+  pieceCount: z.number(),
+  /** Both dates are inclusive. */
+  validFrom: isoDateSchema,
+  validTo: isoDateSchema,
 
   // Only the chains' own feeds state the fields below. When absent, they come from the text.
 
   /** True when `priceOre` requires the chain's app. */
-  loyaltyOnly?: boolean;
+  loyaltyOnly: z.boolean().optional(),
   /** The price with the chain's app, when `priceOre` is the price without it. */
-  loyaltyPriceOre?: number;
-  soldByWeight?: boolean;
-  purchaseLimit?: PurchaseLimit;
+  loyaltyPriceOre: oreSchema.optional(),
+  soldByWeight: z.boolean().optional(),
+  purchaseLimit: purchaseLimitSchema.optional(),
   /** The chain's own name for the department or campaign, such as `Frugt & grønt`. */
-  department?: string;
-}
+  department: z.string().optional(),
+});
+export type FlyerRow = z.infer<typeof flyerRowSchema>;
 
 /** An item of a source that gave no `FlyerRow`. */
 export interface RowError {
@@ -43,11 +46,12 @@ export interface RowError {
   message: string;
 }
 
-/** Every item of a source is in `rows`, in `rowErrors` or counted in `duplicateCount`. */
+/** Every item of a source is in one of the three lists. */
 export interface FlyerContent {
   rows: FlyerRow[];
   rowErrors: RowError[];
-  duplicateCount: number;
+  /** Repetitions of an item in `rows`. */
+  duplicateRows: FlyerRow[];
 }
 
 /** A source that cannot be read at all. The message names the cause, for the operator. */
