@@ -15,11 +15,11 @@ ingredients:
   - { ingredientId: green-beans, qty: 400, unit: g }
   - { ingredientId: onion, qty: 2, unit: pcs }
   - { ingredientId: garlic, qty: 4, unit: clove }
+  - { ingredientId: chili, qty: 1, unit: pcs }
   - { ingredientId: soy-sauce, qty: 4, unit: tbsp }
   - { ingredientId: basil, qty: 20, unit: g }
   - { ingredientId: rapeseed-oil, qty: 1.5, unit: tbsp }
   - { ingredientId: water, qty: 100, unit: ml }
-  - { ingredientId: chili-flakes, qty: 1, unit: tsp }
 steps:
   - id: cook-rice
     text:
@@ -31,18 +31,18 @@ steps:
     ingredientIds: [rice]
   - id: cut-vegetables
     text:
-      da: Skær bønnerne i stykker på 2 cm og løgene i tynde både. Hak hvidløget.
-      en: Cut the beans into 2 cm lengths and the onions into thin wedges. Chop the garlic.
+      da: Skær bønnerne i stykker på 2 cm og løgene i tynde både. Hak hvidløg og chili.
+      en: Cut the beans into 2 cm lengths and the onions into thin wedges. Chop the garlic and chilli.
     activeMin: 7
-    ingredientIds: [green-beans, onion, garlic]
+    ingredientIds: [green-beans, onion, garlic, chili]
   - id: fry-chicken
     text:
-      da: Steg kyllingen i olien ved høj varme, til den er gylden og ikke længere rosa. Rør hvidløg og chiliflager i.
-      en: Fry the chicken in the oil over a high heat until golden, with no pink left. Stir in the garlic and chilli flakes.
+      da: Steg kyllingen i olien ved høj varme, til den er gylden og ikke længere rosa. Rør hvidløg og chili i.
+      en: Fry the chicken in the oil over a high heat until golden, with no pink left. Stir in the garlic and chilli.
     activeMin: 6
     equipment: pan
     dependsOn: [cut-vegetables]
-    ingredientIds: [minced-chicken, rapeseed-oil, chili-flakes]
+    ingredientIds: [minced-chicken, rapeseed-oil]
   - id: steam-beans
     text:
       da: Tilsæt bønner, løg, soja og vand, og lad det dampe under låg i 6 minutter, til bønnerne er møre.

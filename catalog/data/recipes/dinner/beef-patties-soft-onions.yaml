@@ -64,7 +64,7 @@ steps:
     ingredientShares: { rapeseed-oil: 0.5, salt: 0.75 }
   - id: make-gravy
     text:
-      da: Tag bøfferne op. Rør majsstivelsen ud i det kolde vand, og kog det op på panden med bouillonen. Fordel bøffer, løg og sovs med kartofler og bønner.
+      da: Tag bøfferne op. Rør majsstivelsen ud i det kolde vand, og kog det op på panden med bouillonterningen. Fordel bøffer, løg og sovs med kartofler og bønner.
       en: Lift out the patties. Stir the cornflour into the cold water and boil it in the pan with the stock cube. Portion out patties, onions and gravy with the vegetables.
     activeMin: 4
     equipment: pan

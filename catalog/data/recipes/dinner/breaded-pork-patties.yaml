@@ -64,12 +64,18 @@ steps:
     equipment: pan
     dependsOn: [bread-patties]
     ingredientIds: [rapeseed-oil]
+  - id: drain-potatoes
+    text:
+      da: Hæld vandet fra kartoflerne, og lad dem dampe af.
+      en: Drain the potatoes and let them steam dry.
+    activeMin: 1
+    dependsOn: [boil-potatoes]
   - id: portion-meal
     text:
-      da: Hæld vandet fra kartoflerne, og fordel dem med karbonader og grønærter.
-      en: Drain the potatoes and portion them out with the patties and creamed peas.
+      da: Fordel kartoflerne med karbonader og grønærter.
+      en: Portion out the potatoes with the patties and creamed peas.
     activeMin: 2
-    dependsOn: [boil-potatoes, cream-peas, fry-patties]
+    dependsOn: [cream-peas, fry-patties, drain-potatoes]
 reheating:
   da: Varm karbonaderne ved 200 °C i ca. 12 minutter, så de bliver sprøde igen, og stuvning og kartofler i en gryde, til alt er rygende varmt.
   en: Crisp the patties at 200 °C for about 12 minutes and warm the vegetables in a pan, until everything is piping hot.

@@ -18,6 +18,7 @@ ingredients:
   - { ingredientId: black-beans, qty: 1200, unit: g }
   - { ingredientId: sweetcorn, qty: 300, unit: g }
   - { ingredientId: lime, qty: 1, unit: pcs }
+  - { ingredientId: fresh-coriander, qty: 15, unit: g }
   - { ingredientId: olive-oil, qty: 4, unit: tbsp }
   - { ingredientId: water, qty: 700, unit: ml }
   - { ingredientId: vegetable-stock-cube, qty: 2, unit: pcs }
@@ -58,11 +59,11 @@ steps:
     ingredientIds: [black-beans, sweetcorn]
   - id: season-soup
     text:
-      da: Smag suppen til med limesaft og chiliflager.
-      en: Season the soup with the lime juice and chilli flakes.
-    activeMin: 1
+      da: Smag suppen til med limesaft og chiliflager. Hak korianderen, og rør den i.
+      en: Season the soup with the lime juice and chilli flakes. Chop the coriander and stir it in.
+    activeMin: 2
     dependsOn: [add-beans]
-    ingredientIds: [lime, chili-flakes]
+    ingredientIds: [lime, fresh-coriander, chili-flakes]
 reheating:
   da: Varm suppen i en gryde, til den koger og er rygende varm. Spæd med vand, hvis den er blevet for tyk.
   en: Bring the soup back to the boil and heat until piping hot. Thin it with water if it has thickened.

@@ -55,12 +55,18 @@ steps:
     equipment: pot
     ingredientIds: [milk, wheat-flour, parsley, nutmeg, salt]
     ingredientShares: { salt: 0.33 }
+  - id: drain-potatoes
+    text:
+      da: Hæld vandet fra kartofler og gulerødder, og lad dem dampe af.
+      en: Drain the potatoes and carrots and let them steam dry.
+    activeMin: 1
+    dependsOn: [boil-vegetables]
   - id: portion-meal
     text:
-      da: Lad flæsket dryppe af på køkkenrulle, og hæld vandet fra grøntsagerne. Fordel det hele med sovsen ved siden af.
-      en: Drain the pork on kitchen paper and drain the vegetables. Portion out with the sauce on the side.
-    activeMin: 3
-    dependsOn: [turn-pork, boil-vegetables, make-sauce]
+      da: Lad flæsket dryppe af på køkkenrulle. Fordel det med grøntsagerne, og server sovsen ved siden af.
+      en: Drain the pork on kitchen paper. Portion it out with the vegetables, with the sauce on the side.
+    activeMin: 2
+    dependsOn: [turn-pork, make-sauce, drain-potatoes]
 reheating:
   da: Giv flæsket 6-8 minutter ved 200 °C, så det bliver sprødt igen. Varm kartofler og gulerødder i sovsen, til de er rygende varme.
   en: Crisp the pork for 6–8 minutes at 200 °C. Warm the potatoes and carrots in the sauce until piping hot.

@@ -26,8 +26,8 @@ ingredients:
 steps:
   - id: mix-mince
     text:
-      da: Rør kødet sejt med saltet. Riv løget, og rør det i med æg, havregryn, peber og en femtedel af mælken. Lad farsen hvile på køl i 15 minutter.
-      en: Beat the mince with the salt until sticky. Grate in the onion and mix in the egg, oats, pepper and a fifth of the milk. Chill for 15 minutes.
+      da: Rør kødet sejt med to tredjedele af saltet. Riv løget, og rør det i med æg, havregryn, peber og en femtedel af mælken. Lad farsen hvile på køl i 15 minutter.
+      en: Beat the mince with two thirds of the salt until sticky. Grate in the onion and mix in the egg, oats, pepper and a fifth of the milk. Chill for 15 minutes.
     activeMin: 6
     passiveMin: 15
     ingredientIds: [minced-pork-veal, salt, onion, egg, oats, milk, black-pepper]
@@ -50,8 +50,8 @@ steps:
     ingredientIds: [white-cabbage]
   - id: cream-cabbage
     text:
-      da: Hæld vandet fra kålen. Pisk melet ud i resten af mælken, hæld det over, og kog igennem i 5 minutter under omrøring. Krydr med muskat og salt.
-      en: Drain the cabbage. Whisk the flour into the remaining milk, pour it over and simmer for 5 minutes, stirring. Season with nutmeg and salt.
+      da: Hæld vandet fra kålen. Pisk melet ud i resten af mælken, hæld det over, og kog igennem i 5 minutter under omrøring. Krydr med muskat og resten af saltet.
+      en: Drain the cabbage. Whisk the flour into the remaining milk, pour it over and simmer for 5 minutes, stirring. Season with nutmeg and the remaining salt.
     activeMin: 6
     equipment: pot
     dependsOn: [boil-cabbage]
@@ -65,12 +65,18 @@ steps:
     equipment: pan
     dependsOn: [mix-mince]
     ingredientIds: [rapeseed-oil]
+  - id: drain-potatoes
+    text:
+      da: Hæld vandet fra kartoflerne, og lad dem dampe af.
+      en: Drain the potatoes and let them steam dry.
+    activeMin: 1
+    dependsOn: [boil-potatoes]
   - id: portion-meal
     text:
-      da: Hæld vandet fra kartoflerne, og fordel dem med frikadeller og stuvet kål.
-      en: Drain the potatoes and portion them out with the meatballs and creamed cabbage.
+      da: Fordel kartoflerne med frikadeller og stuvet kål.
+      en: Portion out the potatoes with the meatballs and creamed cabbage.
     activeMin: 2
-    dependsOn: [boil-potatoes, cream-cabbage, fry-meatballs]
+    dependsOn: [cream-cabbage, fry-meatballs, drain-potatoes]
 reheating:
   da: Varm frikadeller og kartofler på panden under låg og kålen i en gryde med en sjat vand, til alt er rygende varmt. Til fryseren moses kartoflerne groft ind i kålen.
   en: Reheat the meatballs and potatoes in a covered frying pan, and the cabbage in a saucepan with a splash of water, until piping hot. For the freezer, crush the potatoes into the cabbage.

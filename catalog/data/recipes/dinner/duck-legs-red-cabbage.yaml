@@ -2,8 +2,8 @@ name:
   da: Andelår med rødkål
   en: Duck legs with red cabbage
 description:
-  da: Sprøde andelår, kartofler stegt i andefedt og rødkål sødet med æble og appelsin.
-  en: Crisp duck legs, potatoes roasted in duck fat and red cabbage sweetened with apple and orange.
+  da: Sprøde andelår, kartofler stegt i andefedt og rødkål sødet med æble, svesker og appelsin.
+  en: Crisp duck legs, potatoes roasted in duck fat and red cabbage sweetened with apple, prunes and orange.
 servingsBase: 4
 preparation: batch
 freezable: true
@@ -14,6 +14,7 @@ ingredients:
   - { ingredientId: red-cabbage, qty: 800, unit: g }
   - { ingredientId: apple, qty: 1, unit: pcs }
   - { ingredientId: orange, qty: 2, unit: pcs }
+  - { ingredientId: prunes, qty: 80, unit: g }
   - { ingredientId: potato, qty: 1100, unit: g }
   - { ingredientId: water, qty: 100, unit: ml }
   - { ingredientId: allspice, qty: 0.5, unit: tsp }
@@ -33,14 +34,14 @@ steps:
     ingredientShares: { salt: 0.75 }
   - id: shred-cabbage
     text:
-      da: Snit rødkålen fint, riv æblet groft, og pres appelsinerne.
-      en: Finely shred the cabbage, coarsely grate the apple and juice the oranges.
+      da: Snit rødkålen fint, riv æblet groft, halvér sveskerne, og pres appelsinerne.
+      en: Finely shred the cabbage, coarsely grate the apple, halve the prunes and juice the oranges.
     activeMin: 8
-    ingredientIds: [red-cabbage, apple, orange]
+    ingredientIds: [red-cabbage, apple, orange, prunes]
   - id: braise-cabbage
     text:
-      da: Kog kål, æble og appelsinsaft op med eddike, vand, allehånde og resten af saltet. Lad det simre under låg i 50 minutter.
-      en: Bring the cabbage, apple and orange juice to the boil with the vinegar, water, allspice and remaining salt. Cover and simmer for 50 minutes.
+      da: Kog kål, æble, svesker og appelsinsaft op med eddike, vand, allehånde og resten af saltet. Lad det simre under låg i 50 minutter.
+      en: Bring the cabbage, apple, prunes and orange juice to the boil with the vinegar, water, allspice and remaining salt. Cover and simmer for 50 minutes.
     activeMin: 3
     passiveMin: 50
     equipment: pot

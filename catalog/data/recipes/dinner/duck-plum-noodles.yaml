@@ -12,7 +12,7 @@ fish: false
 ingredients:
   - { ingredientId: duck-breast, qty: 400, unit: g }
   - { ingredientId: plum, qty: 300, unit: g }
-  - { ingredientId: pointed-cabbage, qty: 500, unit: g }
+  - { ingredientId: savoy-cabbage, qty: 500, unit: g }
   - { ingredientId: spring-onion, qty: 4, unit: pcs }
   - { ingredientId: ginger, qty: 20, unit: g }
   - { ingredientId: noodles, qty: 400, unit: g }
@@ -25,7 +25,7 @@ steps:
       da: Udsten blommerne, og skær dem i både. Snit kål og forårsløg, og riv ingefæren. Skær til sidst anden i tynde strimler med skind.
       en: Stone the plums and cut into wedges. Shred the cabbage and spring onions and grate the ginger. Last, thinly slice the duck, skin on.
     activeMin: 10
-    ingredientIds: [plum, pointed-cabbage, spring-onion, ginger, duck-breast]
+    ingredientIds: [plum, savoy-cabbage, spring-onion, ginger, duck-breast]
   - id: boil-noodles
     text:
       da: Bring vand i kog, og kog nudlerne i ca. 4 minutter. Skyl dem i koldt vand, og lad dem dryppe af.
@@ -50,9 +50,9 @@ steps:
     ingredientIds: [soy-sauce, cinnamon, water]
   - id: toss-noodles
     text:
-      da: Steg kålen med i sovsen i 2 minutter. Vend nudler, and og forårsløg i, og varm det hele igennem.
-      en: Cook the cabbage in the sauce for 2 minutes. Toss in the noodles, duck and spring onions and heat through.
-    activeMin: 4
+      da: Steg kålen med i sovsen i 4 minutter. Vend nudler, and og forårsløg i, og varm det hele igennem.
+      en: Cook the cabbage in the sauce for 4 minutes. Toss in the noodles, duck and spring onions and heat through.
+    activeMin: 6
     equipment: pan
     dependsOn: [boil-noodles, cook-plums]
 reheating:

@@ -14,6 +14,7 @@ ingredients:
   - { ingredientId: beetroot, qty: 700, unit: g }
   - { ingredientId: quinoa, qty: 220, unit: g }
   - { ingredientId: mustard, qty: 1, unit: tbsp }
+  - { ingredientId: capers, qty: 30, unit: g }
   - { ingredientId: lettuce, qty: 75, unit: g, note: { da: rucola, en: rocket } }
   - { ingredientId: olive-oil, qty: 4, unit: tbsp }
   - { ingredientId: water, qty: 450, unit: ml }
@@ -65,11 +66,11 @@ steps:
     ingredientIds: [quinoa, water]
   - id: dress-salad
     text:
-      da: Pisk sennep, eddike og resten af olien sammen, og vend dressingen med quinoa og rødbeder.
-      en: Whisk the mustard, vinegar and remaining oil together and toss with the quinoa and beetroot.
+      da: Pisk sennep, eddike og resten af olien sammen, og vend dressingen med quinoa, rødbeder og kapers.
+      en: Whisk the mustard, vinegar and remaining oil together and toss with the quinoa, beetroot and capers.
     activeMin: 3
     dependsOn: [roast-beetroot, cook-quinoa]
-    ingredientIds: [mustard, vinegar, olive-oil]
+    ingredientIds: [mustard, capers, vinegar, olive-oil]
     ingredientShares: { olive-oil: 0.5 }
   - id: carve-beef
     text:
