@@ -1,0 +1,53 @@
+import type { ProductRule } from './types';
+
+const FIRM_CHEESE_TERMS = `danbo havarti flødehavarti gouda edam edamer tilsiter elbo maribo fynbo
+  samsøost cheddar cheddarost goudaost emmentaler maasdam maasdamer jarlsberg`;
+
+export const DAIRY_RULES: readonly ProductRule[] = [
+  { terms: 'æg hønseæg slotsæg buræg helårsæg', ingredientId: 'egg', excludes: ['unknownPrefix'] },
+  { terms: 'mælk', ingredientId: 'milk', excludes: ['unknownPrefix'] },
+  { terms: 'kærnemælk', ingredientId: 'buttermilk' },
+  {
+    terms: 'fløde piskefløde madlavningsfløde madfløde',
+    ingredientId: 'cream',
+    excludes: ['unknownPrefix'],
+  },
+  { terms: 'fraiche cremefraiche', ingredientId: 'creme-fraiche' },
+  { terms: 'skyr', ingredientId: 'skyr' },
+  { terms: 'skyr', ingredientId: 'skyr', requires: ['plain'], allows: ['mixed'] },
+  { terms: 'yoghurt yogurt', ingredientId: 'plain-yoghurt', requires: ['plain'] },
+  { terms: 'a38 greekstyle', ingredientId: 'plain-yoghurt' },
+  { terms: 'hytteost', ingredientId: 'cottage-cheese' },
+  { terms: 'flødeost friskost', ingredientId: 'cream-cheese' },
+  {
+    terms: 'parmesan parmesanost parmigiano reggiano granapadano padano',
+    ingredientId: 'parmesan',
+  },
+  {
+    terms: `ost oste mozzarella mozzarellaost topping ${FIRM_CHEESE_TERMS}`,
+    ingredientId: 'grated-cheese',
+    requires: ['grated'],
+    allows: ['mixed', 'seasoned'],
+  },
+  { terms: 'pizzatopping pizzaost gratinost ostetopping pastaost', ingredientId: 'grated-cheese' },
+  {
+    terms: 'mozzarella mozzarellaost bøffelmozzarella mozzarellakugle',
+    ingredientId: 'mozzarella',
+  },
+  { terms: 'feta fetaost salatost salattern hvidost', ingredientId: 'feta', allows: ['mixed'] },
+  { terms: 'halloumi grillost', ingredientId: 'halloumi' },
+  { terms: 'skæreost skiveost osteskive', ingredientId: 'firm-cheese', allows: ['mixed'] },
+  { terms: FIRM_CHEESE_TERMS, ingredientId: 'firm-cheese', allows: ['mixed'], excludes: ['diced'] },
+  { terms: 'ost', ingredientId: 'firm-cheese', requires: ['sliced'] },
+  {
+    terms: 'ost oste',
+    ingredientId: 'firm-cheese',
+    excludes: ['unknownPrefix', 'assorted'],
+    minPackG: 400,
+  },
+  { terms: 'ricotta', ingredientId: 'ricotta' },
+  { terms: 'smør', ingredientId: 'butter', allows: ['salted'], excludes: ['unknownPrefix'] },
+  { terms: 'tofu', ingredientId: 'tofu' },
+  { terms: 'havredrik', ingredientId: 'oat-drink' },
+  { terms: 'gær', ingredientId: 'yeast' },
+];

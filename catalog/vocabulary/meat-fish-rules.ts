@@ -1,0 +1,117 @@
+import type { ProductRule } from './types';
+
+const COLD_CUT_MAX_G = 160;
+
+/** A name with only a species has the head "kød": "kyllingefilet" is kød, chicken and fillet. */
+export const MEAT_FISH_RULES: readonly ProductRule[] = [
+  { terms: 'kød', ingredientId: 'minced-beef', requires: ['chopped', 'beef'], excludes: ['green'] },
+  { terms: 'kød', ingredientId: 'minced-pork', requires: ['chopped', 'pork'], excludes: ['green'] },
+  { terms: 'kød', ingredientId: 'minced-pork-veal', requires: ['chopped', 'pork', 'veal'] },
+  { terms: 'kød', ingredientId: 'minced-chicken', requires: ['chopped', 'chicken'] },
+  { terms: 'fars', ingredientId: 'minced-beef', requires: ['beef'] },
+  { terms: 'fars', ingredientId: 'minced-chicken', requires: ['chicken'] },
+
+  {
+    terms: 'bryst inderfilet schnitzel schnitzler',
+    ingredientId: 'chicken-breast',
+    requires: ['chicken'],
+    minPackG: COLD_CUT_MAX_G,
+  },
+  {
+    terms: 'kød',
+    ingredientId: 'chicken-breast',
+    requires: ['chicken', 'fillet'],
+    minPackG: COLD_CUT_MAX_G,
+  },
+  { terms: 'kød', ingredientId: 'chicken-breast', requires: ['chicken', 'diced'], minPackG: 220 },
+  {
+    terms: 'lår lårmix lårsteak drumstick drumsticks',
+    ingredientId: 'chicken-thigh',
+    requires: ['chicken'],
+  },
+  {
+    terms: 'kød',
+    ingredientId: 'whole-chicken',
+    requires: ['chicken', 'whole'],
+    excludes: ['fillet', 'diced'],
+  },
+  {
+    terms: 'kød',
+    ingredientId: 'whole-chicken',
+    requires: ['chicken'],
+    excludes: ['assorted', 'fillet', 'diced'],
+    minPackG: 1000,
+  },
+  {
+    terms: 'bryst inderfilet schnitzel schnitzler mørbrad',
+    ingredientId: 'turkey-breast',
+    requires: ['turkey'],
+    minPackG: COLD_CUT_MAX_G,
+  },
+  {
+    terms: 'kød',
+    ingredientId: 'turkey-breast',
+    requires: ['turkey', 'fillet'],
+    minPackG: COLD_CUT_MAX_G,
+  },
+  { terms: 'kød', ingredientId: 'turkey-breast', requires: ['turkey', 'diced'], minPackG: 220 },
+  { terms: 'bryst', ingredientId: 'duck-breast', requires: ['duck'] },
+  { terms: 'lår', ingredientId: 'duck-leg', requires: ['duck'] },
+
+  {
+    terms: 'mørbrad mørbradbøf',
+    ingredientId: 'pork-tenderloin',
+    allows: ['pork'],
+    minPackG: COLD_CUT_MAX_G,
+  },
+  { terms: 'kotelet', ingredientId: 'pork-chop', allows: ['pork'] },
+  {
+    terms: 'flæskesteg ribbensteg ribbenssteg kamsteg svinekam grisekam nakke nakkesteg nakkekam',
+    ingredientId: 'pork-roast',
+    allows: ['pork', 'salted'],
+    minPackG: 300,
+  },
+  { terms: 'stegeflæsk', ingredientId: 'pork-belly-sliced', allows: ['pork', 'salted'] },
+  { terms: 'kød', ingredientId: 'pork-belly-sliced', requires: ['pork', 'sliced'], minPackG: 220 },
+  { terms: 'kød skinke', ingredientId: 'diced-pork', requires: ['pork', 'diced'], minPackG: 280 },
+
+  { terms: 'kød', ingredientId: 'diced-beef', requires: ['beef', 'diced'] },
+  { terms: 'tykkam bov skank', ingredientId: 'diced-beef', requires: ['beef'] },
+  {
+    terms: 'bøf bøffer steak steaks medaljon tournedos',
+    ingredientId: 'beef-steak',
+    requires: ['beef'],
+  },
+  {
+    terms: `entrecote entrecotes ribeye ribeyes striploin sirloin rumpsteak flanksteak flankesteak flatiron flapmeat bavette
+      tbone tbonesteak tomahawk cotedeboeuf ribeyesteak ribeyesteaks ribeyebøf engelskbøf
+      striploinsteak sirloinsteak flatironsteak tomahawksteak entrecotebøf`,
+    ingredientId: 'beef-steak',
+    allows: ['beef'],
+  },
+  {
+    terms: 'culotte cuvette roastbeef culottesteg cuvettesteg picanha',
+    ingredientId: 'beef-roast',
+    allows: ['beef'],
+    minPackG: 400,
+  },
+  {
+    terms: 'steg tyksteg tyndsteg højreb inderlår',
+    ingredientId: 'beef-roast',
+    requires: ['beef'],
+    minPackG: 400,
+  },
+  { terms: 'kød', ingredientId: 'beef-roast', requires: ['beef', 'fillet'], minPackG: 400 },
+
+  {
+    terms: 'kød steak steaks',
+    ingredientId: 'salmon',
+    requires: ['salmon'],
+    excludes: ['sliced'],
+    minPackG: 180,
+  },
+  { terms: 'kød', ingredientId: 'white-fish', requires: ['whiteFish'] },
+  { terms: 'reje', ingredientId: 'prawns', allows: ['shellfish', 'cooked'] },
+  { terms: 'musling', ingredientId: 'mussels' },
+  { terms: 'medister medisterpølse', ingredientId: 'medister', allows: ['pork', 'seasoned'] },
+];

@@ -1,0 +1,50 @@
+import { lexicon, MIN_FREE_TERM_LENGTH, type Lexeme } from './lexicon';
+
+/** One part of a compound word. */
+export interface Morpheme {
+  text: string;
+  lexeme: Lexeme;
+}
+
+const MAX_WORD_LENGTH = 40;
+const UNKNOWN_PREFIX: Lexeme = { traits: ['unknownPrefix'], rules: [] };
+
+/** Splits the first part of a compound, which may end in a linking -s or -e. */
+function splitPrefix(prefix: string): Morpheme[] {
+  const morphemes = splitCompound(prefix);
+  return morphemes.length === 0 && /[se]$/.test(prefix)
+    ? splitCompound(prefix.slice(0, -1))
+    : morphemes;
+}
+
+/**
+ * Splits `word` from the right, longest term first, because a Danish compound is a kind of its
+ * last part. Returns no morphemes when the last part is unknown.
+ */
+export function splitCompound(word: string): Morpheme[] {
+  if (word.length > MAX_WORD_LENGTH) {
+    return [];
+  }
+  for (let index = 0; index < word.length - 1; index += 1) {
+    const text = word.slice(index);
+    const lexeme = lexicon.get(text);
+    if (lexeme && index === 0) {
+      return [{ text, lexeme }];
+    }
+    if (!lexeme || lexeme.isBrand) {
+      continue;
+    }
+    const prefix = word.slice(0, index);
+    const prefixMorphemes = splitPrefix(prefix);
+    if (prefixMorphemes.length > 0) {
+      return [...prefixMorphemes, { text, lexeme }];
+    }
+    if (text.length >= MIN_FREE_TERM_LENGTH && prefix.length > 1) {
+      return [
+        { text: prefix, lexeme: UNKNOWN_PREFIX },
+        { text, lexeme },
+      ];
+    }
+  }
+  return [];
+}

@@ -1,0 +1,102 @@
+import { IMPLIED_HEAD_TERM } from '@sparegryde/catalog/vocabulary/qualifiers';
+import {
+  FORM_TRAITS,
+  SPECIES_TRAITS,
+  TREATMENT_TRAITS,
+  type Trait,
+} from '@sparegryde/catalog/vocabulary/types';
+import isEqual from 'lodash/isEqual.js';
+import { splitAlternatives } from './alternatives';
+import { lexicon } from './lexicon';
+import { parsePhrase, selectTraits, type Phrase } from './phrase';
+
+const IMPLIED_HEAD = lexicon.get(IMPLIED_HEAD_TERM);
+
+function getSpecies(phrase: Phrase | undefined): Trait[] {
+  return selectTraits(phrase?.traits ?? [], SPECIES_TRAITS);
+}
+
+function addTraits(phrase: Phrase, traits: readonly Trait[]): void {
+  traits.forEach((trait) => phrase.traits.add(trait));
+}
+
+/** "Hel kylling eller brystfilet" and "nakkefilet eller mørbrad af gris" name the species once. */
+function inheritSpecies(phrase: Phrase, previous: Phrase | undefined, following: Phrase[]): void {
+  const isBareForm =
+    !phrase.head &&
+    phrase.wordCount === 1 &&
+    (phrase.traits.has('fillet') || phrase.traits.has('diced'));
+  if (getSpecies(phrase).length > 0 || !(isBareForm || phrase.head?.category === 'meat-fish')) {
+    return;
+  }
+  const originTraits = following.find((next) => next.originTraits.length > 0)?.originTraits;
+  const isSpeciesNeutral = isBareForm || phrase.head?.isSpeciesNeutral;
+  const previousSpecies = isSpeciesNeutral ? getSpecies(previous) : [];
+  addTraits(phrase, previousSpecies.length > 0 ? previousSpecies : (originTraits ?? []));
+}
+
+/** "Hakket okse eller kylling" and "syltede rødbeder eller rødkål" name the treatment once. */
+function inheritAdjectives(phrase: Phrase, previous: Phrase): void {
+  if (phrase.head?.category !== previous.head?.category) {
+    return;
+  }
+  if (selectTraits(phrase.traits, FORM_TRAITS).length === 0 && !phrase.traits.has('fresh')) {
+    addTraits(phrase, selectTraits(previous.traits, ['chopped', 'grated']));
+  }
+  if (phrase.wordCount === 1 && isEqual(getSpecies(phrase), getSpecies(previous))) {
+    phrase.adjectiveTraits = selectTraits(previous.adjectiveTraits, TREATMENT_TRAITS);
+    addTraits(phrase, phrase.adjectiveTraits);
+    phrase.brand ??= previous.brand;
+  }
+}
+
+/** "Hvide eller sorte bønner" and "hakket eller hel kylling" name the noun once. */
+function inheritHead(phrase: Phrase, next: Phrase | undefined): void {
+  const isAdjectiveOnly = !phrase.head && !phrase.brand && phrase.traits.size > 0;
+  if (isAdjectiveOnly && next && next.wordCount > 1) {
+    phrase.head = next.head;
+    phrase.modifierNouns.push(...next.modifierNouns);
+    addTraits(phrase, getSpecies(next));
+  }
+}
+
+/** In "pizza med skinke eller champignon" the last word is an accompaniment, not a product. */
+function continuesAccompaniment(phrase: Phrase, previous: Phrase | undefined): boolean {
+  const isRawMeat =
+    previous?.head?.category === 'meat-fish' &&
+    selectTraits(previous.traits, ['breaded', 'cooked', 'processed']).length === 0;
+  const isMeatAfterMeat = isRawMeat && phrase.head?.category === 'meat-fish';
+  return previous?.hasAccompaniment === true && phrase.wordCount === 1 && !isMeatAfterMeat;
+}
+
+/**
+ * Returns the products that `text` names, each completed with the words that it shares with the
+ * others. `contextSpecies` applies to cuts that name no species.
+ */
+export function parseProducts(text: string, contextSpecies: readonly Trait[] = []): Phrase[] {
+  const phrases = splitAlternatives(text).map(parsePhrase);
+  const products: Phrase[] = [];
+  for (const [index, phrase] of phrases.entries()) {
+    const previous = products.at(-1);
+    inheritSpecies(phrase, previous, phrases.slice(index + 1));
+    const isCut = phrase.head
+      ? phrase.head.category === 'meat-fish'
+      : selectTraits(phrase.traits, FORM_TRAITS).length > 0;
+    if (isCut && getSpecies(phrase).length === 0) {
+      addTraits(phrase, contextSpecies);
+    }
+    if (getSpecies(phrase).length > 0) {
+      phrase.head ??= IMPLIED_HEAD;
+    }
+    if (!continuesAccompaniment(phrase, previous)) {
+      if (previous) {
+        inheritAdjectives(phrase, previous);
+      }
+      products.push(phrase);
+    }
+  }
+  for (const [index, phrase] of [...products.entries()].reverse()) {
+    inheritHead(phrase, products[index + 1]);
+  }
+  return products;
+}

@@ -1,0 +1,20 @@
+import { convertToGrams, findGramsPerUnit } from '@sparegryde/domain/quantity';
+import type { Ingredient } from '@sparegryde/domain/schemas/ingredient';
+import type { Size } from './sizes';
+
+/** Bounds for the offer's price per gram, as multiples of the regular price per gram. */
+const MIN_PRICE_RATIO = 0.2;
+const MAX_PRICE_RATIO = 6;
+
+/** False when `size` has no weight for `ingredient`, or `priceOre` is far from the regular price. */
+export function isPlausiblePrice(ingredient: Ingredient, size: Size, priceOre: number): boolean {
+  const gramsPerUnit = findGramsPerUnit(ingredient, size.unit);
+  if (gramsPerUnit === undefined) {
+    return false;
+  }
+  const { regularPack } = ingredient;
+  const regularRateOre =
+    regularPack.priceOre / convertToGrams(ingredient, regularPack.packSize, regularPack.unit);
+  const priceRatio = priceOre / (size.amount * gramsPerUnit) / regularRateOre;
+  return priceRatio >= MIN_PRICE_RATIO && priceRatio <= MAX_PRICE_RATIO;
+}

@@ -1,0 +1,39 @@
+import type { FlyerRow } from '../flyer-row';
+import { createSize, findSizes, type Size } from './sizes';
+import { findUnitPrices, type UnitPrice } from './unit-prices';
+
+/** The sizes and unit prices of a row, read once for every later step. */
+export interface RowFacts {
+  row: FlyerRow;
+  /** The description on one line. */
+  text: string;
+  /** The size that the fields state: `pieceCount` times the lower bound. */
+  fieldSize: Size;
+  textSizes: Size[];
+  unitPrices: UnitPrice[];
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function readRowFacts(row: FlyerRow): RowFacts {
+  const text = collapseWhitespace(row.description);
+  return {
+    row,
+    text,
+    fieldSize: createSize(row.pieceCount * Math.min(row.sizeFrom, row.sizeTo), row.unit),
+    textSizes: [...findSizes(text), ...findSizes(row.heading)],
+    unitPrices: findUnitPrices(text),
+  };
+}
+
+/** Returns every size that the row could mean, the most literal reading first. */
+export function listCandidateSizes({ row, fieldSize, textSizes }: RowFacts): Size[] {
+  return [
+    fieldSize,
+    ...textSizes,
+    createSize(row.sizeFrom, row.unit),
+    ...textSizes.map((size) => ({ ...size, amount: size.amount * row.pieceCount })),
+  ];
+}

@@ -1,0 +1,52 @@
+import type { PackUnit } from '@sparegryde/domain/schemas/common';
+import round from 'lodash/round.js';
+import { NUMBER_SOURCE, parseNumber } from './amounts';
+
+export interface Size {
+  amount: number;
+  unit: PackUnit;
+}
+
+const UNIT_SIZES: Record<string, Size> = {
+  g: { amount: 1, unit: 'g' },
+  gr: { amount: 1, unit: 'g' },
+  gram: { amount: 1, unit: 'g' },
+  kg: { amount: 1000, unit: 'g' },
+  ml: { amount: 1, unit: 'ml' },
+  cl: { amount: 10, unit: 'ml' },
+  dl: { amount: 100, unit: 'ml' },
+  l: { amount: 1000, unit: 'ml' },
+  ltr: { amount: 1000, unit: 'ml' },
+  liter: { amount: 1000, unit: 'ml' },
+};
+const PIECE_SIZE: Size = { amount: 1, unit: 'pcs' };
+
+const SIZE_PATTERN = new RegExp(
+  String.raw`(?<![\d.,/]\d?|flere end |ma(?:x|ks)\.? )(?:(\d{1,2})(?:-\d+)? ?[x×] ?)?` +
+    String.raw`(½|1/2|${NUMBER_SOURCE})(?: ?[-–/] ?${NUMBER_SOURCE})? ?` +
+    String.raw`(${Object.keys(UNIT_SIZES).join('|')}|stk)\b(?!.?.?pris| protein)`,
+  'gi',
+);
+
+/** Converts `amount` of `unitName` to g or ml. Any other unit counts pieces. */
+export function createSize(amount: number, unitName: string): Size {
+  const unitSize = UNIT_SIZES[unitName.toLowerCase()] ?? PIECE_SIZE;
+  return { amount: round(amount * unitSize.amount, 6), unit: unitSize.unit };
+}
+
+/** Returns the sizes that `text` states: the lower bound of a range, the total of a multipack. */
+export function findSizes(text: string): Size[] {
+  // A slash after a unit separates two sizes; between two numbers it belongs to one size.
+  const separatedText = text.replace(/(?<=[a-z]\.?)\/(?=\d)|(?<=[a-z])\.(?=\d)/gi, ' ');
+  return [...separatedText.matchAll(SIZE_PATTERN)]
+    .map(([, countText = '1', amountText = '', unitName = '']) => {
+      const amount = ['½', '1/2'].includes(amountText) ? 0.5 : parseNumber(amountText);
+      return createSize(Number(countText) * amount, unitName);
+    })
+    .filter((size) => size.amount > 0 && !isSinglePiece(size));
+}
+
+/** Flyers give `1 pcs` both for one piece and for an unknown size. */
+export function isSinglePiece(size: Size): boolean {
+  return size.unit === 'pcs' && size.amount === 1;
+}
