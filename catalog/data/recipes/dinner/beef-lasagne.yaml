@@ -34,8 +34,8 @@ steps:
     ingredientIds: [onion, carrot, courgette]
   - id: brown-beef
     text:
-      da: Brun oksekødet i olien, til det ikke længere er rødt. Steg grøntsagerne med de sidste 3 minutter.
-      en: Brown the beef in the oil until no pink is left, adding the vegetables for the last 3 minutes.
+      da: Brun oksekødet i en tredjedel af olien, til det ikke længere er rødt. Steg grøntsagerne med de sidste 3 minutter.
+      en: Brown the beef in a third of the oil until no pink is left, adding the vegetables for the last 3 minutes.
     activeMin: 8
     equipment: pot
     dependsOn: [grate-vegetables]

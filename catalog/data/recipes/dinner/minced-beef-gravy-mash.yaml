@@ -35,8 +35,8 @@ steps:
     ingredientIds: [potato, carrot]
   - id: brown-beef
     text:
-      da: Hak løgene. Brun oksekødet hårdt i olien, til intet er rødt, og steg løgene med, til de er bløde.
-      en: Chop the onions. Brown the beef well in the oil until no pink is left, then add the onions and fry until soft.
+      da: Hak løgene. Brun oksekødet hårdt i halvdelen af olien, til intet er rødt, og steg løgene med, til de er bløde.
+      en: Chop the onions. Brown the beef well in half of the oil until no pink is left, then add the onions and fry until soft.
     activeMin: 9
     equipment: pan
     ingredientIds: [minced-beef, onion, rapeseed-oil]
