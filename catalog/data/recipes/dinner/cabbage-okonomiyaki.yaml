@@ -30,8 +30,8 @@ steps:
     ingredientIds: [white-cabbage, carrot]
   - id: mix-batter
     text:
-      da: Pisk først lidt af æggene glat med melet og derefter resten i. Krydr med salt og peber, og vend kål og gulerod i.
-      en: Whisk a little of the egg with the flour until smooth, then whisk in the rest. Season with salt and pepper and fold in the cabbage and carrot.
+      da: Pisk først nogle af æggene glat med melet og derefter resten i. Krydr med salt og peber, og vend kål og gulerod i.
+      en: Whisk some of the eggs with the flour until smooth, then whisk in the rest. Season with salt and pepper and fold in the cabbage and carrot.
     activeMin: 4
     dependsOn: [shred-vegetables]
     ingredientIds: [egg, wheat-flour, salt, black-pepper]

@@ -50,8 +50,8 @@ steps:
     ingredientShares: { salt: 0.33 }
   - id: bake-fish
     text:
-      da: Hæld spinaten over blomkålen. Læg den tørrede fisk ovenpå, krydr med salt og peber, og drys med ost. Bag i ca. 18 minutter.
-      en: Pour the spinach over the cauliflower. Lay the dried fish on top, season with salt and pepper and scatter with cheese. Bake for about 18 minutes.
+      da: Hæld spinaten over blomkålen. Dup fisken tør, læg den ovenpå, krydr med salt og peber, og drys med ost. Bag i ca. 18 minutter.
+      en: Pour the spinach over the cauliflower. Pat the fish dry, lay it on top, season with salt and pepper and scatter with cheese. Bake for about 18 minutes.
     activeMin: 4
     passiveMin: 18
     equipment: oven

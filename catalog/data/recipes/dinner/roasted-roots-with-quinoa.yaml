@@ -36,7 +36,7 @@ steps:
     ingredientShares: { olive-oil: 0.67 }
   - id: roast-sprouts
     text:
-      da: Rens og halvér rosenkålene, og vend dem rundt på pladen med grofthakkede nødder. Bag videre i 20 minutter, til alt er mørt.
+      da: Rens og halvér rosenkålene, og vend dem rundt mellem rodfrugterne med grofthakkede nødder. Bag videre i 20 minutter, til alt er mørt.
       en: Trim and halve the sprouts and toss them on the tray with the roughly chopped nuts. Roast for 20 minutes more, until everything is tender.
     activeMin: 6
     passiveMin: 20

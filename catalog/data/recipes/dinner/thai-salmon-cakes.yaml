@@ -25,8 +25,8 @@ ingredients:
 steps:
   - id: blend-salmon
     text:
-      da: Fjern skind og ben, og hak laksen groft i en foodprocessor med karrypasta, æg, majsstivelse, salt og skal og lidt saft af lime.
-      en: Skin and bone the salmon and pulse it coarsely in a food processor with the curry paste, egg, cornflour, salt, and lime zest and a little juice.
+      da: Fjern skind og ben, og hak laksen groft i en foodprocessor med karrypasta, æg, majsstivelse, salt, revet limeskal og lidt limesaft.
+      en: Skin and bone the salmon and pulse it coarsely in a food processor with the curry paste, egg, cornflour, salt, lime zest and a little juice.
     activeMin: 8
     ingredientIds: [salmon, curry-paste, egg, cornflour, lime, salt]
     ingredientShares: { lime: 0.5, salt: 0.67 }

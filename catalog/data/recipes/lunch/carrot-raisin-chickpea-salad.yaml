@@ -40,8 +40,8 @@ steps:
     ingredientIds: [orange]
   - id: toss-salad
     text:
-      da: Vend det hele med rosiner, olie, eddike, spidskommen og salt.
-      en: Toss everything with the raisins, oil, vinegar, cumin and salt.
+      da: Vend kikærter, gulerod og appelsin med rosiner, olie, eddike, spidskommen og salt.
+      en: Toss the chickpeas, carrot and orange with the raisins, oil, vinegar, cumin and salt.
     activeMin: 2
     dependsOn: [rinse-chickpeas, grate-carrots, cut-oranges]
     ingredientIds: [raisins, olive-oil, vinegar, cumin, salt]

@@ -32,8 +32,8 @@ steps:
     ingredientIds: [courgette, bell-pepper, chicken-breast]
   - id: roast-chicken
     text:
-      da: Vend det hele med olie, paprika, koriander, salt og peber på en plade. Bag i ca. 22 minutter, til kyllingen er 75 °C i midten.
-      en: Toss everything on a tray with the oil, paprika, coriander, salt and pepper. Roast for about 22 minutes, until the chicken is 75 °C in the centre.
+      da: Vend kylling og grønt med olie, paprika, koriander, salt og peber på en plade. Bag i ca. 22 minutter, til kyllingen er 75 °C i midten.
+      en: Toss the chicken and vegetables on a tray with the oil, paprika, coriander, salt and pepper. Roast for about 22 minutes, until the chicken is 75 °C in the centre.
     activeMin: 2
     passiveMin: 22
     equipment: oven

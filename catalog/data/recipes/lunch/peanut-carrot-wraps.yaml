@@ -34,8 +34,8 @@ steps:
     ingredientIds: [peanut-butter, vinegar, water, curry-powder, salt]
   - id: fill-tortillas
     text:
-      da: Smør cremen på tortillaerne, og læg grøntsagerne på midten.
-      en: Spread it over the tortillas and lay the vegetables down the middle.
+      da: Smør peanutcremen på tortillaerne, og læg grøntsagerne på midten.
+      en: Cover the tortillas with the peanut spread and lay the vegetables down the middle.
     activeMin: 1
     dependsOn: [shred-vegetables, mix-spread]
     ingredientIds: [tortilla]

@@ -40,8 +40,8 @@ steps:
     ingredientIds: [tomato]
   - id: toss-salad
     text:
-      da: Vend det hele forsigtigt med olie og oregano, så tunen bliver i store flager.
-      en: Toss everything gently with the oil and oregano, keeping the tuna in large flakes.
+      da: Vend bønner, tun, løg og tomat forsigtigt med olie og oregano, så tunen bliver i store flager.
+      en: Toss the beans, tuna, onion and tomato gently with the oil and oregano, keeping the tuna in large flakes.
     activeMin: 2
     dependsOn: [marinate-onion, drain-tins, cut-tomatoes]
     ingredientIds: [olive-oil, dried-oregano]
