@@ -24,6 +24,7 @@ export const common = defineTranslations({
     hidePassword: 'Hide password',
     notMedicalAdvice: 'Nutrition figures are not medical advice.',
     checkThePack: 'Always check the pack',
+    legal: { terms: 'Terms of use', privacy: 'Privacy policy' },
     tabs: { plan: 'Plan', deals: 'Deals', shop: 'Shop', prep: 'Prep', me: 'Me' },
     offline: {
       banner: 'Showing what was saved on this phone.',
@@ -65,6 +66,7 @@ export const common = defineTranslations({
     hidePassword: 'Skjul adgangskode',
     notMedicalAdvice: 'Næringstallene er ikke lægelig rådgivning.',
     checkThePack: 'Tjek altid pakken',
+    legal: { terms: 'Vilkår', privacy: 'Privatlivspolitik' },
     tabs: { plan: 'Madplan', deals: 'Tilbud', shop: 'Indkøb', prep: 'Prep', me: 'Mig' },
     offline: {
       banner: 'Du ser det, der er gemt på telefonen.',

@@ -1,5 +1,6 @@
 import { RootStack } from '../navigation/root-stack';
-import { TemporaryScreen } from '../navigation/temporary-screen';
+import { SignInScreen } from './sign-in-screen';
+import { SignUpScreen } from './sign-up-screen';
 
 export type AuthParamList = {
   SignIn: undefined;
@@ -8,7 +9,7 @@ export type AuthParamList = {
 
 export const authScreens = (
   <RootStack.Group>
-    <RootStack.Screen name="SignIn" component={TemporaryScreen} />
-    <RootStack.Screen name="SignUp" component={TemporaryScreen} />
+    <RootStack.Screen name="SignIn" component={SignInScreen} />
+    <RootStack.Screen name="SignUp" component={SignUpScreen} />
   </RootStack.Group>
 );

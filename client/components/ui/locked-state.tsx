@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from './badge';
+import { BenefitList } from './benefit-list';
 import { Button } from './button';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
@@ -34,14 +35,7 @@ export function LockedState({ icon, title, message, benefits }: LockedStateProps
           </Text>
           {message !== undefined && <Text color="text-muted">{message}</Text>}
         </View>
-        <View className="gap-3">
-          {benefits.map((benefit) => (
-            <View key={benefit} className="flex-row gap-2.5">
-              <Icon name="check-circle" color="success" />
-              <Text className="flex-1">{benefit}</Text>
-            </View>
-          ))}
-        </View>
+        <BenefitList benefits={benefits} />
         <Button label={t('locked.action')} onPress={() => navigation.navigate('Paywall')} />
       </View>
     </Card>

@@ -1,0 +1,56 @@
+import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@sparegryde/domain/schemas/credentials';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CredentialsFields } from '../../components/auth/credentials-fields';
+import { useCredentialsForm } from '../../components/auth/use-credentials-form';
+import { BenefitList } from '../../components/ui/benefit-list';
+import { Button } from '../../components/ui/button';
+import { Card } from '../../components/ui/card';
+import { Screen } from '../../components/ui/screen';
+import { Text } from '../../components/ui/text';
+import { openUrl } from '../../services/open-url';
+import { useServices } from '../../services/services';
+
+export function SignUpScreen(): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const { auth, legalUrls } = useServices();
+  const credentialsForm = useCredentialsForm(newPasswordSchema, auth.signUp);
+
+  return (
+    <Screen title={t('signUp.title')} hasBackButton>
+      <CredentialsFields
+        {...credentialsForm}
+        passwordAutoComplete="new-password"
+        passwordHint={t('signUp.passwordHint', { length: MIN_PASSWORD_LENGTH })}
+        passwordErrorText={t('signUp.passwordError', { length: MIN_PASSWORD_LENGTH })}
+        submitLabel={t('signUp.submit')}
+      />
+      <View>
+        <Text variant="caption" className="text-center">
+          {t('signUp.consent')}
+        </Text>
+        <View className="flex-row flex-wrap justify-center">
+          {(['terms', 'privacy'] as const).map((page) => (
+            <Button
+              key={page}
+              variant="text"
+              size="small"
+              label={t(`common:legal.${page}`)}
+              onPress={() => openUrl(legalUrls[page])}
+            />
+          ))}
+        </View>
+      </View>
+      <Card>
+        <BenefitList
+          benefits={[
+            t('signUp.benefits.dinners'),
+            t('signUp.benefits.prices'),
+            t('signUp.benefits.free'),
+          ]}
+        />
+      </Card>
+    </Screen>
+  );
+}
