@@ -18,3 +18,8 @@ export function isPaidTier(tier: Tier): boolean {
 export function isHouseholdOwner(user: User): boolean {
   return user.householdId === user.id;
 }
+
+/** Returns when the owner's family tier ends, or null when the owner has another tier. */
+export function getFamilyTierExpiry(owner: Pick<User, 'tier' | 'tierExpiresAt'>): number | null {
+  return owner.tier === 'family' ? owner.tierExpiresAt : null;
+}

@@ -25,6 +25,7 @@ function createServices(): Services {
   const app = initializeApp();
   return {
     auth: getAuth(app),
+    authClock: systemClock,
     clock: systemClock,
     database: openDatabase(app),
     flyerSources: configuration.FLYER_SOURCES,

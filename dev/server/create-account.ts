@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sparegryde/domain/clock';
 import { createPerson } from '@sparegryde/domain/portions';
 import type { Person } from '@sparegryde/domain/schemas/person';
 import {
@@ -6,6 +7,7 @@ import {
 } from '@sparegryde/domain/schemas/planning-settings';
 import type { Tier, User } from '@sparegryde/domain/schemas/user';
 import { getHousehold, updateHousehold } from '@sparegryde/server/models/households';
+import { addMember } from '@sparegryde/server/models/memberships';
 import { ensureUser, getUser, updateUser } from '@sparegryde/server/models/users';
 import type { Services } from '@sparegryde/server/services/services';
 import { TEST_PASSWORD } from '../test-users';
@@ -24,7 +26,7 @@ export interface AccountOptions {
   isOperator?: boolean;
 }
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 export const SAMPLE_SETTINGS: PlanningSettings = {
   ...INITIAL_PLANNING_SETTINGS,
@@ -61,10 +63,8 @@ export async function createAccount(services: Services, options: AccountOptions)
   await database.runTransaction(async (transaction) => {
     if (ownerUserId) {
       const owner = await getUser(database, ownerUserId, transaction);
-      const { memberUserIds } = await getHousehold(database, ownerUserId, transaction);
-      const familyAccessExpiresAt = owner.tier === 'family' ? owner.tierExpiresAt : null;
-      updateHousehold(database, owner.id, { memberUserIds: [...memberUserIds, uid] }, transaction);
-      updateUser(database, uid, { householdId: owner.id, familyAccessExpiresAt }, transaction);
+      const household = await getHousehold(database, ownerUserId, transaction);
+      addMember(database, { household, owner, userId: uid }, transaction);
     }
     if (settings) {
       updateUser(database, uid, { ...SAMPLE_SETTINGS, ...settings }, transaction);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { systemClock } from '@sparegryde/domain/clock';
 import { openDatabase } from '@sparegryde/server/models/collection';
 import { createSmtpMailer } from '@sparegryde/server/services/mailer';
 import type { Services } from '@sparegryde/server/services/services';
@@ -42,6 +43,7 @@ export function createDevServices({
   const app = createEmulatorApp(PROJECT_ID);
   return {
     auth: getAuth(app),
+    authClock: systemClock,
     clock: createAdjustableClock(stateStore),
     database: openDatabase(createEmulatorApp(firestoreProjectId)),
     flyerSources: getSampleFlyerSources(flyerServerUrl),

@@ -1,3 +1,6 @@
 import type { ReceiptVerifier } from '@sparegryde/server/services/receipt-verifier';
+import { decodeFakeReceipt } from '../fake-receipt';
 
-export const fakeReceiptVerifier: ReceiptVerifier = { verify: () => Promise.resolve(null) };
+export const fakeReceiptVerifier: ReceiptVerifier = {
+  verify: async (receipt) => decodeFakeReceipt(receipt),
+};

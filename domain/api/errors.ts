@@ -21,6 +21,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   'household-full': 409,
   'household-has-members': 409,
   'receipt-in-use': 409,
+  'trial-already-used': 409,
   'no-offers': 409,
   'no-feasible-plan': 409,
   'limit-exceeded': 409,

@@ -27,6 +27,8 @@ export const userSchema = planningSettingsSchema.extend({
   tierExpiresAt: timestampSchema.nullable(),
   /** Null for a tier that an operator granted. */
   billingPeriod: billingPeriodSchema.nullable(),
+  /** The receipt that granted the tier; null for a tier that an operator granted. */
+  receiptId: z.string().nullable(),
   trialEndsAt: timestampSchema.nullable(),
   /**
    * A copy of the household owner's family-tier expiry, kept on each member so that an access check

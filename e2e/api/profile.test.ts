@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { SAMPLE_ADULTS, SAMPLE_SETTINGS } from '@sparegryde/dev/server/create-account';
 import { TEST_PASSWORD } from '@sparegryde/dev/test-users';
 import {
@@ -8,7 +7,7 @@ import {
 } from '@sparegryde/domain/api/profile';
 import { afterAll, expect, test } from 'vitest';
 import { createApiCaller } from '../support/api-caller';
-import { signUpWithPassword } from '../support/auth-emulator';
+import { createUniqueEmail, signUpWithPassword } from '../support/auth-emulator';
 import { startTestBackend, TEST_START_MS } from '../support/test-backend';
 
 const backend = await startTestBackend();
@@ -17,7 +16,7 @@ afterAll(() => backend.stop());
 const household = { settings: SAMPLE_SETTINGS, persons: SAMPLE_ADULTS };
 
 test('getProfile returns a free profile without settings for a new account', async () => {
-  const idToken = await signUpWithPassword(`${randomUUID()}@sparegryde.test`, TEST_PASSWORD);
+  const idToken = await signUpWithPassword(createUniqueEmail(), TEST_PASSWORD);
   const profile = await createApiCaller(backend.baseUrl, idToken).call(getProfileEndpoint, {});
   expect(profile).toMatchObject({ tier: 'free', settings: null, persons: [] });
 });

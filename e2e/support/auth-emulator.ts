@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getAuthEmulatorUrl, LOOPBACK_HOST } from '@sparegryde/dev/addresses';
 import axios from 'axios';
 
@@ -21,4 +22,9 @@ export function signInWithPassword(email: string, password: string): Promise<str
 
 export function signInWithCustomToken(token: string): Promise<string> {
   return requestIdToken('signInWithCustomToken', { token });
+}
+
+/** The Auth emulator is shared by all test files, so every account needs its own address. */
+export function createUniqueEmail(): string {
+  return `user-${randomUUID().slice(0, 8)}@sparegryde.test`;
 }

@@ -19,7 +19,7 @@ import type { Services } from '@sparegryde/server/services/services';
 import type { TaskQueueFunction } from 'firebase-functions/tasks';
 import pick from 'lodash/pick.js';
 import { createApiCaller, type ApiCaller } from './api-caller';
-import { signInWithPassword } from './auth-emulator';
+import { createUniqueEmail, signInWithPassword } from './auth-emulator';
 import { serveFunctions } from './serve-functions';
 
 export const TEST_WEEK_ID = '2027-W02';
@@ -99,7 +99,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
     signedOutCaller: createApiCaller(httpServer.url),
     setTime,
     async createUser(accountOptions) {
-      const email = accountOptions?.email ?? `user-${randomUUID().slice(0, 8)}@sparegryde.test`;
+      const email = accountOptions?.email ?? createUniqueEmail();
       const userId = await createAccount(services, { ...accountOptions, email });
       const idToken = await signInWithPassword(email, TEST_PASSWORD);
       return { userId, email, idToken, ...createApiCaller(httpServer.url, idToken) };

@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
 import {
   getFirestore,
+  Timestamp,
   type CollectionReference,
   type DocumentReference,
   type Firestore,
@@ -7,7 +9,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import type { App } from 'firebase-admin/app';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export type Database = Firestore;
 export type { Transaction };
@@ -26,6 +28,14 @@ export interface Collection<T> {
     value: string,
     transaction?: Transaction,
   ): Promise<T[]>;
+}
+
+/** The field of a Firestore TTL policy, which requires a timestamp value and not a number. */
+export const deleteAtSchema = z.union([z.date(), z.instanceof(Timestamp)]);
+
+/** Returns a valid document id that does not reveal `key`. */
+export function hashDocumentId(key: string): string {
+  return createHash('sha256').update(key).digest('hex');
 }
 
 export function openDatabase(app: App): Database {

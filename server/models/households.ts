@@ -4,6 +4,8 @@ import { defineCollection, type Database, type Transaction } from './collection'
 
 export const householdCollection = defineCollection('households', householdSchema);
 
+export const NO_INVITE = { inviteCode: null, inviteExpiresAt: null } as const;
+
 export async function getHousehold(
   database: Database,
   householdId: string,
@@ -26,8 +28,7 @@ export function createHousehold(
     id: ownerUserId,
     ownerUserId,
     memberUserIds: [ownerUserId],
-    inviteCode: null,
-    inviteExpiresAt: null,
+    ...NO_INVITE,
     persons: [],
   });
 }

@@ -33,6 +33,7 @@ export function ensureUser(database: Database, userId: string, nowMs: number): P
       tier: 'free',
       tierExpiresAt: null,
       billingPeriod: null,
+      receiptId: null,
       trialEndsAt: null,
       familyAccessExpiresAt: null,
       studentVerifiedAt: null,

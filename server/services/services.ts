@@ -9,6 +9,8 @@ import type { TaskQueue } from './task-queue';
 /** Everything outside the process. The entry point builds these and hands them in. */
 export interface Services {
   auth: Auth;
+  /** The time base of Firebase Auth's tokens, which does not move when `clock` is adjusted. */
+  authClock: Clock;
   clock: Clock;
   database: Database;
   flyerSources: FlyerSources;
