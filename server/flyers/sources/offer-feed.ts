@@ -31,6 +31,7 @@ export const OFFER_FEED_COLUMNS = [
 
 const NUMBER_COLUMNS = ['price', 'previous_price', 'size_from', 'size_to'];
 const DATE_COLUMNS = ['valid_from', 'valid_to'];
+const NO_AMOUNT_PATTERN = /^(0([.,]0+)?|-)$/;
 const MAX_ID_LENGTH = 200;
 const MAX_HEADING_LENGTH = 500;
 const MAX_DESCRIPTION_LENGTH = 5000;
@@ -81,22 +82,31 @@ function parseText(cell: Cell, maxLength: number): string {
   return text;
 }
 
+/** Spreadsheets and feeds write 0 or a dash for an amount that they do not know. */
+function readOptionalAmount(
+  record: TableRecord,
+  columnName: string,
+  parseCell: (cell: Cell) => number,
+): number | null {
+  return readOptionalCell(record, columnName, (cell) =>
+    NO_AMOUNT_PATTERN.test(String(cell)) ? null : parseCell(cell),
+  );
+}
+
 function readSize(record: TableRecord, { decimalSeparator }: Notation): FlyerSize {
   const parseNumber = (cell: Cell): number => parsePositiveNumber(cell, decimalSeparator);
-  const pieceCount = readOptionalCell(record, 'piece_count', parseNumber) ?? 1;
+  const pieceCount = readOptionalAmount(record, 'piece_count', parseNumber) ?? 1;
   if (!Number.isInteger(pieceCount)) {
     throw new CellError(`piece_count ${pieceCount} must be a whole number`);
   }
-  const sizeTo = readOptionalCell(record, 'size_to', parseNumber);
-  const sizeFrom = readOptionalCell(record, 'size_from', parseNumber) ?? sizeTo;
-  if (sizeFrom === null) {
+  const sizes = ['size_from', 'size_to'].flatMap(
+    (columnName) => readOptionalAmount(record, columnName, parseNumber) ?? [],
+  );
+  if (sizes.length === 0) {
     return { ...UNKNOWN_SIZE, pieceCount };
   }
-  if (sizeTo !== null && sizeTo < sizeFrom) {
-    throw new CellError(`size_to ${sizeTo} is below size_from ${sizeFrom}`);
-  }
   const unit = readRequiredCell(record, 'unit', parseUnit);
-  return { sizeFrom, sizeTo: sizeTo ?? sizeFrom, unit, pieceCount };
+  return { sizeFrom: Math.min(...sizes), sizeTo: Math.max(...sizes), unit, pieceCount };
 }
 
 function readRow(record: TableRecord, notation: Notation): FlyerRow {
@@ -113,7 +123,7 @@ function readRow(record: TableRecord, notation: Notation): FlyerRow {
       readOptionalCell(record, 'description', (cell) => parseText(cell, MAX_DESCRIPTION_LENGTH)) ??
       '',
     priceOre: readRequiredCell(record, 'price', parsePrice),
-    previousPriceOre: readOptionalCell(record, 'previous_price', parsePrice),
+    previousPriceOre: readOptionalAmount(record, 'previous_price', parsePrice),
     ...readSize(record, notation),
     validFrom: readRequiredCell(record, 'valid_from', parseDateCell),
     validTo: readRequiredCell(record, 'valid_to', parseDateCell),
