@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { languageSchema } from '../schemas/common';
+import { emailSchema } from '../schemas/credentials';
 import { defineEndpoint } from './endpoint';
 import { profileSchema } from './profile';
 
 export const VERIFICATION_CODE_LENGTH = 6;
 export const VERIFICATION_CODE_LIFETIME_MIN = 10;
-
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 const verificationCodeSchema = z.string().length(VERIFICATION_CODE_LENGTH).regex(/^\d+$/);
 const codeRequestSchema = z.strictObject({ email: emailSchema, language: languageSchema });

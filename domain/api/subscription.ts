@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isoDateSchema } from '../schemas/common';
-import { tierSchema } from '../schemas/user';
-import { emailSchema } from './account';
+import { paidTierSchema } from '../schemas/user';
+import { emailSchema } from '../schemas/credentials';
 import { defineEndpoint } from './endpoint';
 import { profileSchema } from './profile';
 
@@ -17,12 +17,15 @@ export const submitReceiptEndpoint = defineEndpoint({
   responseSchema: profileSchema,
 });
 
-/** Gives an account a tier through the end of `lastDate`. The tier `free` ends a grant. */
+/** Gives an account a tier through the end of `lastDate`. A null `grant` makes it free. */
 export const grantTierEndpoint = defineEndpoint({
   functionName: 'handleApiRequest',
   method: 'POST',
   path: '/operator/tier-grant',
   access: 'operator',
-  requestSchema: z.strictObject({ email: emailSchema, tier: tierSchema, lastDate: isoDateSchema }),
+  requestSchema: z.strictObject({
+    email: emailSchema,
+    grant: z.strictObject({ tier: paidTierSchema, lastDate: isoDateSchema }).nullable(),
+  }),
   responseSchema: z.object({}),
 });

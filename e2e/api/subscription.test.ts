@@ -158,8 +158,7 @@ test('an operator’s grant lasts through lastDate', async () => {
   const user = await backend.createUser();
   await operator.call(grantTierEndpoint, {
     email: user.email,
-    tier: 'pro',
-    lastDate: '2027-01-11',
+    grant: { tier: 'pro', lastDate: '2027-01-11' },
   });
   expect(await getTier(user)).toBe('pro');
   backend.setTime(getDayMs(1));
