@@ -5,6 +5,7 @@ import {
   KCAL_PER_GRAM_CARB,
   KCAL_PER_GRAM_PROTEIN,
 } from '@sparegryde/domain/nutrition';
+import { getRegularOrePerGram } from '@sparegryde/domain/pricing/purchase';
 import { convertToGrams, createIngredientMap, getIngredient } from '@sparegryde/domain/quantity';
 import type { Recipe } from '@sparegryde/domain/schemas/recipe';
 import intersection from 'lodash/intersection.js';
@@ -28,9 +29,7 @@ const ingredientMap = createIngredientMap(ingredients);
 function calculateRegularPortionOre(recipe: Recipe): number {
   const recipeOre = sumBy(recipe.ingredients, ({ ingredientId, qty, unit }) => {
     const ingredient = getIngredient(ingredientMap, ingredientId);
-    const pack = ingredient.regularPack;
-    const packGrams = convertToGrams(ingredient, pack.packSize, pack.unit);
-    return (convertToGrams(ingredient, qty, unit) / packGrams) * pack.priceOre;
+    return convertToGrams(ingredient, qty, unit) * getRegularOrePerGram(ingredient);
   });
   return roundOre(recipeOre / recipe.servingsBase);
 }
