@@ -1,7 +1,8 @@
+import { isHouseholdOwner } from '@sparegryde/domain/access';
 import { ApiError } from '@sparegryde/domain/api/errors';
 import { INITIAL_PLANNING_SETTINGS } from '@sparegryde/domain/schemas/planning-settings';
 import { userSchema, type User } from '@sparegryde/domain/schemas/user';
-import { defineCollection, type Database, type Transaction } from './collection';
+import { defineCollection, readQuery, type Database, type Transaction } from './collection';
 import { createHousehold } from './households';
 
 export const userCollection = defineCollection('users', userSchema);
@@ -16,6 +17,22 @@ export async function getUser(
     throw new ApiError('not-found', `user does not exist (userId=${userId})`);
   }
   return user;
+}
+
+/** Returns the user whose settings apply to `user`. It costs no read when that is `user`. */
+export async function getHouseholdOwner(database: Database, user: User): Promise<User> {
+  return isHouseholdOwner(user) ? user : getUser(database, user.householdId);
+}
+
+/** Returns up to `pageSize` users in id order, starting after `afterUserId`. */
+export function listUserPage(
+  database: Database,
+  afterUserId: string,
+  pageSize: number,
+): Promise<User[]> {
+  return readQuery(
+    userCollection.getReference(database).orderBy('id').startAfter(afterUserId).limit(pageSize),
+  );
 }
 
 /** Creates the free user and their empty household, unless the user already exists. */
