@@ -12,6 +12,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   'paid-tier-required': 403,
   'family-tier-required': 403,
   'owner-required': 403,
+  'membership-required': 403,
   'operator-required': 403,
   'recent-sign-in-required': 403,
   'student-verification-required': 403,

@@ -1,0 +1,68 @@
+import { ApiError } from '@sparegryde/domain/api/errors';
+import type { changeShoppingListEndpoint } from '@sparegryde/domain/api/shopping';
+import type { ListAddress, StoredShoppingList } from '@sparegryde/domain/schemas/shopping-list';
+import { applyCarryOver } from '@sparegryde/domain/shopping/carry-over';
+import { mergeChanges } from '@sparegryde/domain/shopping/merge';
+import { listShoppingWeekIds } from '@sparegryde/domain/shopping/weeks';
+import { getPlanningWeekId } from '@sparegryde/domain/week';
+import type { Transaction } from '../../models/collection';
+import {
+  createShoppingList,
+  findShoppingList,
+  listShoppingLists,
+  saveShoppingList,
+} from '../../models/shopping-lists';
+import type { UserContext } from '../../request-context';
+import type { Controller } from '../../routes/route';
+import { assertMembership } from './list-access';
+
+async function loadList(
+  { services: { database }, nowMs }: UserContext,
+  address: ListAddress,
+  transaction: Transaction,
+): Promise<StoredShoppingList> {
+  const list = await findShoppingList(database, address, transaction);
+  if (list) return list;
+  if (!listShoppingWeekIds(nowMs).includes(address.weekId)) {
+    throw new ApiError('not-found', `shopping list does not exist (weekId=${address.weekId})`);
+  }
+  return createShoppingList(database, address, transaction);
+}
+
+/** A change on a Sunday, or one that syncs late, alters what is passed on to the later lists. */
+async function listUpdatedLaterLists(
+  { services: { database }, nowMs }: UserContext,
+  changedList: StoredShoppingList,
+  transaction: Transaction,
+): Promise<StoredShoppingList[]> {
+  if (changedList.weekId >= getPlanningWeekId(nowMs)) return [];
+  const lists = await listShoppingLists(database, changedList.householdId, transaction);
+  const updatedLists: StoredShoppingList[] = [];
+  for (const list of lists.filter(({ weekId }) => weekId > changedList.weekId)) {
+    const updatedList = applyCarryOver(list, updatedLists.at(-1) ?? changedList);
+    if (updatedList === list) break;
+    updatedLists.push(updatedList);
+  }
+  return updatedLists;
+}
+
+export const changeShoppingList: Controller<typeof changeShoppingListEndpoint> = async (
+  context,
+  { changes, ...address },
+) => {
+  const { database, clock } = context.services;
+  assertMembership(context.user, address);
+
+  const result = await database.runTransaction(async (transaction) => {
+    const storedList = await loadList(context, address, transaction);
+    const { list, refusals } = mergeChanges(storedList, changes, context.user.id, clock.now());
+    if (list !== storedList) {
+      const laterLists = await listUpdatedLaterLists(context, list, transaction);
+      for (const updatedList of [list, ...laterLists]) {
+        saveShoppingList(database, updatedList, transaction);
+      }
+    }
+    return { list, refusals };
+  });
+  return { ...result, serverTime: context.nowMs };
+};
