@@ -1,5 +1,6 @@
 import { useAccountEffects } from '../account/use-account-effects';
 import { useMeEffects } from '../me/use-me-effects';
+import { usePlanEffects } from '../plan/use-plan-effects';
 import { usePrepEffects } from '../prep/use-prep-effects';
 import { useShopEffects } from '../shop/use-shop-effects';
 
@@ -7,6 +8,7 @@ import { useShopEffects } from '../shop/use-shop-effects';
 export function useAppEffects(): void {
   useAccountEffects();
   useMeEffects();
+  usePlanEffects();
   usePrepEffects();
   useShopEffects();
 }
