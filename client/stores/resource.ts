@@ -55,8 +55,12 @@ export function createResource<Data>(options: ResourceOptions<Data>): Resource<D
   }
 
   function setData(data: Data, key = DEFAULT_KEY): void {
-    const otherEntries = useCacheStore.getState().entries.filter((entry) => entry.key !== key);
-    useCacheStore.setState({ entries: [{ key, data }, ...otherEntries].slice(0, maxEntryCount) });
+    const cache = useCacheStore.getState();
+    // `load` may return the cached object to report that nothing changed, which saves a disk write.
+    if (data !== selectData(cache, key)) {
+      const otherEntries = cache.entries.filter((entry) => entry.key !== key);
+      useCacheStore.setState({ entries: [{ key, data }, ...otherEntries].slice(0, maxEntryCount) });
+    }
     useRequestStore.setState({ [key]: IDLE_REQUEST_STATE });
   }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -15,7 +15,11 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-/** The touch target is 4 points taller than the chip, so rows of chips need no vertical gap. */
+/** A chip's touch target includes the space above and below it, so rows need no vertical gap. */
+export function ChipGroup({ children }: PropsWithChildren): ReactElement {
+  return <View className="-my-1 flex-row flex-wrap gap-x-2">{children}</View>;
+}
+
 export function Chip({
   label,
   onPress,

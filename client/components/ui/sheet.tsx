@@ -18,9 +18,18 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
+  /** Keeps the height constant while the content changes, as it does during a search. */
+  isFullHeight?: boolean;
 }
 
-function SheetPanel({ onClose, title, subtitle, footer, children }: SheetProps): ReactElement {
+function SheetPanel({
+  onClose,
+  title,
+  subtitle,
+  footer,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(SLIDE_DISTANCE);
@@ -32,10 +41,10 @@ function SheetPanel({ onClose, title, subtitle, footer, children }: SheetProps):
   }, [offset]);
 
   return (
-    <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
+    <Animated.View style={[{ flexShrink: 1, flexGrow: isFullHeight ? 1 : 0 }, slideStyle]}>
       <View
         onAccessibilityEscape={onClose}
-        className="shrink rounded-t-3xl bg-background"
+        className="shrink grow rounded-t-3xl bg-background"
         style={{ paddingBottom: Math.max(insets.bottom, 16) }}
       >
         <View className="flex-row items-start gap-2 pb-3 pl-4 pr-2 pt-3">
@@ -48,7 +57,7 @@ function SheetPanel({ onClose, title, subtitle, footer, children }: SheetProps):
           <IconButton variant="plain" icon="close" label={t('close')} onPress={onClose} />
         </View>
         <ScrollView
-          className="shrink grow-0"
+          className="shrink grow"
           contentContainerClassName="gap-3 px-4 pb-1"
           keyboardShouldPersistTaps="handled"
         >
@@ -77,7 +86,7 @@ export function Sheet(props: SheetProps): ReactElement {
           <Pressable
             aria-hidden
             onPress={() => props.onClose()}
-            className="grow"
+            className={props.isFullHeight ? 'grow-0' : 'grow'}
             style={{ minHeight: insets.top + MIN_BACKDROP_HEIGHT }}
           />
           <SheetPanel {...props} />

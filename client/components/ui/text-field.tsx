@@ -1,8 +1,15 @@
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useContext,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
-import { useColors } from '../../hooks/use-theme';
+import { ColorSchemeContext, useColors } from '../../hooks/use-theme';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -37,6 +44,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const colorScheme = useContext(ColorSchemeContext);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -60,6 +68,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           secureTextEntry={isPassword && !isRevealed}
           placeholderTextColor={colors['text-muted']}
+          keyboardAppearance={colorScheme}
           cursorColor={colors.primary}
           maxFontSizeMultiplier={2}
           className="min-h-[50px] flex-1 py-2 font-normal text-[16px] text-text"
