@@ -8,6 +8,9 @@ import type { Services } from './services/services';
 
 export type Functions = Record<HttpFunctionName, HttpsFunction> & BackgroundFunctions;
 
+/** An operator's import of 50,000 rows runs in this function too. */
+const API_OPTIONS: HttpsOptions = { memory: '1GiB', timeoutSeconds: 120 };
+
 /** Planning is CPU-bound, so an instance takes few requests at a time. */
 const PLANNER_OPTIONS: HttpsOptions = { concurrency: 8 };
 
@@ -26,7 +29,7 @@ export function createFunctions(
   };
 
   return {
-    handleApiRequest: createHttpFunction('handleApiRequest'),
+    handleApiRequest: createHttpFunction('handleApiRequest', API_OPTIONS),
     generatePlan: createHttpFunction('generatePlan', PLANNER_OPTIONS),
     cheapestWeek: createHttpFunction('cheapestWeek', PLANNER_OPTIONS),
     swapDish: createHttpFunction('swapDish', PLANNER_OPTIONS),

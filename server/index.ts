@@ -45,4 +45,5 @@ export const {
   joinHousehold,
   issueToken,
   importFlyers,
+  processUserPage,
 } = createFunctions(() => (services ??= createServices()), [smtpUrl]);

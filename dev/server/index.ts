@@ -19,6 +19,7 @@ export const {
   joinHousehold,
   issueToken,
   importFlyers,
+  processUserPage,
 } = functions;
 
 export const devControl = onRequest({ region: REGION }, createDevControlApp(stateStore, functions));

@@ -22,5 +22,6 @@ export function printInstructions(dataDirectory: string, isLan: boolean): void {
   if (isLan) printPhoneInstructions();
   console.log(`Test logins, all with the password ${TEST_PASSWORD}:`);
   for (const name of TEST_USER_NAMES) console.log(`  ${name.padEnd(10)}${getTestEmail(name)}`);
-  console.log(`\nData and logs: ${dataDirectory}\nCtrl-C stops everything and keeps the data.`);
+  console.log('\nBack office: npm run operator -- --settings dev/operator.env status');
+  console.log(`Data and logs: ${dataDirectory}\nCtrl-C stops everything and keeps the data.`);
 }

@@ -2,6 +2,7 @@ import type { deleteAccountEndpoint } from '@sparegryde/domain/api/account';
 import { ApiError } from '@sparegryde/domain/api/errors';
 import { getHousehold, NO_INVITE, updateHousehold } from '../../models/households';
 import { removeMembers } from '../../models/memberships';
+import { removeUserFromShoppingLists } from '../../models/shopping-lists';
 import { deleteUserDocuments } from '../../models/user-documents';
 import { getUser } from '../../models/users';
 import type { UserContext } from '../../request-context';
@@ -27,6 +28,7 @@ export const deleteAccount: Controller<typeof deleteAccountEndpoint> = async (co
   }
 
   await endMemberships(context);
+  await removeUserFromShoppingLists(services.database, user.id);
   await deleteUserDocuments(services.database, user.id);
   // The Auth user goes after the documents, so that the caller can repeat a failed deletion.
   await services.auth.deleteUser(user.id);
