@@ -1,5 +1,4 @@
-import { offerSchema, type Offer } from '@sparegryde/domain/schemas/offer';
-import uniq from 'lodash/uniq.js';
+import { offerSchema } from '@sparegryde/domain/schemas/offer';
 import { z } from 'zod';
 import { flyerRowSchema, type FlyerRow } from './flyer-row';
 import { createJsonHash } from './hash';
@@ -23,8 +22,4 @@ export function createFlyerItem(row: FlyerRow, weekId: string): FlyerItem {
     row,
     offers: parseOffers([row], weekId),
   });
-}
-
-export function getIngredientIds(offers: readonly Offer[]): string[] {
-  return uniq(offers.flatMap((offer) => offer.ingredientId ?? []));
 }

@@ -3,6 +3,7 @@ import type { CommandContext } from './command-context';
 import { configureProgram, runProgram, type Output } from './command-line';
 import { addApplyCommand } from './commands/apply';
 import { addDecisionCommands } from './commands/decide';
+import { addTierCommands } from './commands/grant-tier';
 import { addImportCommands } from './commands/import';
 import { addIngredientsCommand } from './commands/ingredients';
 import { addReviewCommands } from './commands/review';
@@ -17,6 +18,7 @@ const COMMAND_REGISTRARS = [
   addApplyCommand,
   addDecisionCommands,
   addIngredientsCommand,
+  addTierCommands,
 ];
 
 const HELP_FOOTER = `

@@ -1,13 +1,8 @@
 import type { FlyerStatus } from '@sparegryde/domain/api/flyers';
-import { getCurrentWeekId, getPlanningWeekId } from '@sparegryde/domain/week';
 import { loadFlyerStatus } from '../../models/week-offers';
 import type { PublicContext } from '../../request-context';
+import { loadNewestWeek } from './load-newest-week';
 
-/** On Sunday this describes next week, once its flyers have been imported. */
-export async function getFlyerStatus({ services, nowMs }: PublicContext): Promise<FlyerStatus> {
-  const status = await loadFlyerStatus(services.database, getPlanningWeekId(nowMs));
-  const currentWeekId = getCurrentWeekId(nowMs);
-  return status.availableStoreIds.length > 0 || status.weekId === currentWeekId
-    ? status
-    : loadFlyerStatus(services.database, currentWeekId);
+export function getFlyerStatus({ services, nowMs }: PublicContext): Promise<FlyerStatus> {
+  return loadNewestWeek(nowMs, (weekId) => loadFlyerStatus(services.database, weekId));
 }

@@ -1,7 +1,8 @@
 import { ingredientMap } from '@sparegryde/catalog/ingredients';
 import type { Decision } from '@sparegryde/domain/api/operator';
+import { getIngredientIds } from '@sparegryde/domain/deals/create-deal';
 import { findGramsPerUnit, getIngredient } from '@sparegryde/domain/quantity';
-import { getIngredientIds, type FlyerItem } from '../flyer-item';
+import type { FlyerItem } from '../flyer-item';
 import { applyMapping, getReviewedOffer } from './apply-decisions';
 import { getDecisionKeys, type Correction, type DecisionChanges } from './remembered-decision';
 

@@ -1,10 +1,10 @@
 import { recipes } from '@sparegryde/catalog/recipes';
 import type { ReviewItem } from '@sparegryde/domain/api/operator';
+import { getIngredientIds } from '@sparegryde/domain/deals/create-deal';
 import type { OfferCategory } from '@sparegryde/domain/schemas/offer';
 import countBy from 'lodash/countBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { getIngredientIds } from '../flyer-item';
 import { getReviewedOffer, type DecidedItem } from './apply-decisions';
 
 /** The categories in which an unmatched offer may be an ingredient, the likeliest first. */

@@ -55,21 +55,29 @@ function splitRows(content: Buffer, delimiter: string, maxRowCount: number): She
 }
 
 /** Returns the delimiter with which the header names the most of `requiredColumns`. */
-function findDelimiter(content: Buffer, requiredColumns: readonly string[]): string {
-  const countMissingColumns = (delimiter: string): number => {
-    const firstRows = splitRows(content, delimiter, MAX_HEADER_ROW_NUMBER);
-    return (findHeader(firstRows, requiredColumns)?.missingColumns ?? requiredColumns).length;
-  };
-  return minBy(DELIMITERS, countMissingColumns) ?? ',';
+function findLayout(
+  text: string,
+  requiredColumns: readonly string[],
+): { delimiter: string; columnCount: number } {
+  const content = Buffer.from(text);
+  const candidates = DELIMITERS.map((delimiter) => ({
+    delimiter,
+    header: findHeader(splitRows(content, delimiter, MAX_HEADER_ROW_NUMBER), requiredColumns),
+  }));
+  const best = minBy(candidates, ({ header }) => header?.missingColumns.length);
+  return { delimiter: best?.delimiter ?? ',', columnCount: best?.header?.columnNames.length ?? 1 };
 }
 
 export function readCsvTable(bytes: Uint8Array, requiredColumns: readonly string[]): TableRecord[] {
   // Excel can write thousands of rows of bare delimiters below the data.
   const lines = decodeText(bytes).split(/\r\n?|\n/);
-  const lastDataIndex = lines.findLastIndex((line) => /[^\s,;|]/.test(line));
-  const content = Buffer.from(lines.slice(0, lastDataIndex + 1).join('\n'));
+  const text = lines.slice(0, lines.findLastIndex((line) => /[^\s,;|]/.test(line)) + 1).join('\n');
+  const { delimiter, columnCount } = findLayout(text, requiredColumns);
 
-  const rows = splitRows(content, findDelimiter(content, requiredColumns), MAX_SHEET_ROW_COUNT + 1);
+  // csv-parse is several times slower on rows whose width differs from the first row's, which would
+  // be all rows below a title. So it is given a first row as wide as the header.
+  const content = Buffer.from(`${delimiter.repeat(columnCount - 1)}\n${text}`);
+  const rows = splitRows(content, delimiter, MAX_SHEET_ROW_COUNT + 2).slice(1);
   if (rows.length > MAX_SHEET_ROW_COUNT) {
     assertRowCount(rows.length);
   }

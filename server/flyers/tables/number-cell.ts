@@ -10,8 +10,8 @@ const CURRENCY_PATTERN = /^(kr\.?|dkk)|([.,:]-)?(kr\.?|dkk)?$/gi;
 /** `1.250` and `1,250` are 1250 or 1.25, depending on the writer's locale. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const PATTERN_BY_SEPARATOR = {
-  '.': /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/,
-  ',': /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?$/,
+  '.': /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?(e[+-]?\d+)?$/i,
+  ',': /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?(e[+-]?\d+)?$/i,
 };
 const SEPARATORS = ['.', ','] as const;
 const MAX_PRICE_KRONER = 1_000_000;
