@@ -1,6 +1,6 @@
 import type { ProductRule } from './types';
 
-const FIRM_CHEESE_TERMS = `danbo havarti flødehavarti gouda edam edamer tilsiter elbo maribo fynbo
+const FIRM_CHEESE_TERMS = `danbo havarti flødehavarti gouda edam edamer tilsiter elbo maribo
   samsøost cheddar cheddarost goudaost emmentaler maasdam maasdamer jarlsberg`;
 
 export const DAIRY_RULES: readonly ProductRule[] = [
@@ -24,14 +24,21 @@ export const DAIRY_RULES: readonly ProductRule[] = [
     ingredientId: 'parmesan',
   },
   {
-    terms: `ost oste mozzarella mozzarellaost topping ${FIRM_CHEESE_TERMS}`,
+    terms: `ost oste mozzarella mozarella mozzarellaost topping ${FIRM_CHEESE_TERMS}`,
     ingredientId: 'grated-cheese',
     requires: ['grated'],
     allows: ['mixed', 'seasoned'],
   },
   { terms: 'pizzatopping pizzaost gratinost ostetopping pastaost', ingredientId: 'grated-cheese' },
+  // A fresh mozzarella weighs 125 g; larger bags are grated.
   {
-    terms: 'mozzarella mozzarellaost bøffelmozzarella mozzarellakugle',
+    terms: 'mozzarella mozarella mozzarellaost',
+    ingredientId: 'grated-cheese',
+    excludes: ['fresh', 'diced', 'sliced'],
+    minPackG: 150,
+  },
+  {
+    terms: 'mozzarella mozarella mozzarellaost bøffelmozzarella minimozzarella mozzarellakugle',
     ingredientId: 'mozzarella',
   },
   { terms: 'feta fetaost salatost salattern hvidost', ingredientId: 'feta', allows: ['mixed'] },
@@ -42,12 +49,12 @@ export const DAIRY_RULES: readonly ProductRule[] = [
   {
     terms: 'ost oste',
     ingredientId: 'firm-cheese',
-    excludes: ['unknownPrefix', 'assorted'],
+    excludes: ['unknownPrefix', 'assorted', 'white'],
     minPackG: 400,
   },
   { terms: 'ricotta', ingredientId: 'ricotta' },
   { terms: 'smør', ingredientId: 'butter', allows: ['salted'], excludes: ['unknownPrefix'] },
-  { terms: 'tofu', ingredientId: 'tofu' },
-  { terms: 'havredrik', ingredientId: 'oat-drink' },
+  { terms: 'tofu', ingredientId: 'tofu', allows: ['processed'] },
+  { terms: 'havredrik', ingredientId: 'oat-drink', allows: ['processed'] },
   { terms: 'gær', ingredientId: 'yeast' },
 ];

@@ -14,7 +14,7 @@ export const FOOD_NOUNS: TermsByCategory = {
   'meat-fish': `
     vinge kølle ribs spareribs revelsben kamben stegeben ossobuco kæbe haler lever hjerter kraftben suppeben
     marvben spidsbryst rullesteg skinkesteg bryststeg porchetta krone carre spyd karbonade krebinet
-    kogestykke tatar tartar brisket burgerboost herregårdsbøf hakkebøf burgerbøf tunbøf tunsteak
+    kogestykke skank alamørbrad tatar tartar brisket burgerboost herregårdsbøf hakkebøf burgerbøf tunbøf tunsteak
     hummer krabbe krebs østers kammusling blæksprutte jomfruhummer klipfisk salsiccia secreto`,
   produce: `
     figen figner kaki kakifrugt sharon pomelo grape grapefrugt fersken ferskner nektarin kirsebær brombær
@@ -24,47 +24,46 @@ export const FOOD_NOUNS: TermsByCategory = {
     majskolbe babymajs minimajs peberrod rosmarin timian julesalat bede beder grøntsagsblanding
     grøntsagsmix rodfrugtmix broccoliblanding blomkålsblanding svampemix kålmix råkost familiemix`,
   dairy: `
-    smørbar smørbart blandingsprodukt margarine fedtstof minarine kefir ymer tykmælk koldskål kvark
+    smørbar smørbart cuisine blandingsprodukt margarine fedtstof minarine kefir ymer tykmælk koldskål kvark
     kakaomælk kaffefløde drikkeyoghurt yoghurtdrik skyrdrik skyrdrikke drikkeskyr milkshake budding mousse
     flødeskum jævner madlavningsjævner brie camembert gorgonzola danablu skimmel skimmelost roquefort
     mascarpone burrata manchego pecorino comte gruyere raclette fondue chevre rygeost smøreost smelteost
-    dessertost tapasost gedeost specialost vesterhavsost ostehaps ostebord æggehvide æggeblomme
+    dessertost tapasost gedeost specialost vesterhavsost ostehaps ostebord æggehvide æggeblomme helæg
     plantedrik sojadrik soyadrik mandeldrik risdrik proteindrik`,
   bread: `
     bolle rundstykke håndværker birkes baguette flute flutes ciabatta focaccia bagel bagels toast croissant
     croissants snegl spandauer wienerbrød wienerpekan wienerstang kanelstang julestang kringle brioche sliders
     stang skagenslapper krydderbolle naan lomper fastelavnsbolle painauchocolat surdejsstykke valnøddestykke
-    speltstykke havrestykke dej deje surdej tartelet tvebak krutoner pandekage bageri bagværk`,
+    speltstykke havrestykke dej deje surdej tartelet tvebak krutoner croutoner grissini pandekage bageri bagværk pizzabund`,
   pantry: `
-    sauce saucer sovs dressing ketchup remoulade aioli bearnaise salsa dip chutney relish marmelade syltetøj
-    gele sirup flormelis marcipan nougat krymmel kagepynt vanilje vanille kanel karry curry paprika oregano
-    kommen salt krydderi krydderimix bouillon fond sky kraftsky mysli müsli musli granola cruesli cornflakes
+    sauce saucer sovs dressing dress ketchup remoulade aioli bearnaise salsa dip chutney relish marmelade syltetøj
+    gele sirup flormelis marcipan nougat krymmel kagepynt karry curry paprika oregano
+    salt krydderi krydderimix bouillon fond sky kraftsky mysli müsli musli granola cruesli cornflakes
     morgenmad havrefras fras grød brødblanding kageblanding melblanding bagepulver husblas kakao kokos
-    pistacie pistacienød pekannød pinjekerne paranød macadamia nøddemix studenterhavre hørfrø solsikke chia
-    havre hvede rug spelt durum raps sesam trøffel asier pickles survarer jalapenos bakedbeans chilibønne
+    pistacie pistacienød pekannød pinjekerne paranød macadamia nøddemix studenterhavre hørfrø     raps sesam trøffel asier pickles survarer jalapenos bakedbeans chilibønne
     agurkesalat taco tacos skaller nutella smørepålæg pålægschokolade pulver kompot mos pure sardin ansjos
     kippers kaviar stenbiderrogn lakserogn andefedt svinefedt rørsukker perlesukker vaniljesukker
-    pizzamel rugmel speltmel kartoffelmel mandelmel majsstivelse solsikkeolie kokosolie madolie
-    babymad klemmepose klempose modermælkserstatning sødemiddel glace`,
+    pizzamel havremel majsmel rugmel speltmel kartoffelmel mandelmel majsstivelse solsikkeolie dessertkirsebær vaniljestang vaniljestænger overtræk børnemad bagemix kokosolie madolie
+    babymad klemmepose klempose modermælkserstatning sødemiddel glace glaze`,
   'cold-cuts': `
     pålæg pølse rullepølse hamburgerryg sylte pate paté rillette chorizo pepperoni serrano prosciutto parma
-    bresaola pastrami mortadella fuet salchichon charcuteri saltkød tapas carpaccio hapser spæk finker
+    bresaola pastrami mortadella fuet salchichon charcuteri pancetta guanciale kabanossi coppa saltkød tapas carpaccio hapser spæk finker
     pålægssalat tilbehørssalat italiensksalat russisksalat skagensalat wienersalat sommersalat hummus tzatziki
-    antipasti delikatesse`,
+    antipasti`,
   'ready-meals': `
     ret retter færdigret middagsret måltid menu buffet platte frokost julefrokost anretning smørrebrød stjerneskud suppe
     gryde gryderet ragout frikadelle deller kødbolle melbolle suppebolle lasagne lasagnette bolognese carbonara
-    tortellini tortelloni ravioli gnocchi cannelloni risotto paella biksemad forårsrulle springrolls gyoza dumplings
+    tortellini girasoli mezzelune cappelletti måltidssalat tortelloni ravioli gnocchi cannelloni risotto paella biksemad forårsrulle springrolls gyoza dumplings
     samosa sushi sandwich burger hamburger hotdog pølsehorn pinsa panini tærte quiche gratin frites fritter
-    pommes rösti røsti kroket kartoffelbåd kartoffelmos kartoffelsalat pastasalat coleslaw falafel wings hotwings
+    pommes rösti røsti kroket kartoffelbåd  perlekartofler ovnkartofler minutris blomkålsris burrito dimsum confit kartoffelmos kartoffelsalat pastasalat coleslaw falafel wings hotwings
     cordonbleu wellington kebab gyros fyld tarteletfyld risengrød grønlangkål guleærter omelet æggekage
     noodles ramen kopnudler bowl pops dippers sticks bites topping middagskomponent concarne fad`,
   'sweets-snacks': `
     kage æbleskive klejner pebernød brunkage vaniljekrans cookie vaffel vafler muffin muffins donut donuts brownie
-    cheesecake roulade mazarin snitte makron marengs kransekage romkugle havregrynskugle dessert risalamande fromage
+    cheesecake roulade mazarin snitte makron marengs kransekage romkugle havregrynskugle dessert risalamande alamande fromage
     tiramisu sorbet gelato islagkage isbar sodavandsis flødebolle flødebolletop konfekt praline trøfler karamel
     karameller bolche bolcher bolsje skum skumfidus slikkepind tyggegummi pastil drage dragee marcipanbrød bar
-    barer bars barre stænger snacks popcorn nachos saltstænger flæskesvær riskiks majskiks crackers julekalender
+    barer bars barre stænger snacks popcorn franskekartofler gum biscuits digestive nachos saltstænger flæskesvær riskiks majskiks crackers julekalender
     chokoladekugle marcipankugle mozartkugle påskeæg chokoladeæg marcipanæg chokoladeæske snebolde sukkerstok
-    mintstænger gifflar panettone stollen`,
+    mintstænger trees cups macarons pretzels puffs honninghjerte gifflar panettone stollen`,
 };

@@ -11,8 +11,15 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
   { terms: 'fars', ingredientId: 'minced-beef', requires: ['beef'] },
   { terms: 'fars', ingredientId: 'minced-chicken', requires: ['chicken'] },
 
+  // Frozen schnitzels are breaded, and frozen strips are cooked.
   {
-    terms: 'bryst inderfilet schnitzel schnitzler',
+    terms: 'schnitzel schnitzler',
+    ingredientId: 'chicken-breast',
+    requires: ['chicken'],
+    excludes: ['frozen'],
+  },
+  {
+    terms: 'bryst inderfilet',
     ingredientId: 'chicken-breast',
     requires: ['chicken'],
     minPackG: COLD_CUT_MAX_G,
@@ -23,9 +30,15 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
     requires: ['chicken', 'fillet'],
     minPackG: COLD_CUT_MAX_G,
   },
-  { terms: 'kød', ingredientId: 'chicken-breast', requires: ['chicken', 'diced'], minPackG: 220 },
   {
-    terms: 'lår lårmix lårsteak drumstick drumsticks',
+    terms: 'kød',
+    ingredientId: 'chicken-breast',
+    requires: ['chicken', 'diced'],
+    excludes: ['frozen'],
+    minPackG: 220,
+  },
+  {
+    terms: 'lår lårmix lårsteak lårsteaks drumstick drumsticks',
     ingredientId: 'chicken-thigh',
     requires: ['chicken'],
   },
@@ -66,9 +79,11 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
   },
   { terms: 'kotelet', ingredientId: 'pork-chop', allows: ['pork'] },
   {
-    terms: 'flæskesteg ribbensteg ribbenssteg kamsteg svinekam grisekam nakke nakkesteg nakkekam',
+    terms:
+      'flæskesteg ribbensteg ribbenssteg kamsteg svinekam grisekam kam nakke nakkesteg nakkekam',
     ingredientId: 'pork-roast',
     allows: ['pork', 'salted'],
+    excludes: ['sliced'],
     minPackG: 300,
   },
   { terms: 'stegeflæsk', ingredientId: 'pork-belly-sliced', allows: ['pork', 'salted'] },
@@ -76,7 +91,7 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
   { terms: 'kød skinke', ingredientId: 'diced-pork', requires: ['pork', 'diced'], minPackG: 280 },
 
   { terms: 'kød', ingredientId: 'diced-beef', requires: ['beef', 'diced'] },
-  { terms: 'tykkam bov skank', ingredientId: 'diced-beef', requires: ['beef'] },
+  { terms: 'tykkam bov grydesteg', ingredientId: 'diced-beef', requires: ['beef'] },
   {
     terms: 'bøf bøffer steak steaks medaljon tournedos',
     ingredientId: 'beef-steak',
@@ -104,13 +119,22 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
   { terms: 'kød', ingredientId: 'beef-roast', requires: ['beef', 'fillet'], minPackG: 400 },
 
   {
-    terms: 'kød steak steaks',
+    terms: 'kød steak steaks kotelet',
     ingredientId: 'salmon',
     requires: ['salmon'],
+    allows: ['otherFish'],
     excludes: ['sliced'],
-    minPackG: 180,
+    minPackG: 250,
   },
-  { terms: 'kød', ingredientId: 'white-fish', requires: ['whiteFish'] },
+  {
+    terms: 'kød',
+    ingredientId: 'salmon',
+    requires: ['salmon', 'fillet'],
+    allows: ['otherFish'],
+    excludes: ['sliced'],
+    minPackG: 100,
+  },
+  { terms: 'kød', ingredientId: 'white-fish', requires: ['whiteFish'], allows: ['otherFish'] },
   { terms: 'reje', ingredientId: 'prawns', allows: ['shellfish', 'cooked'] },
   { terms: 'musling', ingredientId: 'mussels' },
   { terms: 'medister medisterpølse', ingredientId: 'medister', allows: ['pork', 'seasoned'] },

@@ -5,7 +5,7 @@ export const NON_FOOD_NOUNS: TermsByCategory = {
   drinks: `
     drik drikke drikkevarer juice saft most nektar smoothie smoothies shot shots shake sodavand cola lemonade limonade tonic
     danskvand kildevand mineralvand kokosvand brus energy energidrik kombucha icetea iste kaffe kaffebønne helebønner
-    helbønne espresso latte cappuccino kaffekapsler te the tebreve øl pilsner bryg ipa ale stout cider vin vine rødvin
+    helbønne espresso latte cappuccino kapsler kaffekapsler te grønte urtete chai tebreve øl pilsner bryg ipa ale stout cider vin vine rødvin
     hvidvin rosevin portvin hedvin gløgg mousserende champagne cava prosecco cremant spumante asti brut
     chardonnay sauvignon riesling pinot merlot cabernet shiraz syrah zinfandel primitivo malbec tempranillo
     appassimento amarone ripasso barolo barbera barbaresco brunello chianti rioja reserva crianza chablis bourgogne
@@ -17,16 +17,16 @@ export const NON_FOOD_NOUNS: TermsByCategory = {
     ansigtscreme bodycreme solcreme serum maske makeup mascara foundation concealer læbestift læbepomade neglelak
     parfume edt edp hårfarve hårspray voks styling scrub skraber barberblade bleer ble bind tampon trusseindlæg
     serviet vatrondel plaster papir køkkenrulle lommetørklæde klud skuresvamp affaldspose frysepose skraldepose
-    folie film batteri vitamin kosttilskud fiskeolie kreatin elektrolyt tablet kapsler spray luftfrisker
-    toiletblok kattemad hundemad foder tørkost godbid kattegrus kattesnack hundesnack tyggeben hund kat katte
+    folie film batteri vitamin kosttilskud fiskeolie kreatin elektrolyt tablet vaskekapsler vaskepulver gummies whey dentasticks spray luftfrisker
+    toiletblok kattemad hundemad foder tørkost godbid kattegrus kattesnack hundesnack tyggeben tyggerulle fuglebold
     menuboks fuglefrø mejsebold husholdning dyremad`,
   other: `
-    led lyskæde kalenderlys bloklys kronelys fyrfadslys stearinlys duftlys adventslys lampe lygte lanterne stage
+    lyskæde lys kalenderlys bloklys kronelys fyrfadslys stearinlys duftlys adventslys lampe lygte lanterne stage
     elpære glødepære pynt ophæng dekoration figur nisse julemand kugle krans guirlande gran juletræ julestjerne
     sløjfe blomst buket roser tulipan orkide amaryllis hyacint potteplante potte skjuler krukke vase
-    blomsterløg gavesæt gavekort kalender bog bøger spil puslespil legetøj bamse dukke tusch maling garn
+    blomsterløg sætteløg læggekartofler gavesæt gavekort kalender bog bøger spil puslespil legetøj bamse dukke tusch maling garn
     strømpe sok sokker sko støvle hjemmesko bukser jeans leggings tights trøje sweater bluse shirt skjorte kjole
-    jakke frakke vest hoodie pyjamas nattøj undertøj trusser shorts boxer hue handske vanter tørklæde tøj taske
+    jakke frakke massage apparat hoodie pyjamas nattøj undertøj trusser shorts boxer hue handske vanter tørklæde tøj taske
     kuffert dyne pude sengetøj sengesæt lagen tæppe plaid håndklæde viskestykke dug måtte gardin madras
     stegepande sauterpande kasserolle kniv bestik tallerken skål krus kande flaske service redskab skærebræt
     bageform springform opbevaring kurv maskine koger kedel blender mixer rister toaster airfryer frituregryde

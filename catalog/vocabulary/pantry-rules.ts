@@ -1,6 +1,6 @@
 import { RESTRICTING_TRAITS, type ProductRule } from './types';
 
-const PRESERVED = ['canned', 'dried', 'cooked'] as const;
+const PRESERVED = ['dried', 'cooked'] as const;
 
 export const BREAD_RULES: readonly ProductRule[] = [
   { terms: 'rugbrød schwarzbrød', ingredientId: 'rye-bread', allows: ['mixed', 'cooked'] },
@@ -8,6 +8,8 @@ export const BREAD_RULES: readonly ProductRule[] = [
     terms:
       'tortilla tortillas wrap wraps tortillawraps tortillapandekage hvedetortilla hvedetortillas',
     ingredientId: 'tortilla',
+    allows: ['seasoned'],
+    minPackG: 160,
   },
   { terms: 'pita pitabrød', ingredientId: 'pita', allows: ['cooked'] },
   { terms: 'fuldkornsbrød grovbrød', ingredientId: 'wholemeal-bread' },
@@ -16,23 +18,34 @@ export const BREAD_RULES: readonly ProductRule[] = [
 ];
 
 export const PANTRY_RULES: readonly ProductRule[] = [
-  { terms: 'tun tunfisk', ingredientId: 'canned-tuna', allows: ['otherFish', 'mixed', 'canned'] },
-  { terms: 'makrel', ingredientId: 'canned-mackerel', requires: ['mixed'], allows: ['canned'] },
-  { terms: 'rogn torskerogn', ingredientId: 'cod-roe', allows: ['whiteFish', 'canned'] },
+  {
+    terms: 'tun tunfisk',
+    ingredientId: 'canned-tuna',
+    allows: ['otherFish', 'mixed'],
+    excludes: ['frozen'],
+  },
+  {
+    terms: 'makrel',
+    ingredientId: 'canned-mackerel',
+    allows: ['mixed'],
+    excludes: ['frozen', 'whole'],
+  },
+  { terms: 'rogn torskerogn', ingredientId: 'cod-roe', allows: ['whiteFish'] },
   {
     terms: 'tomat',
     ingredientId: 'canned-tomatoes',
     requires: ['chopped'],
-    allows: ['canned', 'mixed'],
+    allows: ['mixed'],
   },
   { terms: 'tomat', ingredientId: 'canned-tomatoes', requires: ['canned'] },
+  { terms: 'tomat', ingredientId: 'canned-tomatoes', requires: ['canSized'] },
   {
-    terms: 'passata polpa tomatpassata tomatpolpa tomatkonserves',
+    terms: 'passata polpa pelati tomatpassata tomatpolpa tomatkonserves',
     ingredientId: 'canned-tomatoes',
     allows: ['mixed'],
   },
   { terms: 'tomatpure tomatpuree tomatkoncentrat tomatpasta', ingredientId: 'tomato-paste' },
-  { terms: 'kokosmælk', ingredientId: 'coconut-milk', allows: ['canned'] },
+  { terms: 'kokosmælk', ingredientId: 'coconut-milk' },
   { terms: 'kikært', ingredientId: 'chickpeas', allows: PRESERVED },
   { terms: 'kidney kidneybønne rødebønner', ingredientId: 'kidney-beans', allows: PRESERVED },
   { terms: 'bønne', ingredientId: 'black-beans', requires: ['black'], allows: PRESERVED },
@@ -95,7 +108,7 @@ export const PANTRY_RULES: readonly ProductRule[] = [
   { terms: 'rosin', ingredientId: 'raisins', allows: ['dried'] },
   { terms: 'abrikos', ingredientId: 'dried-apricots', requires: ['dried'] },
   { terms: 'sveske', ingredientId: 'prunes', allows: ['dried'] },
-  { terms: 'mandel mandler mandelflage mandelsplit', ingredientId: 'almonds' },
+  { terms: 'mandel mandler mandelflage mandelsplit', ingredientId: 'almonds', minPackG: 30 },
   { terms: 'valnød valnøddekerne', ingredientId: 'walnuts' },
   { terms: 'hasselnød hasselnøddekerne hasselnøddeflage', ingredientId: 'hazelnuts' },
   { terms: 'cashew cashews cashewnød cashewkerne', ingredientId: 'cashews' },

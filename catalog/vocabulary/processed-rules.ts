@@ -14,12 +14,13 @@ export const COLD_CUT_RULES: readonly ProductRule[] = [
   { terms: 'salami spegepølse', ingredientId: 'salami', allows: ANY_VARIETY },
   { terms: 'postej leverpostej', ingredientId: 'liver-pate', allows: ANY_PORK },
   { terms: 'kød', ingredientId: 'smoked-salmon', requires: ['salmon', 'smoked'] },
-  { terms: 'sild', ingredientId: 'pickled-herring', allows: ANY_VARIETY, excludes: ['fresh'] },
+  { terms: 'sild', ingredientId: 'pickled-herring', allows: ANY_VARIETY, excludes: ['frozen'] },
 ];
 
 export const READY_MEAL_RULES: readonly ProductRule[] = [
   { terms: 'kød', ingredientId: 'breaded-fish', requires: ['breaded', 'otherFish'] },
   { terms: 'kød', ingredientId: 'breaded-fish', requires: ['breaded', 'whiteFish'] },
+  { terms: 'kartoffel kartofler', ingredientId: null, allows: ANY_VARIETY },
   { terms: 'fiskepind', ingredientId: 'breaded-fish', allows: ANY_VARIETY },
   { terms: 'nuggets', ingredientId: 'chicken-nuggets', allows: ['chicken', 'breaded'] },
   { terms: 'pizza', ingredientId: 'frozen-pizza', allows: ANY_VARIETY },

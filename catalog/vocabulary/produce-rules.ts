@@ -1,12 +1,18 @@
 import type { ProductRule } from './types';
 
 export const PRODUCE_RULES: readonly ProductRule[] = [
-  { terms: 'kartoffel kartofler', ingredientId: 'sweet-potato', requires: ['sweet'] },
+  {
+    terms: 'kartoffel kartofler',
+    ingredientId: 'sweet-potato',
+    requires: ['sweet'],
+    excludes: ['frozen'],
+  },
   { terms: 'batat sweetpotato', ingredientId: 'sweet-potato' },
   {
     terms:
-      'kartoffel kartofler aspargeskartofler ægkartofler æggeblommekartofler mandelkartofler moskartofler',
+      'kartoffel kartofler kart aspargeskartofler ægkartofler æggeblommekartofler mandelkartofler moskartofler',
     ingredientId: 'potato',
+    excludes: ['frozen', 'sliced'],
   },
   { terms: 'gulerod gulerødder karotter', ingredientId: 'carrot' },
   { terms: 'løg zittauerløg salatløg', ingredientId: 'onion' },
@@ -14,15 +20,17 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
   { terms: 'hvidløg', ingredientId: 'garlic' },
   { terms: 'porre', ingredientId: 'leek' },
   {
-    terms: 'tomat blommetomat bøftomat dadeltomat cocktailtomat tapastomat salattomat',
+    terms:
+      'tomat blommetomat bøftomat dadeltomat daddeltomat cherrytomat tomatmix cocktailtomat tapastomat salattomat',
     ingredientId: 'tomato',
-    excludes: ['chopped'],
+    excludes: ['chopped', 'canSized'],
   },
   { terms: 'agurk skoleagurk', ingredientId: 'cucumber', requires: ['fresh'] },
   { terms: 'snackagurk miniagurk', ingredientId: 'cucumber' },
   {
     terms: 'peberfrugt pebre snackpeber spidspeber rødpeber gulpeber rødepeber minipeber pebermix',
     ingredientId: 'bell-pepper',
+    excludes: ['diced'],
   },
   {
     terms: 'peber',
@@ -38,7 +46,12 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
   { terms: 'grønkål', ingredientId: 'kale' },
   { terms: 'rosenkål', ingredientId: 'brussels-sprouts' },
   { terms: 'savoykål savojkål', ingredientId: 'savoy-cabbage' },
-  { terms: 'champignon champignons portobello portobellosvamp', ingredientId: 'mushroom' },
+  {
+    terms: 'champignon champignons portobello portobellosvamp',
+    ingredientId: 'mushroom',
+    minPackG: 175,
+  },
+  { terms: 'champignon portobello', ingredientId: 'mushroom', requires: ['fresh'] },
   { terms: 'spinat', ingredientId: 'spinach' },
   {
     terms: `iceberg icebergsalat hjertesalat romaine romainesalat romanasalat hovedsalat salathoved rucola rucolasalat
@@ -86,7 +99,7 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
   { terms: 'citron', ingredientId: 'lemon' },
   { terms: 'lime limefrugt', ingredientId: 'lime', excludes: ['unknownPrefix'] },
   { terms: 'æble', ingredientId: 'apple' },
-  { terms: 'pære conferencepære', ingredientId: 'pear', excludes: ['unknownPrefix'] },
+  { terms: 'pære conferencepære gråpære', ingredientId: 'pear', excludes: ['unknownPrefix'] },
   { terms: 'banan', ingredientId: 'banana' },
   { terms: 'appelsin juiceappelsin', ingredientId: 'orange' },
   { terms: 'clementin klementin mandarin satsuma satsumas', ingredientId: 'clementine' },

@@ -17,13 +17,18 @@ function categorizeRules(
   return rules.map((rule) => ({ ...rule, category }));
 }
 
+/** Any pantry good can come in a can or a jar. */
+function allowCans(rule: ProductRule): ProductRule {
+  return { ...rule, allows: [...(rule.allows ?? []), 'canned'] };
+}
+
 /** In order of precedence. */
 export const PRODUCT_RULES: readonly CategorizedRule[] = [
   ...categorizeRules('meat-fish', MEAT_FISH_RULES),
   ...categorizeRules('produce', PRODUCE_RULES),
   ...categorizeRules('dairy', DAIRY_RULES),
   ...categorizeRules('bread', BREAD_RULES),
-  ...categorizeRules('pantry', PANTRY_RULES),
+  ...categorizeRules('pantry', PANTRY_RULES.map(allowCans)),
   ...categorizeRules('cold-cuts', COLD_CUT_RULES),
   ...categorizeRules('ready-meals', READY_MEAL_RULES),
   ...categorizeRules('sweets-snacks', SWEET_RULES),

@@ -41,6 +41,9 @@ export type Trait =
   | 'sweet'
   | 'plain'
   | 'fresh'
+  | 'frozen'
+  | 'canSized'
+  | 'forPets'
   | 'assorted'
   | 'unknownPrefix';
 

@@ -12,7 +12,7 @@ import {
   parsePreviousPriceOre,
   parsePurchaseLimit,
 } from './parsing/purchase-terms';
-import { collapseWhitespace, readRowFacts, type RowFacts } from './parsing/row-facts';
+import { readRowFacts, type RowFacts } from './parsing/row-facts';
 import { parseValidity } from './parsing/validity';
 
 type PriceTerms = Pick<
@@ -75,7 +75,7 @@ function createProductOffers(facts: RowFacts, weekId: string, products: ProductM
       sourceId: row.sourceId,
       storeId: row.storeId,
       weekId,
-      productName: collapseWhitespace(row.heading),
+      productName: row.heading.replace(/\s+/g, ' '),
       ingredientId,
       category,
       ...terms,

@@ -1,3 +1,4 @@
+import { TREATMENT_TRAITS } from '@sparegryde/catalog/vocabulary/types';
 import { splitCompound } from './compounds';
 import { lexicon, normalizeText } from './lexicon';
 
@@ -11,10 +12,10 @@ export interface Alternative {
 export const PREPOSITIONS = new Set(['med', 'm', 'i', 'på', 'af', 'fra', 'til', 'uden', 'u']);
 
 const MAX_TERM_WORD_COUNT = 3;
-const SEPARATOR_PATTERN = /,(?!\d)|;|\s(?:eller|el\.|ell\.|samt)\s|\.\s(?=-\p{L})/u;
-/** Keeps a hyphen that marks an elision: "okse-" and "-inderfilet". */
+const SEPARATOR_PATTERN = /,(?!\d)|;|\s(?:eller|el\.|ell\.|samt)\s|\.\s(?=-\p{L})|\s[-–]\s/u;
+/** Keeps a hyphen that marks an elision: "okse-" and "-inderfilet". "45+" marks a cheese. */
 const WORD_PATTERN =
-  /(?:(?<![\p{L}\d])-)?[\p{L}\d]*\p{L}[\p{L}\d]*(?:-(?![\p{L}\d]|\s*(?:og\s|&|\/)))?|1664/gu;
+  /(?:(?<![\p{L}\d])-)?[\p{L}\d]*\p{L}[\p{L}\d]*(?:-(?![\p{L}\d]|\s*(?:og\s|&|\/)))?|1664|\d\d\+/gu;
 
 /** Joins adjacent words that the vocabulary lists as one term, such as "creme fraiche". */
 function joinTerms(words: string[]): string[] {
@@ -34,6 +35,19 @@ function joinTerms(words: string[]): string[] {
 function findMainWord(words: string[] = []): string {
   const prepositionIndex = words.findIndex((word) => PREPOSITIONS.has(word));
   return words.at(prepositionIndex > 0 ? prepositionIndex - 1 : -1) ?? '';
+}
+
+/** Returns the words from the first preposition on, when it introduces a form: "i tern". */
+function listComplementWords(words: string[] = []): string[] {
+  const prepositionIndex = words.findIndex((word) => PREPOSITIONS.has(word));
+  return words[prepositionIndex] === 'i' ? words.slice(prepositionIndex) : [];
+}
+
+/** True for a word such as "varmrøget", which completes the "kold-" before it. */
+function isCompoundTreatment(word: string): boolean {
+  const morphemes = splitCompound(word);
+  const traits = morphemes.at(-1)?.lexeme.traits ?? [];
+  return morphemes.length > 1 && TREATMENT_TRAITS.some((trait) => traits.includes(trait));
 }
 
 /** Completes "rød-" from "spidskål", and "okse-" from "hønsekødssuppe". */
@@ -61,18 +75,34 @@ function completeBeginning(fragment: string, previousWord: string): string {
   return (firstKnownMorpheme?.text ?? '') + fragment;
 }
 
+export function hasConjunction(text: string): boolean {
+  return /\s(?:eller|ell?\.|samt|og)\s/i.test(text);
+}
+
 export function splitAlternatives(text: string): Alternative[] {
   const alternatives = normalizeText(text)
     .replace(/\bmed(?: eller |\/)uden\b|\bm\/u\b/g, 'uden')
+    .replace(/ -(?=,| eller | og )/g, '-')
     .split(SEPARATOR_PATTERN)
     .map((part) => ({ text: part, words: joinTerms(part.match(WORD_PATTERN) ?? []) }))
     .filter(({ words }) => words.length > 0);
 
   for (const [index, alternative] of [...alternatives.entries()].reverse()) {
-    const nextWord = findMainWord(alternatives[index + 1]?.words).replace(/^-/, '');
-    alternative.words = alternative.words.map((word) =>
-      word.endsWith('-') ? completeEnding(word.slice(0, -1), nextWord) : word,
+    const nextWords = alternatives[index + 1]?.words;
+    const nextWord = (nextWords?.find(isCompoundTreatment) ?? findMainWord(nextWords)).replace(
+      /^-/,
+      '',
     );
+    // An elided ending takes the rest of the next name with it: "okse- eller grisekød i tern".
+    const sharedWords = alternative.words.at(-1)?.endsWith('-')
+      ? listComplementWords(nextWords)
+      : [];
+    alternative.words = [
+      ...alternative.words.map((word) =>
+        word.endsWith('-') ? completeEnding(word.slice(0, -1), nextWord) : word,
+      ),
+      ...sharedWords,
+    ];
   }
   for (const [index, alternative] of alternatives.entries()) {
     const previousWord = findMainWord(alternatives[index - 1]?.words);

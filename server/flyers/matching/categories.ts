@@ -30,3 +30,8 @@ export function categorizeTreatedFood(
 export function isNonFood(category: OfferCategory | undefined): boolean {
   return category === 'household' || category === 'other';
 }
+
+/** Goods of these categories are named after fruit that only flavours them. */
+export function isFlavouredCategory(category: OfferCategory | undefined): boolean {
+  return category === 'dairy' || category === 'sweets-snacks' || category === 'drinks';
+}

@@ -39,7 +39,7 @@ export function splitCompound(word: string): Morpheme[] {
     if (prefixMorphemes.length > 0) {
       return [...prefixMorphemes, { text, lexeme }];
     }
-    if (text.length >= MIN_FREE_TERM_LENGTH && prefix.length > 1) {
+    if ((text.length >= MIN_FREE_TERM_LENGTH || lexeme.isDistinctive) && prefix.length > 1) {
       return [
         { text: prefix, lexeme: UNKNOWN_PREFIX },
         { text, lexeme },

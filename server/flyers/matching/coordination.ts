@@ -8,16 +8,12 @@ import {
 import isEqual from 'lodash/isEqual.js';
 import { splitAlternatives } from './alternatives';
 import { lexicon } from './lexicon';
-import { parsePhrase, selectTraits, type Phrase } from './phrase';
+import { addTraits, parsePhrase, selectTraits, type Phrase } from './phrase';
 
 const IMPLIED_HEAD = lexicon.get(IMPLIED_HEAD_TERM);
 
 function getSpecies(phrase: Phrase | undefined): Trait[] {
   return selectTraits(phrase?.traits ?? [], SPECIES_TRAITS);
-}
-
-function addTraits(phrase: Phrase, traits: readonly Trait[]): void {
-  traits.forEach((trait) => phrase.traits.add(trait));
 }
 
 /** "Hel kylling eller brystfilet" and "nakkefilet eller mørbrad af gris" name the species once. */
@@ -37,16 +33,20 @@ function inheritSpecies(phrase: Phrase, previous: Phrase | undefined, following:
 
 /** "Hakket okse eller kylling" and "syltede rødbeder eller rødkål" name the treatment once. */
 function inheritAdjectives(phrase: Phrase, previous: Phrase): void {
-  if (phrase.head?.category !== previous.head?.category) {
+  const sharesSpecies = getSpecies(phrase).some((species) => previous.traits.has(species));
+  if (phrase.head?.category !== previous.head?.category && !sharesSpecies) {
     return;
   }
   if (selectTraits(phrase.traits, FORM_TRAITS).length === 0 && !phrase.traits.has('fresh')) {
     addTraits(phrase, selectTraits(previous.traits, ['chopped', 'grated']));
   }
-  if (phrase.wordCount === 1 && isEqual(getSpecies(phrase), getSpecies(previous))) {
+  if (phrase.wordCount > 1) {
+    return;
+  }
+  phrase.brand ??= previous.brand;
+  if (isEqual(getSpecies(phrase), getSpecies(previous))) {
     phrase.adjectiveTraits = selectTraits(previous.adjectiveTraits, TREATMENT_TRAITS);
     addTraits(phrase, phrase.adjectiveTraits);
-    phrase.brand ??= previous.brand;
   }
 }
 
@@ -78,6 +78,17 @@ export function parseProducts(text: string, contextSpecies: readonly Trait[] = [
   const products: Phrase[] = [];
   for (const [index, phrase] of phrases.entries()) {
     const previous = products.at(-1);
+    const isPlainVariety =
+      previous && !phrase.head && phrase.wordCount === 1 && phrase.traits.has('plain');
+    if (isPlainVariety) {
+      // "Skyr vanilje eller naturel" offers the plain variety of the same product.
+      products.push({
+        ...phrase,
+        head: previous.head,
+        traits: new Set([...getSpecies(previous), 'plain']),
+      });
+      continue;
+    }
     inheritSpecies(phrase, previous, phrases.slice(index + 1));
     const isCut = phrase.head
       ? phrase.head.category === 'meat-fish'

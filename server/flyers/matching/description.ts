@@ -1,16 +1,30 @@
-import {
-  RESTRICTING_TRAITS,
-  SPECIES_TRAITS,
-  TREATMENT_TRAITS,
-  type Trait,
-} from '@sparegryde/catalog/vocabulary/types';
-import { splitAlternatives } from './alternatives';
+import { SPECIES_TRAITS, TREATMENT_TRAITS, type Trait } from '@sparegryde/catalog/vocabulary/types';
+import type { OfferCategory } from '@sparegryde/domain/schemas/offer';
+import { hasConjunction, splitAlternatives } from './alternatives';
+import { isFlavouredCategory } from './categories';
 import { parseProducts } from './coordination';
+import type { Lexeme } from './lexicon';
 import { parsePhrase, selectTraits, type Phrase } from './phrase';
-import { resolveProduct, type Product, type ProductContext } from './resolve-product';
+import type { ProductContext } from './product-context';
+import { resolveProduct, type Product } from './resolve-product';
 
 /** A longer name is advertising prose, which mentions foods that are not on offer. */
 const MAX_NAME_WORD_COUNT = 5;
+const MAX_VARIETY_LIST_WORD_COUNT = 10;
+const FLAVOUR_CATEGORIES = new Set<OfferCategory | undefined>([
+  'produce',
+  'pantry',
+  'sweets-snacks',
+]);
+const MAX_ADJECTIVE_COUNT = 4;
+/** The traits that a description can add, by the category of the product. */
+const VARIETY_TRAITS: Partial<Record<OfferCategory, readonly Trait[]>> = {
+  'meat-fish': [...SPECIES_TRAITS, 'seasoned', 'smoked', 'cooked', 'breaded', 'processed'],
+  produce: ['pickled', 'dried', 'canned', 'cooked'],
+  dairy: ['grated', 'processed'],
+  bread: ['processed'],
+  pantry: ['salted', 'cooked', 'processed'],
+};
 const SENTENCE_SEPARATOR_PATTERN = /(?<!\b(?:f|eks|el|ca|alm|bl|a))\.(?!\d)|[\n:!•]/i;
 
 function splitSentences(description: string): string[] {
@@ -19,34 +33,78 @@ function splitSentences(description: string): string[] {
     .filter((sentence) => /\p{L}{2}/u.test(sentence));
 }
 
-function isFlavour({ head }: Phrase): boolean {
-  return head !== undefined && ['produce', 'pantry', 'sweets-snacks'].includes(head.category ?? '');
+/** True when `variety` names another food, as "Jordbær" does under "Skyr". */
+function namesFlavour(variety: Phrase, product: Product): boolean {
+  const isOtherFood = (noun: Lexeme | undefined): boolean =>
+    noun !== undefined &&
+    !noun.isGeneric &&
+    FLAVOUR_CATEGORIES.has(noun.category) &&
+    noun.rules.every(({ ingredientId }) => ingredientId !== product.ingredientId);
+  if (product.category === 'pantry') {
+    const nouns =
+      variety.head?.category === 'pantry'
+        ? variety.modifierNouns
+        : [variety.head, ...variety.modifierNouns];
+    return nouns.some(isOtherFood);
+  }
+  return (
+    product.category === 'dairy' &&
+    (isOtherFood(variety.head) || (variety.wordCount > 0 && variety.traits.has('mixed')))
+  );
 }
 
-/** Returns the traits that a list of varieties gives to `product`: "Marineret", "Af kalv". */
-export function readVarietyTraits(description: string, product: Product): Trait[] {
-  return splitSentences(description).flatMap((sentence): Trait[] => {
-    const varieties = splitAlternatives(sentence).map(parsePhrase);
-    const [first] = varieties;
-    if (!first || sentence.split(' ').length > 2 * MAX_NAME_WORD_COUNT) {
-      return [];
-    }
-    if (varieties.some(({ traits }) => traits.has('plain'))) {
-      return ['plain'];
-    }
-    if (product.category === 'dairy' && varieties.every(isFlavour)) {
-      return ['mixed'];
-    }
-    const isAdjectiveList = varieties.every(({ head, wordCount }) => !head && wordCount <= 2);
-    const relevantTraits =
-      product.category === 'meat-fish'
-        ? RESTRICTING_TRAITS
-        : (['pickled', 'dried', 'canned'] as const);
-    return selectTraits(first.traits, relevantTraits).filter(
-      (trait) =>
-        isAdjectiveList && trait !== 'mixed' && varieties.every(({ traits }) => traits.has(trait)),
-    );
-  });
+/** True when `variety` names what a fruit flavours, as "Yoghurt" does under "Jordbær". */
+function namesFlavouredFood(
+  { head, brand }: Phrase,
+  product: Product,
+  context: ProductContext,
+): boolean {
+  const category = (head ?? brand)?.category;
+  return (
+    product.category === 'produce' &&
+    !context.isGreengrocery &&
+    (category === 'pantry' || isFlavouredCategory(category))
+  );
+}
+
+function readSentenceTraits(
+  varieties: Phrase[],
+  product: Product,
+  context: ProductContext,
+): Trait[] {
+  if (varieties.some(({ traits }) => traits.has('plain'))) {
+    return ['plain'];
+  }
+  if (
+    varieties.every(
+      (variety) => namesFlavour(variety, product) || namesFlavouredFood(variety, product, context),
+    )
+  ) {
+    return ['mixed'];
+  }
+  if (
+    varieties.some(
+      ({ head, wordCount }) => wordCount > MAX_ADJECTIVE_COUNT || (head && wordCount > 0),
+    )
+  ) {
+    return [];
+  }
+  const relevantTraits = (product.category && VARIETY_TRAITS[product.category]) ?? [];
+  return relevantTraits.filter((trait) => varieties.every(({ traits }) => traits.has(trait)));
+}
+
+/** Returns the traits that every variety in `description` has: "Marineret", "Af kalv". */
+export function readVarietyTraits(
+  description: string,
+  product: Product,
+  context: ProductContext,
+): Trait[] {
+  return splitSentences(description)
+    .filter((sentence) => sentence.split(' ').length <= MAX_VARIETY_LIST_WORD_COUNT)
+    .map((sentence) => (hasConjunction(sentence) ? sentence : sentence.replaceAll(', ', ' ')))
+    .map((sentence) => splitAlternatives(sentence).map(parsePhrase))
+    .filter((varieties) => varieties.length > 0)
+    .flatMap((varieties) => readSentenceTraits(varieties, product, context));
 }
 
 /** Returns the products that `description` lists under `heading`. */

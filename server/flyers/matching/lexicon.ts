@@ -3,6 +3,7 @@ import { FOOD_NOUNS, GENERIC_NOUNS } from '@sparegryde/catalog/vocabulary/food-n
 import { NON_FOOD_NOUNS } from '@sparegryde/catalog/vocabulary/non-food-nouns';
 import { PRODUCT_RULES, type CategorizedRule } from '@sparegryde/catalog/vocabulary/product-rules';
 import {
+  DISTINCTIVE_SHORT_TERMS,
   NEUTRAL_TERMS,
   QUALIFIERS,
   SPECIES_NEUTRAL_CUTS,
@@ -20,6 +21,8 @@ export interface Lexeme {
   isBrand?: boolean;
   isGeneric?: boolean;
   isSpeciesNeutral?: boolean;
+  /** True for a short term that may follow an unknown first part. */
+  isDistinctive?: boolean;
 }
 
 /** Shorter terms occur inside unrelated words ("pris", "frost"), so they get stricter treatment. */
@@ -81,6 +84,8 @@ function buildLexicon(): Map<string, Lexeme> {
     getLexemes(terms).forEach((lexeme) => lexeme.traits.push(trait as Trait));
   }
   getLexemes(SPECIES_NEUTRAL_CUTS).forEach((lexeme) => (lexeme.isSpeciesNeutral = true));
+
+  getLexemes(DISTINCTIVE_SHORT_TERMS).forEach((lexeme) => (lexeme.isDistinctive = true));
 
   const inflectedEntries = [...lexemes]
     .filter(([, lexeme]) => !lexeme.isBrand)

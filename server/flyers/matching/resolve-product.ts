@@ -3,13 +3,7 @@ import { RESTRICTING_TRAITS, type Trait } from '@sparegryde/catalog/vocabulary/t
 import type { OfferCategory } from '@sparegryde/domain/schemas/offer';
 import { categorizeTreatedFood, isNonFood } from './categories';
 import { selectTraits, type Phrase } from './phrase';
-
-/** What the rest of the row says about a product. */
-export interface ProductContext {
-  traits: readonly Trait[];
-  /** The largest pack of the row, when it is stated by weight. */
-  maxPackG?: number;
-}
+import type { ProductContext } from './product-context';
 
 export interface Product {
   phrase: Phrase;
@@ -41,10 +35,18 @@ function fitsRule(rule: CategorizedRule, phrase: Phrase, context: ProductContext
 
 export function resolveProduct(phrase: Phrase, context: ProductContext): Product {
   const { brand, head = brand } = phrase;
+  if (phrase.traits.has('forPets')) {
+    return { phrase, ingredientId: null, category: 'household' };
+  }
   if (!head?.category) {
     return { phrase, ingredientId: null };
   }
-  const rule = head.rules.find((candidate) => fitsRule(candidate, phrase, context));
+  // A brand can say which kind a generic noun means: "Klovborg ost".
+  const rules =
+    head.isGeneric && !phrase.traits.has('unknownPrefix')
+      ? [...head.rules, ...(brand?.rules ?? [])]
+      : head.rules;
+  const rule = rules.find((candidate) => fitsRule(candidate, phrase, context));
   const category = rule?.category ?? categorizeTreatedFood(head.category, phrase.traits);
   if (
     brand &&

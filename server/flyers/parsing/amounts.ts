@@ -4,7 +4,7 @@ import { convertKronerToOre } from '@sparegryde/domain/money';
 export const NUMBER_SOURCE = String.raw`(?:[1-9]\d{0,2}\.\d{3}(?:,\d{1,2})?(?!\d)|\d{1,6}(?:[.,]\d{1,3})?(?!\d))`;
 
 /** Regular-expression source that captures a number unless it is a size, a count or a percentage. */
-export const PRICE_SOURCE = String.raw`(?<![\d.,])(${NUMBER_SOURCE})(?![.,/]\d|(?:-[\d.,]+)? ?(?:%|x ?\d|(?:k?g|[mcd]?l|liter|stk|pk|pakker?|poser?)\b(?!.?.?pris)))`;
+export const PRICE_SOURCE = String.raw`(?<![\d.,])(${NUMBER_SOURCE})(?![.,/]\d|(?:-[\d.,]+)? ?(?:%|x ?\d|(?:k?g|[mcd]?l|liter|stk|pk|pakker?|poser?)(?![a-zæøå])(?!.?.?pris)))`;
 
 /** Parses a match of `NUMBER_SOURCE`. A period before three digits is a thousands separator. */
 export function parseNumber(text: string): number {

@@ -1,7 +1,8 @@
 import { roundOre } from '@sparegryde/domain/money';
 import { findPriceOre, PRICE_SOURCE } from './amounts';
 import { listCandidateSizes, type RowFacts } from './row-facts';
-import { matchesUnitPrice } from './unit-prices';
+import type { Size } from './sizes';
+import { matchesUnitPrice, type UnitPrice } from './unit-prices';
 
 /** A row has an ordinary price, a loyalty price or both. */
 export interface RowPrices {
@@ -16,7 +17,7 @@ const MIN_LOYALTY_PRICE_RATIO = 0.25;
 
 const PRICE_LABEL_SOURCE = String.raw`(?:\+ ?pris|plus ?pris|(?<!ikke.)medlems ?pris|app-?pris)`;
 const MARKER_PATTERN = new RegExp(
-  String.raw`${PRICE_LABEL_SOURCE}|(?:gælder )?(?:kun )?med (?:lidl plus|netto ?\+|(?:\S+ ){0,2}\S*app(?:en)?\b)|` +
+  String.raw`${PRICE_LABEL_SOURCE}|(?:gælder )?(?:kun )?med (?:lidl plus|netto ?\+|(?:\S+ ){0,2}\S*appen\b)|kun med (?:\S+ ){0,2}\S*app\b|` +
     String.raw`(?:pris )?uden lidl plus|(?:lidl|bilka|føtex) plus|netto ?\+|medlems ?(?:rabat|køb|tilbud)|` +
     String.raw`(?:pris )?(?:for )?ikke.medlem|(?:kun )?for medlemmer`,
   'i',
@@ -51,7 +52,7 @@ function isLoyaltyPriceOf(ordinaryPriceOre: number, priceOre: number | undefined
 function deriveLoyaltyPriceOre(facts: RowFacts, isMarked: boolean): number | undefined {
   const { row, fieldSize, unitPrices } = facts;
   const sizes = listCandidateSizes(facts);
-  const findSize = (unitPrice: (typeof unitPrices)[number]): (typeof sizes)[number] | undefined =>
+  const findSize = (unitPrice: UnitPrice): Size | undefined =>
     sizes.find((size) => matchesUnitPrice(size, row.priceOre, unitPrice));
   const confirmedSize = unitPrices.map(findSize).find((size) => size !== undefined);
   // Without a marker, only a second unit price for a confirmed size proves a second price.

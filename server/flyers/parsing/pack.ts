@@ -1,8 +1,9 @@
 import type { Ingredient } from '@sparegryde/domain/schemas/ingredient';
+import compact from 'lodash/compact.js';
 import minBy from 'lodash/minBy.js';
 import type { RowPrices } from './loyalty-prices';
 import { listCandidateSizes, type RowFacts } from './row-facts';
-import { createSize, isSinglePiece, type Size } from './sizes';
+import { createSize, type Size } from './sizes';
 import { matchesUnitPrice, type UnitPrice } from './unit-prices';
 
 export interface Pack {
@@ -23,6 +24,7 @@ type SizeCheck = Omit<Pack, 'soldByWeight'>;
 const HALF_KILOGRAM_G = 500;
 const RATE_PATTERN = /\bpr\.? ?(?:(?:½|1\/2|0[.,]5) ?kg|\d{3} ?g\b)|vej.selv|løs ?vægt/i;
 const KILOGRAM_RATE_PATTERN = /(?<!\d )\bpr\.? ?kg\b(?![.:]? ?(?:\d|ma|v\/))/i;
+const MULTI_BUY_PATTERN = /v\/ ?merkøb/i;
 const CONTAINER_PATTERN = /\b(?:bundt|bdt|bakke|pose|net|kasse|pakke|spand|kurv)\b/i;
 
 /** Replaces the fields' `1 pcs` by a size from the text, in the unit that suits `ingredient`. */
@@ -40,55 +42,66 @@ function findUnstatedSize(facts: RowFacts, ingredient?: Ingredient): Size | unde
   );
 }
 
-function checkSize(facts: RowFacts, prices: RowPrices, size: Size): SizeCheck {
-  const { row, unitPrices } = facts;
-  const pricesOre = [prices.ordinaryPriceOre, prices.loyaltyPriceOre].filter(
-    (priceOre) => priceOre !== undefined,
-  );
-  // A price per piece often repeats the pack price, so it checks only sizes in pieces.
-  const relevantUnitPrices = unitPrices.filter(({ unit }) => unit === size.unit);
-  const isConfirmedBy = (candidate: Size, unitPrice: UnitPrice): boolean =>
-    pricesOre.some((priceOre) => matchesUnitPrice(candidate, priceOre, unitPrice));
-  const isConfirmed = (candidate: Size): boolean =>
-    relevantUnitPrices.some((unitPrice) => isConfirmedBy(candidate, unitPrice));
-
+/** True when `unitPrice` belongs to a larger variant of the row's size range. */
+function matchesSizeRange({ row, fieldSize }: RowFacts, unitPrice: UnitPrice): boolean {
   const upperBound = createSize(row.pieceCount * row.sizeTo, row.unit);
-  const isWithinRange = relevantUnitPrices.some(({ rateOre, unit }) => {
-    const impliedAmount = row.priceOre / rateOre;
-    return (
-      unit === upperBound.unit && impliedAmount >= size.amount && impliedAmount <= upperBound.amount
+  const impliedAmount = row.priceOre / unitPrice.rateOre;
+  const isInsideRange = impliedAmount > fieldSize.amount && impliedAmount < upperBound.amount;
+  return (
+    (unitPrice.unit === upperBound.unit && isInsideRange) ||
+    matchesUnitPrice(upperBound, row.priceOre, unitPrice)
+  );
+}
+
+/** Checks `size` against the printed unit price, and corrects it when another size fits. */
+function checkSize(facts: RowFacts, prices: RowPrices, size: Size): SizeCheck {
+  // A price per piece often repeats the pack price, so it checks only sizes in pieces.
+  const unitPrices = facts.unitPrices.filter(({ unit }) => unit === size.unit);
+  const pricesOre = compact([prices.ordinaryPriceOre, prices.loyaltyPriceOre]);
+  const isConfirmed = (candidate: Size): boolean =>
+    unitPrices.some((unitPrice) =>
+      pricesOre.some((priceOre) => matchesUnitPrice(candidate, priceOre, unitPrice)),
     );
-  });
   if (
-    relevantUnitPrices.length === 0 ||
+    unitPrices.length === 0 ||
     isConfirmed(size) ||
-    isWithinRange ||
-    isConfirmed(upperBound)
+    unitPrices.some((unitPrice) => matchesSizeRange(facts, unitPrice))
   ) {
     return { size, isDoubtful: false };
   }
   const correctedSize = listCandidateSizes(facts).find(isConfirmed);
-  return { size: correctedSize ?? size, isDoubtful: !correctedSize };
+  const hasMultiBuyUnitPrice = facts.row.pieceCount === 1 && MULTI_BUY_PATTERN.test(facts.text);
+  return { size: correctedSize ?? size, isDoubtful: !correctedSize && !hasMultiBuyUnitPrice };
+}
+
+/** True for goods that shops sell by count, where "1 pcs" can mean one fruit and not one pack. */
+function isSoldByCount({ aisle, regularPack, gramsPerPiece }: Ingredient): boolean {
+  return gramsPerPiece !== undefined && (aisle === 'produce' || regularPack.unit === 'pcs');
 }
 
 function resolveSize(facts: RowFacts, prices: RowPrices, product: PackProduct): SizeCheck {
-  const { fieldSize, text, textSizes } = facts;
+  const { row, fieldSize, text, textSizes } = facts;
   const { ingredient, statedSize } = product;
   if (statedSize) {
     return { size: statedSize, isDoubtful: false };
   }
-  const isCountOfPacks =
-    fieldSize.unit === 'pcs' && ingredient !== undefined && ingredient.gramsPerPiece === undefined;
-  if (!isSinglePiece(fieldSize) && !isCountOfPacks) {
+  const isCounted = !ingredient || isSoldByCount(ingredient);
+  if (fieldSize.unit !== 'pcs' || (isCounted && row.pieceCount * row.sizeTo > 1)) {
     return checkSize(facts, prices, fieldSize);
   }
   const unstatedSize = findUnstatedSize(facts, ingredient);
   if (unstatedSize) {
     return checkSize(facts, prices, unstatedSize);
   }
-  const isContainer = CONTAINER_PATTERN.test(text) && ingredient?.regularPack.packSize !== 1;
-  const isUnknown = isContainer || textSizes.length > 0;
-  return { size: fieldSize, isDoubtful: ingredient !== undefined && isUnknown };
+  const isOneItem =
+    isCounted &&
+    ingredient?.aisle === 'produce' &&
+    textSizes.length === 0 &&
+    !CONTAINER_PATTERN.test(text);
+  return {
+    size: fieldSize,
+    isDoubtful: ingredient !== undefined && !isOneItem && row.sizeFrom === 1,
+  };
 }
 
 function isSoldByWeight(facts: RowFacts, size: Size, ingredient?: Ingredient): boolean {

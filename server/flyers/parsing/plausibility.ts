@@ -4,7 +4,9 @@ import type { Size } from './sizes';
 
 /** Bounds for the offer's price per gram, as multiples of the regular price per gram. */
 const MIN_PRICE_RATIO = 0.2;
-const MAX_PRICE_RATIO = 6;
+const MAX_PRICE_RATIO = 10;
+/** Frozen vegetables and berries cost a small fraction of the fresh ones in the catalog. */
+const MIN_PRODUCE_PRICE_RATIO = 0.08;
 
 /** False when `size` has no weight for `ingredient`, or `priceOre` is far from the regular price. */
 export function isPlausiblePrice(ingredient: Ingredient, size: Size, priceOre: number): boolean {
@@ -16,5 +18,6 @@ export function isPlausiblePrice(ingredient: Ingredient, size: Size, priceOre: n
   const regularRateOre =
     regularPack.priceOre / convertToGrams(ingredient, regularPack.packSize, regularPack.unit);
   const priceRatio = priceOre / (size.amount * gramsPerUnit) / regularRateOre;
-  return priceRatio >= MIN_PRICE_RATIO && priceRatio <= MAX_PRICE_RATIO;
+  const minPriceRatio = ingredient.aisle === 'produce' ? MIN_PRODUCE_PRICE_RATIO : MIN_PRICE_RATIO;
+  return priceRatio >= minPriceRatio && priceRatio <= MAX_PRICE_RATIO;
 }

@@ -9,7 +9,7 @@ const EXCESS_PRICE_PATTERN = new RegExp(
   'iu',
 );
 const CONDITION_PATTERN =
-  /\bkupon|ved (?:samtidigt? )?køb (?:på|for|over)|ved køb af (?:min|varer|andre|øvrige)|når du (?:køber|handler) for|min(?:imums|\. )køb|(?:gælder|kun) (?:mellem|fra|efter) kl\b/i;
+  /\bkupon|ved (?:samtidigt? )?køb (?:på|for|over)|ved køb af (?:min|varer|andre|øvrige)|når du (?:køber|handler) for|min(?:imums|\. )køb|(?:gælder|kun) (?:mellem|fra|efter) kl\b|billigste gratis|\bta.? \d for \d\b(?![,.:])/i;
 const REQUIRED_COUNT_PATTERN = /pris(?:en gælder)?(?: kun)? ved køb af (\d+)/i;
 const NORMAL_PRICE_RANGE_PATTERN = /(?:normal|før-?)pris op til/i;
 
@@ -28,7 +28,7 @@ export function parsePurchaseLimit({ row, text }: RowFacts): PurchaseLimit | nul
 /** True when the price needs a coupon, a minimum spend, other goods or a time of day. */
 export function hasPriceCondition({ row, text }: RowFacts): boolean {
   const requiredCount = Number(REQUIRED_COUNT_PATTERN.exec(text)?.[1] ?? 0);
-  return CONDITION_PATTERN.test(text) || requiredCount > row.pieceCount;
+  return CONDITION_PATTERN.test(`${row.heading} ${text}`) || requiredCount > row.pieceCount;
 }
 
 /**

@@ -7,24 +7,27 @@ export interface RowFacts {
   row: FlyerRow;
   /** The description on one line. */
   text: string;
+  /** The description up to its first unit price, with line breaks. Advertising prose follows it. */
+  productText: string;
   /** The size that the fields state: `pieceCount` times the lower bound. */
   fieldSize: Size;
   textSizes: Size[];
   unitPrices: UnitPrice[];
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 export function readRowFacts(row: FlyerRow): RowFacts {
-  const text = collapseWhitespace(row.description);
+  const lines = row.description
+    .trim()
+    .replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
+  const text = lines.replaceAll('\n', ' ');
+  const unitPrices = findUnitPrices(text);
   return {
     row,
     text,
+    productText: lines.slice(0, unitPrices[0]?.index),
     fieldSize: createSize(row.pieceCount * Math.min(row.sizeFrom, row.sizeTo), row.unit),
     textSizes: [...findSizes(text), ...findSizes(row.heading)],
-    unitPrices: findUnitPrices(text),
+    unitPrices,
   };
 }
 

@@ -24,7 +24,7 @@ const PIECE_SIZE: Size = { amount: 1, unit: 'pcs' };
 const SIZE_PATTERN = new RegExp(
   String.raw`(?<![\d.,/]\d?|flere end |ma(?:x|ks)\.? )(?:(\d{1,2})(?:-\d+)? ?[x×] ?)?` +
     String.raw`(½|1/2|${NUMBER_SOURCE})(?: ?[-–/] ?${NUMBER_SOURCE})? ?` +
-    String.raw`(${Object.keys(UNIT_SIZES).join('|')}|stk)\b(?!.?.?pris| protein)`,
+    String.raw`(${Object.keys(UNIT_SIZES).join('|')}|stk)(?![a-zæøåé])(?!.?.?pris| protein)`,
   'gi',
 );
 
