@@ -5,6 +5,7 @@ import { listAddressSchema, shoppingListSchema } from '../schemas/shopping-list'
 import { defineEndpoint } from './endpoint';
 
 export const MAX_CHANGES_PER_REQUEST = 50;
+export const POLL_INTERVAL_MS = 3000;
 
 // Both endpoints fail with `membership-required` unless `householdId` is the caller's household.
 

@@ -1,8 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
-import sumBy from 'lodash/sumBy.js';
 import type { IngredientAmount, ShoppingList, StoredShoppingList } from '../schemas/shopping-list';
 import { addWeeks } from '../week';
-import { listActiveEntries, listOwnItems } from './entries';
+import { listOwnItems } from './entries';
 import { listNeeds } from './needs';
 
 /** Less than this is not worth offering as "already have". */
@@ -10,15 +9,12 @@ const MIN_LEFTOVER_GRAMS = 20;
 
 /** Returns what remains of the dry goods that were ticked or at home, once the week is cooked. */
 function listLeftovers(list: ShoppingList): IngredientAmount[] {
-  const ticks = listActiveEntries(list.entries, 'tick');
   return listNeeds(list)
     .filter(({ ingredient }) => ingredient.isShelfStable && !ingredient.isStaple)
-    .map(({ ingredient, grams, atHomeGrams }) => {
-      const tickedGrams = sumBy(ticks, ({ value }) =>
-        value.ingredientId === ingredient.id ? value.purchasedGrams : 0,
-      );
-      return { ingredientId: ingredient.id, grams: Math.round(tickedGrams + atHomeGrams - grams) };
-    })
+    .map(({ ingredient, grams, atHomeGrams, tickedGrams }) => ({
+      ingredientId: ingredient.id,
+      grams: Math.round(tickedGrams + atHomeGrams - grams),
+    }))
     .filter(({ grams }) => grams >= MIN_LEFTOVER_GRAMS);
 }
 

@@ -33,7 +33,7 @@ function listRemainingProducts(need: ListNeed, tickedProducts: LineProduct[]): L
   const { ingredient } = need;
   // An added staple stays on the list when its dish leaves the plan: the household has run out.
   const needGrams = ingredient.isStaple ? Math.max(need.grams, 1) : need.grams;
-  const remainingGrams = needGrams - need.atHomeGrams - sumBy(tickedProducts, 'purchasedGrams');
+  const remainingGrams = needGrams - need.atHomeGrams - need.tickedGrams;
   const options = need.options.map((option) => reducePurchaseLimit(option, tickedProducts));
   return calculatePurchase(ingredient, Math.max(0, remainingGrams), options).lines.map((line) => ({
     ingredientId: ingredient.id,

@@ -13,7 +13,7 @@ import { findEntry, listOwnItems } from './entries';
 const MAX_APPLIED_CHANGE_ID_COUNT = 1000;
 
 export interface MergeResult {
-  /** The same object as before when no change was new. */
+  /** Keeps its revision when no change was new. */
   list: StoredShoppingList;
   refusals: Refusal[];
 }

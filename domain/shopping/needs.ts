@@ -16,6 +16,7 @@ export interface ListNeed {
   grams: number;
   freezeGrams: number;
   atHomeGrams: number;
+  tickedGrams: number;
   /** False for a staple, until the user adds it to the list. */
   isListed: boolean;
   dishNames: LocalizedText[];
@@ -38,6 +39,7 @@ export function listNeeds(list: ShoppingList): ListNeed[] {
   if (basis === null) return [];
   const clubs = listDinnerClubs(list);
   const atHomeEntries = listActiveEntries(entries, 'at-home');
+  const ticks = listActiveEntries(entries, 'tick');
   const listedStapleIds = listActiveEntries(entries, 'staple').map(({ key }) => key);
 
   return basis.ingredients.map(({ ingredient, options, grams, freezeGrams, recipeIds }) => {
@@ -49,6 +51,9 @@ export function listNeeds(list: ShoppingList): ListNeed[] {
       grams: grams + sumBy(ownClubs, (club) => getClubGrams(club, ingredient.id)),
       freezeGrams,
       atHomeGrams: atHomeEntries.find(({ key }) => key === ingredient.id)?.value ?? 0,
+      tickedGrams: sumBy(ticks, ({ value }) =>
+        value.ingredientId === ingredient.id ? value.purchasedGrams : 0,
+      ),
       isListed: !ingredient.isStaple || listedStapleIds.includes(ingredient.id),
       dishNames: basis.dishes
         .filter(({ recipeId }) => dishIds.includes(recipeId))

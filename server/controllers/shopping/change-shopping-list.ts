@@ -2,6 +2,7 @@ import { ApiError } from '@sparegryde/domain/api/errors';
 import type { changeShoppingListEndpoint } from '@sparegryde/domain/api/shopping';
 import type { ListAddress, StoredShoppingList } from '@sparegryde/domain/schemas/shopping-list';
 import { applyCarryOver } from '@sparegryde/domain/shopping/carry-over';
+import { isTick } from '@sparegryde/domain/shopping/entries';
 import { mergeChanges } from '@sparegryde/domain/shopping/merge';
 import { listShoppingWeekIds } from '@sparegryde/domain/shopping/weeks';
 import { getPlanningWeekId } from '@sparegryde/domain/week';
@@ -12,6 +13,7 @@ import {
   listShoppingLists,
   saveShoppingList,
 } from '../../models/shopping-lists';
+import { recordActiveWeek } from '../../models/streaks';
 import type { UserContext } from '../../request-context';
 import type { Controller } from '../../routes/route';
 import { assertMembership } from './list-access';
@@ -50,19 +52,22 @@ export const changeShoppingList: Controller<typeof changeShoppingListEndpoint> =
   context,
   { changes, ...address },
 ) => {
-  const { database, clock } = context.services;
-  assertMembership(context.user, address);
+  const { services, user, nowMs } = context;
+  const { database, clock } = services;
+  assertMembership(user, address);
 
   const result = await database.runTransaction(async (transaction) => {
     const storedList = await loadList(context, address, transaction);
-    const { list, refusals } = mergeChanges(storedList, changes, context.user.id, clock.now());
-    if (list !== storedList) {
-      const laterLists = await listUpdatedLaterLists(context, list, transaction);
-      for (const updatedList of [list, ...laterLists]) {
-        saveShoppingList(database, updatedList, transaction);
-      }
+    // The clock is read after the list, so that the limit is not before any stored `updatedAt`.
+    const { list, refusals } = mergeChanges(storedList, changes, user.id, clock.now());
+    const laterLists = await listUpdatedLaterLists(context, list, transaction);
+    for (const updatedList of [list, ...laterLists]) {
+      saveShoppingList(database, updatedList, transaction);
+    }
+    if (changes.some(({ edit }) => isTick(edit))) {
+      recordActiveWeek(database, user.id, address.weekId, transaction);
     }
     return { list, refusals };
   });
-  return { ...result, serverTime: context.nowMs };
+  return { ...result, serverTime: nowMs };
 };
