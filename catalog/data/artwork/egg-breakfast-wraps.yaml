@@ -1,0 +1,12 @@
+vessel: plate
+glaze: blue
+tint: peach
+napkin: striped
+props: [egg, whole-tomato, kidney-bean]
+layers:
+  - copies: [[-8, -28, -20], [0, 32, -8]]
+    scale: 1.5
+    layers:
+      - { pieces: [wrap-half], count: 1, angle: 0 }
+      - { pieces: [scrambled-egg], region: [24, 0, 11, 16], count: 9, scale: 0.7 }
+      - { pieces: [kidney-bean, red-pepper-dice], region: [24, 0, 11, 15], count: 7, scale: 0.65 }

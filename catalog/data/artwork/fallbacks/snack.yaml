@@ -1,0 +1,7 @@
+vessel: plate
+glaze: yellow
+tint: mint
+napkin: checked
+props: [whole-apple, almond]
+layers:
+  - { pieces: [cloche], count: 1 }

@@ -1,0 +1,11 @@
+meat-fish: { noto: cut-of-meat }
+produce: { noto: leafy-green }
+dairy: { noto: glass-of-milk }
+bread: { noto: bread }
+pantry: { noto: canned-food }
+cold-cuts: { noto: sandwich }
+ready-meals: { noto: pizza }
+sweets-snacks: { noto: candy }
+drinks: { noto: cup-with-straw }
+household: { noto: roll-of-paper }
+other: { noto: shopping-cart }
