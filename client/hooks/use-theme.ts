@@ -1,5 +1,5 @@
-import { useColorScheme } from 'react-native';
 import { createContext, useContext } from 'react';
+import { useColorScheme } from 'react-native';
 import { usePreferencesStore } from '../stores/preferences-store';
 import { PALETTES, type ColorScheme, type Palette } from '../theme';
 

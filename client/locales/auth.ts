@@ -47,8 +47,8 @@ export const auth = defineTranslations({
       passwordError: 'Vælg en adgangskode på mindst {{length}} tegn.',
       benefits: {
         dinners: 'Aftensmad tre gange om ugen ud fra tilbuddene i dine butikker',
-        prices: 'Opskrift, pris og næringsindhold til hver ret',
-        free: 'Gratisudgaven bliver ved med at være gratis',
+        prices: 'Opskrift, pris og næring til hver ret',
+        free: 'Gratisudgaven forbliver gratis',
       },
       consent: 'Når du opretter en konto, accepterer du vilkårene og privatlivspolitikken.',
     },

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import 'react-native-gesture-handler/jestSetup';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 import { loadDeviceStores } from '../stores/device-store';
 import { useNetworkStore } from '../stores/network-store';
@@ -26,6 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 5000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// sonner-native passes dependency arrays to Reanimated's hooks, which logs a warning per toast.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 beforeEach(async () => {
   toast.dismiss();

@@ -22,6 +22,10 @@
         min-width: 0;
         outline: none;
       }
+      /* react-native-web ignores thumbColor on a switch that is on, and paints it teal. */
+      div:has(> input[role='switch']:checked) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

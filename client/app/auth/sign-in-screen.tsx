@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { CredentialsFields } from '../../components/auth/credentials-fields';
+import { DishShowcase } from '../../components/auth/dish-showcase';
 import { useCredentialsForm } from '../../components/auth/use-credentials-form';
 import { WordMark } from '../../components/auth/word-mark';
 import { Button } from '../../components/ui/button';
@@ -24,6 +25,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   return (
     <Screen>
       <View className="grow justify-end pb-4 pt-8">
+        <DishShowcase />
         <WordMark />
       </View>
       <CredentialsFields

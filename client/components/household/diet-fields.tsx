@@ -1,11 +1,24 @@
 import { ALLERGENS } from '@sparegryde/domain/schemas/ingredient';
+import type { Goal } from '@sparegryde/domain/schemas/person';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../ui/chip';
+import type { IconName } from '../ui/icon';
 import { Section } from '../ui/section';
 import { getAvailableGoals, toggleGoal, type PersonFieldsProps } from './person-form';
+
+const GOAL_ICONS: Record<Goal, IconName> = {
+  highProtein: 'arm-flex-outline',
+  highFibre: 'barley',
+  noAddedSugar: 'candy-off-outline',
+  lowCarb: 'egg-outline',
+  highCarb: 'pasta',
+  moderateKcal: 'scale-balance',
+  vegetarian: 'leaf',
+  fishTwice: 'fish',
+};
 
 export function DietFields({ control }: PersonFieldsProps): ReactElement {
   const { t } = useTranslation(['household', 'labels', 'common']);
@@ -20,6 +33,7 @@ export function DietFields({ control }: PersonFieldsProps): ReactElement {
           {getAvailableGoals({ isChild, age }).map((goal) => (
             <Chip
               key={goal}
+              icon={GOAL_ICONS[goal]}
               label={t(`labels:goals.${goal}`)}
               isSelected={goalsField.value.includes(goal)}
               onPress={() => goalsField.onChange(toggleGoal(goalsField.value, goal))}

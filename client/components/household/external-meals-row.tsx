@@ -1,22 +1,18 @@
 import { externalMealSchema, type ExternalMeal } from '@sparegryde/domain/schemas/person';
-import { DAY_INDEXES } from '@sparegryde/domain/week';
 import isEqual from 'lodash/isEqual';
-import some from 'lodash/some';
 import xorWith from 'lodash/xorWith';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDayNames } from '../../hooks/use-day-names';
 import { Button } from '../ui/button';
-import { Chip, ChipGroup } from '../ui/chip';
 import { MenuRow } from '../ui/menu-row';
 import { Section } from '../ui/section';
 import { Sheet } from '../ui/sheet';
+import { DayToggleRow } from './day-toggle-row';
 import type { PersonFieldsProps } from './person-form';
 
 export function ExternalMealsRow({ control }: PersonFieldsProps): ReactElement {
   const { t } = useTranslation(['household', 'labels', 'common']);
-  const { getDayLabel, getShortDayLabel } = useDayNames();
   const { field } = useController({ control, name: 'externalMeals' });
   const [isOpen, setIsOpen] = useState(false);
   const mealCount = field.value.length;
@@ -44,17 +40,13 @@ export function ExternalMealsRow({ control }: PersonFieldsProps): ReactElement {
       >
         {externalMealSchema.shape.meal.options.map((meal) => (
           <Section key={meal} title={t(`labels:meals.${meal}`)}>
-            <ChipGroup>
-              {DAY_INDEXES.map((day) => (
-                <Chip
-                  key={day}
-                  label={getShortDayLabel(day)}
-                  accessibilityLabel={`${t(`labels:meals.${meal}`)}, ${getDayLabel(day)}`}
-                  isSelected={some(field.value, { day, meal })}
-                  onPress={() => toggleMeal({ day, meal })}
-                />
-              ))}
-            </ChipGroup>
+            <DayToggleRow
+              label={t(`labels:meals.${meal}`)}
+              selectedDays={field.value
+                .filter((entry) => entry.meal === meal)
+                .map((entry) => entry.day)}
+              onToggle={(day) => toggleMeal({ day, meal })}
+            />
           </Section>
         ))}
       </Sheet>

@@ -37,7 +37,7 @@ test('PersonEditor refuses a child aged 18', async () => {
   await fireEvent.changeText(screen.getByLabelText('Age'), '18');
   await press('button', 'Save');
 
-  expect(screen.getByText('A child is 1 to 17.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter 1–17.')).toBeOnTheScreen();
   expect(onSave).not.toHaveBeenCalled();
 });
 

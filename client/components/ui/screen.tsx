@@ -37,7 +37,7 @@ export function Screen({
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: bottomInset }}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScreenHeader {...headerProps} />
         {toolbar && <View className="gap-3 px-4 pb-3">{toolbar}</View>}
         {isScrollable ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useColors } from '../../hooks/use-theme';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { ThemeScope } from './theme-scope';
@@ -71,6 +72,7 @@ function SheetPanel({
 
 /** A modal bottom sheet. Android draws toasts behind it, so show its errors in a `Notice`. */
 export function Sheet(props: SheetProps): ReactElement {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -82,7 +84,7 @@ export function Sheet(props: SheetProps): ReactElement {
       navigationBarTranslucent
     >
       <ThemeScope>
-        <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
           <Pressable
             aria-hidden
             onPress={() => props.onClose()}

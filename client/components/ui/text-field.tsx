@@ -51,7 +51,7 @@ export function TextField({
   return (
     <View className={twMerge('gap-1.5', className)}>
       {!isLabelHidden && (
-        <Text variant="label" aria-hidden>
+        <Text variant="label" color="text-muted" aria-hidden className="px-1">
           {label}
         </Text>
       )}
@@ -98,11 +98,15 @@ export function TextField({
         {trailing}
       </View>
       {error !== undefined && (
-        <Text variant="secondary" color="primary" role="alert" aria-live="polite">
+        <Text variant="secondary" color="primary" role="alert" aria-live="polite" className="px-1">
           {error}
         </Text>
       )}
-      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" className="px-1">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 }

@@ -10,9 +10,11 @@ export const captureOnboarding: Scenario = async ({ backend, openApp, capture, l
   await backend.importFlyers(['meny']);
   const user = await backend.createUser({ settings: null });
   const page = await openApp(user.email);
-  const press = (role: 'button' | 'checkbox' | 'radio' | 'switch', name: LocalizedText) =>
-    page.getByRole(role, { name: localize(name), exact: true }).click();
-  const fill = (name: LocalizedText, value: string) =>
+  const press = (
+    role: 'button' | 'checkbox' | 'radio' | 'switch',
+    name: LocalizedText,
+  ): Promise<void> => page.getByRole(role, { name: localize(name), exact: true }).click();
+  const fill = (name: LocalizedText, value: string): Promise<void> =>
     page.getByRole('textbox', { name: localize(name) }).fill(value);
 
   await page.getByText(localize({ da: 'Ingen tilbudsavis', en: 'No flyer' })).waitFor();
