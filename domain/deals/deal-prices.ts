@@ -4,7 +4,7 @@ import type { Deal } from '../schemas/deal';
 const BASE_UNITS_PER_COMPARISON_UNIT = { g: 1000, ml: 1000, pcs: 1 };
 
 /** Returns the price per kilo, litre or piece, or null when the size is unknown. */
-export function calculateUnitPriceOre({ priceOre, pack }: Deal): number | null {
+export function calculateDealUnitPriceOre({ priceOre, pack }: Deal): number | null {
   return pack && roundOre((priceOre * BASE_UNITS_PER_COMPARISON_UNIT[pack.unit]) / pack.packSize);
 }
 

@@ -8,6 +8,7 @@ import { FlyerSourceError, type FlyerContent } from '../../flyers/flyer-row';
 import { readOfferFeed } from '../../flyers/sources/offer-feed';
 import type { UserContext } from '../../request-context';
 import { importFlyerContent } from '../flyers/import-flyers';
+import { followUpImport } from './follow-up-import';
 
 async function readUpload(contentBase64: string, format: FileFormat): Promise<FlyerContent> {
   try {
@@ -23,12 +24,13 @@ function listStoreIds({ rows, rowErrors }: FlyerContent): StoreId[] {
 }
 
 export async function importFile(
-  { services, nowMs }: UserContext,
+  context: UserContext,
   request: EndpointRequest<typeof importFileEndpoint>,
 ): Promise<EndpointResponse<typeof importFileEndpoint>> {
   const content = await readUpload(request.contentBase64, request.format);
-  const { weekId = getPlanningWeekId(nowMs), storeIds = listStoreIds(content) } = request;
-  const report = await importFlyerContent(services, weekId, content, storeIds);
+  const { weekId = getPlanningWeekId(context.nowMs), storeIds = listStoreIds(content) } = request;
+  const report = await importFlyerContent(context.services, weekId, content, storeIds);
+  await followUpImport(context, report);
   const unassignedRowErrors = content.rowErrors.filter(({ storeId }) => storeId === null);
   return {
     ...report,
