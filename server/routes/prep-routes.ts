@@ -1,3 +1,9 @@
-import type { Route } from './route';
+import { getPrepSessionsEndpoint, savePrepSessionEndpoint } from '@sparegryde/domain/api/prep';
+import { getPrepSessions } from '../controllers/prep/get-prep-sessions';
+import { savePrepSession } from '../controllers/prep/save-prep-session';
+import { createRoute, type Route } from './route';
 
-export const prepRoutes: Route[] = [];
+export const prepRoutes: Route[] = [
+  createRoute(getPrepSessionsEndpoint, getPrepSessions),
+  createRoute(savePrepSessionEndpoint, savePrepSession),
+];
