@@ -1,8 +1,8 @@
 import type { AuthService, AuthUser } from '../services/auth/auth-service';
 import { createUnconnectedBilling } from '../services/billing/unconnected-billing';
-import type { Notifier } from '../services/notifier/notifier';
 import type { Services } from '../services/services';
 import { createFakeApi, type FakeApi } from './fake-api';
+import { createNotifierMock } from './notifier-mock';
 import { TEST_USER } from './profile-builder';
 
 /** Monday 11 January 2027 (2027-W02), 10.00 in Copenhagen. */
@@ -34,15 +34,6 @@ export function createFakeAuth(initialUser: AuthUser | null): AuthService {
       listener(currentUser);
       return () => listeners.delete(listener);
     },
-  };
-}
-
-function createNotifierMock(): Notifier {
-  return {
-    requestPermission: jest.fn(async () => true),
-    schedule: jest.fn(async () => undefined),
-    cancel: jest.fn(async () => undefined),
-    registerDevice: jest.fn(async () => 'test-installation'),
   };
 }
 

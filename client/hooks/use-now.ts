@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../services/services';
+
+const TICK_INTERVAL_MS = 250;
+const SECOND_MS = 1000;
+
+/** Returns the current time, and renders again each time that the clock's second changes. */
+export function useNow(): number {
+  const { clock } = useServices();
+  const [, setSecond] = useState(() => Math.floor(clock.now() / SECOND_MS));
+
+  useEffect(() => {
+    const intervalId = setInterval(
+      () => setSecond(Math.floor(clock.now() / SECOND_MS)),
+      TICK_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
+  }, [clock]);
+
+  return clock.now();
+}
