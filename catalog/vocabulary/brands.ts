@@ -15,7 +15,7 @@ export const INGREDIENT_BRANDS: Record<string, TermList> = {
 /** Brands that keep to one category. A food word beside one names a flavour: "Tuborg Squash". */
 export const BRANDS: TermsByCategory = {
   dairy: `kærgården bakkedal becel oma ama castello actimel cultura danone yoggi danonino
-    risifrutti müller muller babybel cremefine president`,
+    risifrutti müller muller babybel arla cheasy milbona cremefine president`,
   bread: 'schulstad kohberg hatting pågen wasa tastino',
   pantry: `beauvais heinz hellmanns bähncke kelloggs quaker dengamlefabrik graasten ksalat dansukker semper
     ellas hipp lovemade`,

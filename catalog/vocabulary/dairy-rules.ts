@@ -1,7 +1,7 @@
 import type { ProductRule } from './types';
 
 const FIRM_CHEESE_TERMS = `danbo havarti flødehavarti gouda edam edamer tilsiter elbo maribo
-  samsøost cheddar cheddarost goudaost emmentaler maasdam maasdamer jarlsberg`;
+  samsøost cheddar cheddarost goudaost emmentaler maasdam maasdamer jarlsberg jarlsbergost emmentalerost havartiost danboost`;
 
 export const DAIRY_RULES: readonly ProductRule[] = [
   { terms: 'æg hønseæg slotsæg buræg helårsæg', ingredientId: 'egg', excludes: ['unknownPrefix'] },

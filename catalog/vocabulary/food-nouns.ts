@@ -2,9 +2,9 @@ import type { TermsByCategory } from './types';
 
 /** Nouns that name a group of products. The description says which ones are on offer. */
 export const GENERIC_NOUNS: TermsByCategory = {
-  'meat-fish': 'kød udskæring slagter',
+  'meat-fish': 'kød udskæring',
   produce: 'frugt grønt grøntsag grønsag kål bær citrus rodfrugt svamp krydderurt urter salat',
-  dairy: 'mejeri mejeriprodukt ost oste',
+  dairy: 'mejeriprodukt ost oste',
   bread: 'brød',
   pantry: 'nødder kerner frø mel gryn olie bælgfrugt bønne kolonial',
 };
@@ -14,7 +14,7 @@ export const FOOD_NOUNS: TermsByCategory = {
   'meat-fish': `
     vinge kølle ribs spareribs revelsben kamben stegeben ossobuco kæbe haler lever hjerter kraftben suppeben
     marvben spidsbryst rullesteg skinkesteg bryststeg porchetta krone carre spyd karbonade krebinet
-    kogestykke skank alamørbrad tatar tartar brisket burgerboost herregårdsbøf hakkebøf burgerbøf tunbøf tunsteak
+    kogestykke klump skank alamørbrad tatar tartar brisket burgerboost herregårdsbøf hakkebøf burgerbøf tunbøf tunsteak
     hummer krabbe krebs østers kammusling blæksprutte jomfruhummer klipfisk salsiccia secreto`,
   produce: `
     figen figner kaki kakifrugt sharon pomelo grape grapefrugt fersken ferskner nektarin kirsebær brombær
@@ -43,7 +43,7 @@ export const FOOD_NOUNS: TermsByCategory = {
     pistacie pistacienød pekannød pinjekerne paranød macadamia nøddemix studenterhavre hørfrø     raps sesam trøffel asier pickles survarer jalapenos bakedbeans chilibønne
     agurkesalat taco tacos skaller nutella smørepålæg pålægschokolade pulver kompot mos pure sardin ansjos
     kippers kaviar stenbiderrogn lakserogn andefedt svinefedt rørsukker perlesukker vaniljesukker
-    pizzamel havremel majsmel rugmel speltmel kartoffelmel mandelmel majsstivelse solsikkeolie dessertkirsebær vaniljestang vaniljestænger overtræk børnemad bagemix kokosolie madolie
+    pizzamel rispapir havremel majsmel rugmel speltmel kartoffelmel majsstivelse solsikkeolie dessertkirsebær vaniljestang vaniljestænger overtræk børnemad bagemix kokosolie madolie
     babymad klemmepose klempose modermælkserstatning sødemiddel glace glaze`,
   'cold-cuts': `
     pålæg pølse rullepølse hamburgerryg sylte pate paté rillette chorizo pepperoni serrano prosciutto parma
@@ -53,7 +53,7 @@ export const FOOD_NOUNS: TermsByCategory = {
   'ready-meals': `
     ret retter færdigret middagsret måltid menu buffet platte frokost julefrokost anretning smørrebrød stjerneskud suppe
     gryde gryderet ragout frikadelle deller kødbolle melbolle suppebolle lasagne lasagnette bolognese carbonara
-    tortellini girasoli mezzelune cappelletti måltidssalat tortelloni ravioli gnocchi cannelloni risotto paella biksemad forårsrulle springrolls gyoza dumplings
+    tortellini encroute pilpil korma vinterslaw girasoli mezzelune cappelletti måltidssalat tortelloni ravioli gnocchi cannelloni risotto paella biksemad forårsrulle springrolls gyoza dumplings
     samosa sushi sandwich burger hamburger hotdog pølsehorn pinsa panini tærte quiche gratin frites fritter
     pommes rösti røsti kroket kartoffelbåd  perlekartofler ovnkartofler minutris blomkålsris burrito dimsum confit kartoffelmos kartoffelsalat pastasalat coleslaw falafel wings hotwings
     cordonbleu wellington kebab gyros fyld tarteletfyld risengrød grønlangkål guleærter omelet æggekage
@@ -65,5 +65,5 @@ export const FOOD_NOUNS: TermsByCategory = {
     karameller bolche bolcher bolsje skum skumfidus slikkepind tyggegummi pastil drage dragee marcipanbrød bar
     barer bars barre stænger snacks popcorn franskekartofler gum biscuits digestive nachos saltstænger flæskesvær riskiks majskiks crackers julekalender
     chokoladekugle marcipankugle mozartkugle påskeæg chokoladeæg marcipanæg chokoladeæske snebolde sukkerstok
-    mintstænger trees cups macarons pretzels puffs honninghjerte gifflar panettone stollen`,
+    mintstænger bombe stamme berliner fondant crumble marshmallows trees cups macarons pretzels puffs honninghjerte gifflar panettone stollen`,
 };

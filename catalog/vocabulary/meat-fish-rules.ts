@@ -22,6 +22,7 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
     terms: 'bryst inderfilet',
     ingredientId: 'chicken-breast',
     requires: ['chicken'],
+    excludes: ['amongColdCuts', 'sliced'],
     minPackG: COLD_CUT_MAX_G,
   },
   {
@@ -52,13 +53,14 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
     terms: 'kød',
     ingredientId: 'whole-chicken',
     requires: ['chicken'],
-    excludes: ['assorted', 'fillet', 'diced'],
+    excludes: ['assorted', 'fillet', 'diced', 'unknownEnding'],
     minPackG: 1000,
   },
   {
     terms: 'bryst inderfilet schnitzel schnitzler mørbrad',
     ingredientId: 'turkey-breast',
     requires: ['turkey'],
+    excludes: ['amongColdCuts', 'sliced'],
     minPackG: COLD_CUT_MAX_G,
   },
   {
@@ -91,14 +93,14 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
   { terms: 'kød skinke', ingredientId: 'diced-pork', requires: ['pork', 'diced'], minPackG: 280 },
 
   { terms: 'kød', ingredientId: 'diced-beef', requires: ['beef', 'diced'] },
-  { terms: 'tykkam bov grydesteg', ingredientId: 'diced-beef', requires: ['beef'] },
+  { terms: 'tykkam bov grydesteg bankekød', ingredientId: 'diced-beef', requires: ['beef'] },
   {
-    terms: 'bøf bøffer steak steaks medaljon tournedos',
+    terms: 'bøf bøffer medaljon tournedos',
     ingredientId: 'beef-steak',
     requires: ['beef'],
   },
   {
-    terms: `entrecote entrecotes ribeye ribeyes striploin sirloin rumpsteak flanksteak flankesteak flatiron flapmeat bavette
+    terms: `steak steaks entrecote entrecotes ribeye ribeyes striploin sirloin rumpsteak flanksteak flankesteak flatiron flapmeat bavette
       tbone tbonesteak tomahawk cotedeboeuf ribeyesteak ribeyesteaks ribeyebøf engelskbøf
       striploinsteak sirloinsteak flatironsteak tomahawksteak entrecotebøf`,
     ingredientId: 'beef-steak',
@@ -108,6 +110,7 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
     terms: 'culotte cuvette roastbeef culottesteg cuvettesteg picanha',
     ingredientId: 'beef-roast',
     allows: ['beef'],
+    excludes: ['amongColdCuts'],
     minPackG: 400,
   },
   {
@@ -123,7 +126,7 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
     ingredientId: 'salmon',
     requires: ['salmon'],
     allows: ['otherFish'],
-    excludes: ['sliced'],
+    excludes: ['sliced', 'unknownEnding'],
     minPackG: 250,
   },
   {

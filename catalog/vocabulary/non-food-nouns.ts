@@ -4,7 +4,7 @@ import type { TermsByCategory } from './types';
 export const NON_FOOD_NOUNS: TermsByCategory = {
   drinks: `
     drik drikke drikkevarer juice saft most nektar smoothie smoothies shot shots shake sodavand cola lemonade limonade tonic
-    danskvand kildevand mineralvand kokosvand brus energy energidrik kombucha icetea iste kaffe kaffebønne helebønner
+    danskvand kildevand mineralvand kokosvand brus energy energidrik booster kombucha icetea iste kaffe kaffebønne helebønner
     helbønne espresso latte cappuccino kapsler kaffekapsler te grønte urtete chai tebreve øl pilsner bryg ipa ale stout cider vin vine rødvin
     hvidvin rosevin portvin hedvin gløgg mousserende champagne cava prosecco cremant spumante asti brut
     chardonnay sauvignon riesling pinot merlot cabernet shiraz syrah zinfandel primitivo malbec tempranillo

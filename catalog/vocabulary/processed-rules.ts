@@ -30,7 +30,7 @@ export const SWEET_RULES: readonly ProductRule[] = [
   {
     terms: 'is flødeis isbæger ispind isvafler',
     ingredientId: 'ice-cream',
-    allows: TREATMENT_TRAITS,
+    allows: ['mixed', 'salted'],
   },
   { terms: 'chokolade chokoladeplade', ingredientId: 'chocolate', allows: TREATMENT_TRAITS },
   { terms: 'slik slikpose vingummi lakrids', ingredientId: 'sweets', allows: TREATMENT_TRAITS },

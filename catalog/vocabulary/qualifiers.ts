@@ -2,7 +2,7 @@ import type { TermList, Trait } from './types';
 
 /** Words and compound parts that describe a product. A term can also be a noun. */
 export const QUALIFIERS: Partial<Record<Trait, TermList>> = {
-  beef: `okse inderlår kvæg angus hereford wagyu tyksteg tyndsteg tykkam højreb roastbeef`,
+  beef: `okse kødkvæg inderlår kvæg angus hereford wagyu tyksteg tyndsteg tykkam højreb roastbeef`,
   veal: 'kalv',
   pork: `gris kam bornholmergrisen frilandsgrisen grise svin flæsk skinke nakke ribben antonius duroc`,
   chicken: 'kylling majskylling kyl chicken hane',
@@ -23,7 +23,7 @@ export const QUALIFIERS: Partial<Record<Trait, TermList>> = {
     peberkant mexicansk mexico spicy hot toscansk grillspyd`,
   salted: 'saltet saltede havsalt sprængt sprængte',
   smoked: 'røget halehængt røgede gravad gravet gravede lufttørret koldrøg',
-  cooked: `stegt stegte kogt kogte bagt bagte ristet ristede grillet grillede confit confiteret
+  cooked: `stegt bistro tilbehør stegte kogt kogte bagt bagte ristet ristede grillet grillede confit confiteret
     confiterede slowcooked sousvide langtidsstegt pulled brunet brunede stuvet stuvede braiseret
     brændte færdig tilberedt tilberedte lun lune gratineret rotisserie`,
   breaded: 'paneret panerede indbagt indbagte crispy crunchy tempura torpedo',
@@ -36,7 +36,7 @@ export const QUALIFIERS: Partial<Record<Trait, TermList>> = {
 
   chopped: 'hakket hakkede hk flået flåede knust knuste',
   grated: 'revet revne',
-  diced: 'tern stroganoff strimler strimlet småkød gullasch',
+  diced: 'tern wok stroganoff strimler strimlet småkød gullasch',
   sliced: 'skive skiveskåret skiveskårne',
   fillet: 'filet filét filetter side portion loin loins stykke stykker',
   whole: 'hel hele',
@@ -65,7 +65,7 @@ export const NEUTRAL_TERMS: TermList = `
   bakke pakke blok bundt boks æske spand bronzeform form knogle fedtkant kant grill pande ovn
   ovnklar bage koge stege snack baby grønbalance grøntorvet hvidesande cherry blomme
   madspild lammefjord vildmose samsø  thai asia rå alm
-  salling karolineskøkken madværket ricemarket dedanskefamiliegårde mad spot pris tilsat tilsætning ægte hvede spelt durum split kost frost post løsvægt velsmag dadelcherry daddelcherry santamaria vild`;
+  salling karolineskøkken madværket ricemarket dedanskefamiliegårde mad spot pris snittet snittede squeeze fairtrade flydende cremet smuttet smuttede californisk norsk island tilsat tilsætning ægte hvede spelt durum split kost frost post løsvægt velsmag dadelcherry daddelcherry santamaria vild`;
 
 /** Short nouns that few unrelated words end with. */
 export const DISTINCTIVE_SHORT_TERMS: TermList = 'dej ost øl lys sæt bog tøj sko lår bøf';

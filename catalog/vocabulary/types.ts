@@ -43,9 +43,11 @@ export type Trait =
   | 'fresh'
   | 'frozen'
   | 'canSized'
+  | 'amongColdCuts'
   | 'forPets'
   | 'assorted'
-  | 'unknownPrefix';
+  | 'unknownPrefix'
+  | 'unknownEnding';
 
 /**
  * Lower-case terms separated by white space. A term of several words is written as one word.

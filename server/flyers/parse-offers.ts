@@ -85,7 +85,8 @@ function createProductOffers(facts: RowFacts, weekId: string, products: ProductM
       needsReview:
         isDoubtful ||
         !validity ||
-        (ingredient !== undefined && !isPlausiblePrice(ingredient, size, terms.priceOre)),
+        (ingredient !== undefined &&
+          !isPlausiblePrice(ingredient, size, terms.priceOre, facts.unitPrices.length > 0)),
       isConditional,
       validFrom: validity?.validFrom ?? row.validFrom,
       validTo: validity?.validTo ?? row.validTo,

@@ -43,20 +43,40 @@ function inheritAdjectives(phrase: Phrase, previous: Phrase): void {
   if (phrase.wordCount > 1) {
     return;
   }
+  // These hold across species: "dansk kalv culotte eller tyndsteg", "indbagt laks eller rejer".
+  addTraits(phrase, selectTraits(previous.adjectiveTraits, ['veal', 'breaded']));
   phrase.brand ??= previous.brand;
+  if (phrase.head?.category === 'produce') {
+    // "Marmelade jordbær eller hindbær" lists flavours.
+    phrase.precedingNouns = previous.precedingNouns.filter(
+      ({ category }) => category !== 'produce',
+    );
+    phrase.modifierNouns.push(...phrase.precedingNouns);
+  }
   if (isEqual(getSpecies(phrase), getSpecies(previous))) {
     phrase.adjectiveTraits = selectTraits(previous.adjectiveTraits, TREATMENT_TRAITS);
     addTraits(phrase, phrase.adjectiveTraits);
   }
 }
 
-/** "Hvide eller sorte bønner" and "hakket eller hel kylling" name the noun once. */
+/** "Hvide eller sorte bønner" and "tomat eller asparges suppe" name the noun once. */
 function inheritHead(phrase: Phrase, next: Phrase | undefined): void {
-  const isAdjectiveOnly = !phrase.head && !phrase.brand && phrase.traits.size > 0;
-  if (isAdjectiveOnly && next && next.wordCount > 1) {
+  if (!next || next.wordCount < 2) {
+    return;
+  }
+  const { head } = phrase;
+  if (!head && !phrase.brand && phrase.traits.size > 0) {
     phrase.head = next.head;
     phrase.modifierNouns.push(...next.modifierNouns);
     addTraits(phrase, getSpecies(next));
+  } else if (
+    head &&
+    phrase.wordCount === 1 &&
+    next.head?.category !== head.category &&
+    next.precedingNouns.some(({ category }) => category === head.category)
+  ) {
+    phrase.head = next.head;
+    phrase.modifierNouns.push(head);
   }
 }
 

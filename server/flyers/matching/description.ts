@@ -83,6 +83,12 @@ function readSentenceTraits(
     return ['mixed'];
   }
   if (
+    product.category === 'meat-fish' &&
+    varieties.every(({ head }) => head?.category === 'cold-cuts')
+  ) {
+    return ['cooked'];
+  }
+  if (
     varieties.some(
       ({ head, wordCount }) => wordCount > MAX_ADJECTIVE_COUNT || (head && wordCount > 0),
     )

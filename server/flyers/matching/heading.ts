@@ -2,12 +2,14 @@ import type { RowFacts } from '../parsing/row-facts';
 import { hasConjunction } from './alternatives';
 import { parseProducts } from './coordination';
 import { readVarietyTraits } from './description';
-import type { Phrase } from './phrase';
+import { addTraits, type Phrase } from './phrase';
 import type { ProductContext } from './product-context';
 import { resolveProduct, type Product } from './resolve-product';
 
 const SINGLE_COMMA_PATTERN = /^(?:[^,]|,\d)*[^,-], [^,-]*$/;
 const LIST_CONJUNCTION_PATTERN = / og | ?[&/] ?/gi;
+
+const MIN_COLD_CUT_LIST_LENGTH = 2;
 
 function parseHeading(heading: string, context: ProductContext): Phrase[] {
   // One comma and no conjunction adds a variety to one product: "Naanbrød, hvidløg".
@@ -28,7 +30,11 @@ export function readHeadingProducts(
   context: ProductContext,
 ): Product[] {
   const phrases = parseHeading(row.heading, context);
+  const coldCutCount = phrases.filter(({ head }) => head?.category === 'cold-cuts').length;
   return phrases.map((phrase) => {
+    if (phrase.wordCount === 1 && coldCutCount >= MIN_COLD_CUT_LIST_LENGTH) {
+      addTraits(phrase, ['amongColdCuts']);
+    }
     const product = resolveProduct(phrase, context);
     if (!phrase.head?.rules.length) {
       return product;

@@ -3,10 +3,10 @@ import uniqBy from 'lodash/uniqBy.js';
 import type { RowFacts } from '../parsing/row-facts';
 import { createSize, findSizes, type Size } from '../parsing/sizes';
 
-import { isFlavouredCategory } from './categories';
 import { chooseCategory } from './choose-category';
 import { readListedProducts } from './description';
 import { readHeadingProducts } from './heading';
+import { isIncidentalName } from './incidental-names';
 import { readProductContext, type ProductContext } from './product-context';
 import type { Product } from './resolve-product';
 
@@ -16,9 +16,6 @@ export interface ProductMatch {
   /** The size that the row states for this product alone. */
   statedSize?: Size;
 }
-
-/** Food at a higher price always has a stated size. */
-const MAX_UNSIZED_FOOD_PRICE_ORE = 15_000;
 
 /** Returns the products that the description lists under a heading such as "Frugtmarked". */
 function readGenericProducts(
@@ -34,38 +31,14 @@ function readGenericProducts(
   if (!isAssorted && (heading.ingredientId || !isGeneric)) {
     return [];
   }
-  // Under an unknown name most food words are flavours; the names of dairy products are not.
-  const category = heading.category ?? (isAssorted ? undefined : 'dairy');
   return readListedProducts(productText, heading.phrase, context).filter(
-    (product) =>
-      product.ingredientId &&
-      (!category || [product.category, product.phrase.head?.category].includes(category)),
-  );
-}
-
-/** True when the rest of the row shows that the food word is a flavour or part of a name. */
-function isIncidentalName(
-  product: Product,
-  headingProducts: Product[],
-  facts: RowFacts,
-  context: ProductContext,
-): boolean {
-  const { row, fieldSize, textSizes } = facts;
-  if (context.departmentCategory && product.category !== context.departmentCategory) {
-    return product.ingredientId !== null || product.category === 'produce';
-  }
-  const sizes = [fieldSize, ...textSizes];
-  const isSolid = product.category === 'produce' || product.category === 'meat-fish';
-  if (fieldSize.unit === 'ml' && sizes.every(({ unit }) => unit !== 'g')) {
-    return isSolid || (product.ingredientId !== null && !product.phrase.head);
-  }
-  if (sizes.every(({ unit }) => unit === 'pcs') && row.priceOre > MAX_UNSIZED_FOOD_PRICE_ORE) {
-    return product.ingredientId !== null;
-  }
-  return (
-    product.category === 'produce' &&
-    !context.isGreengrocery &&
-    headingProducts.some(({ category }) => isFlavouredCategory(category))
+    ({ ingredientId, category, phrase }) => {
+      if (heading.category) {
+        return ingredientId && [category, phrase.head?.category].includes(heading.category);
+      }
+      // Under an unknown name a food word is mostly a flavour; a cheese's brand or maturity is not.
+      return ingredientId && (isAssorted || (phrase.brand && category === 'dairy'));
+    },
   );
 }
 

@@ -14,6 +14,8 @@ export interface Phrase {
   brand?: Lexeme;
   /** The other nouns, which name flavours and accompaniments. */
   modifierNouns: Lexeme[];
+  /** The modifier nouns that are separate words before the head: "hindbær marmelade". */
+  precedingNouns: Lexeme[];
   traits: Set<Trait>;
   /** The traits of separate words before the head, which can also apply to the next product. */
   adjectiveTraits: Trait[];
@@ -28,6 +30,8 @@ export interface Phrase {
 /** Only mince is sold with a fat content such as "8-12 %". */
 const FAT_RANGE_PATTERN = /\d-\d+ ?%/;
 
+/** Leaves out sizes and abbreviations. */
+const NAME_PATTERN = /^\p{L}{4,}$/u;
 /** Marks a compound such as "appelsinskal", whose last part is no food by itself. */
 const BY_PRODUCT: Lexeme = { traits: ['processed'], rules: [] };
 
@@ -145,12 +149,18 @@ export function parsePhrase({ text, words }: Alternative): Phrase {
     head,
     brand: lexemes.findLast((lexeme) => lexeme.isBrand),
     modifierNouns: lexemes.filter((lexeme) => lexeme !== head && isModifierNoun(lexeme)),
+    precedingNouns: compact(wordLexemes.slice(0, -1).map((word) => word.at(-1))).filter(
+      (lexeme) => lexeme !== head && lexemes.includes(lexeme) && isModifierNoun(lexeme),
+    ),
     traits: new Set(lexemes.flatMap((lexeme) => lexeme.traits)),
     adjectiveTraits: wordLexemes.slice(0, -1).flatMap((word) => word.at(-1)?.traits ?? []),
     originTraits: [],
     wordCount,
     hasAccompaniment: false,
   };
+  if (wordLexemes.at(-1)?.length === 0 && NAME_PATTERN.test(words[wordCount - 1] ?? '')) {
+    phrase.traits.add('unknownEnding');
+  }
   if (FAT_RANGE_PATTERN.test(text)) {
     phrase.traits.add('chopped');
   }

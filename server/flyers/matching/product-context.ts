@@ -16,7 +16,7 @@ export interface ProductContext {
 
 /** Greengrocery is described by class and origin. */
 const GREENGROCERY_PATTERN =
-  /\b(?:klasse|k[li]\.? ?(?:1|i+)\b|udenlandsk|danmark|danske?\b|spanien|holland|italien\b|skyllet|snittet)/i;
+  /\b(?:klasse|k[li]\.? ?(?:1|i+)\b|udenlandsk|danmark|danske?\b|spanien|holland|italien\b|land\b|skyllet|snittet)/i;
 const FROZEN_PATTERN = /frost\b|\bfros(?:sen|set|ne)\b/i;
 
 const MIN_CAN_G = 390;

@@ -25,7 +25,7 @@ const MARKER_PATTERN = new RegExp(
 /** MENY prints this limit, without "pr. dag", only under its member prices. */
 const MENY_MEMBER_LIMIT_PATTERN = /max\. \d+ \S+ pr\. kunde(?! pr)/i;
 const LOYALTY_PRICE_PATTERN = new RegExp(
-  String.raw`${PRICE_LABEL_SOURCE}[*:]? ?(?:frit valg |pr\. (?!kg|l)\S+ |kr\. )?${PRICE_SOURCE}`,
+  String.raw`(?:${PRICE_LABEL_SOURCE}|med lidl plus)[*:³]? ?(?:frit valg |pr\. (?!kg|l)\S+ |kr\. )?${PRICE_SOURCE}`,
   'i',
 );
 const ORDINARY_PRICE_PATTERN = new RegExp(
@@ -69,7 +69,9 @@ function deriveLoyaltyPriceOre(facts: RowFacts, isMarked: boolean): number | und
 function findStatedOrdinaryPriceOre({ row, text }: RowFacts): number | undefined {
   const priceOre = findPriceOre(text, ORDINARY_PRICE_PATTERN);
   // A multi-buy states the ordinary price of one piece.
-  return priceOre !== undefined && priceOre < row.priceOre ? priceOre * row.pieceCount : priceOre;
+  const isPiecePrice =
+    priceOre !== undefined && priceOre < row.priceOre && /uden|ikke.medlem/i.test(text);
+  return isPiecePrice ? priceOre * row.pieceCount : priceOre;
 }
 
 function parseTextPrices(facts: RowFacts): RowPrices {

@@ -22,6 +22,8 @@ export interface PackProduct {
 type SizeCheck = Omit<Pack, 'soldByWeight'>;
 
 const HALF_KILOGRAM_G = 500;
+/** A bag or bundle of heavier vegetables, such as broccoli, holds one piece. */
+const MIN_SINGLY_PACKED_G = 400;
 const RATE_PATTERN = /\bpr\.? ?(?:(?:½|1\/2|0[.,]5) ?kg|\d{3} ?g\b)|vej.selv|løs ?vægt/i;
 const KILOGRAM_RATE_PATTERN = /(?<!\d )\bpr\.? ?kg\b(?![.:]? ?(?:\d|ma|v\/))/i;
 const MULTI_BUY_PATTERN = /v\/ ?merkøb/i;
@@ -97,7 +99,7 @@ function resolveSize(facts: RowFacts, prices: RowPrices, product: PackProduct): 
     isCounted &&
     ingredient?.aisle === 'produce' &&
     textSizes.length === 0 &&
-    !CONTAINER_PATTERN.test(text);
+    (!CONTAINER_PATTERN.test(text) || (ingredient.gramsPerPiece ?? 0) >= MIN_SINGLY_PACKED_G);
   return {
     size: fieldSize,
     isDoubtful: ingredient !== undefined && !isOneItem && row.sizeFrom === 1,

@@ -9,7 +9,7 @@ const EXCESS_PRICE_PATTERN = new RegExp(
   'iu',
 );
 const CONDITION_PATTERN =
-  /\bkupon|ved (?:samtidigt? )?køb (?:på|for|over)|ved køb af (?:min|varer|andre|øvrige)|når du (?:køber|handler) for|min(?:imums|\. )køb|(?:gælder|kun) (?:mellem|fra|efter) kl\b|billigste gratis|\bta.? \d for \d\b(?![,.:])/i;
+  /\bkupon|ved (?:samtidigt? )?køb (?:på|for|over)|ved køb af (?:min|varer|andre|øvrige)|når du (?:køber|handler) for|min(?:imums|\. )køb|(?:gælder|kun) (?:mellem|fra|efter) kl\b|resten af avisens periode|billigste gratis|\bta.? \d for \d\b(?![,.:])/i;
 const REQUIRED_COUNT_PATTERN = /pris(?:en gælder)?(?: kun)? ved køb af (\d+)/i;
 const NORMAL_PRICE_RANGE_PATTERN = /(?:normal|før-?)pris op til/i;
 
