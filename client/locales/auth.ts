@@ -2,7 +2,7 @@ import { defineTranslations } from './define-translations';
 
 export const auth = defineTranslations({
   en: {
-    tagline: "This week's deals, turned into your meal plan.",
+    tagline: "Meal plans from this week's deals",
     email: 'E-mail',
     emailError: 'Enter an e-mail address such as ida@example.dk.',
     password: 'Password',
@@ -28,7 +28,7 @@ export const auth = defineTranslations({
     },
   },
   da: {
-    tagline: 'Ugens tilbud, lavet om til din madplan.',
+    tagline: 'Madplaner ud fra ugens tilbud',
     email: 'E-mail',
     emailError: 'Skriv en e-mailadresse, fx ida@example.dk.',
     password: 'Adgangskode',

@@ -10,6 +10,11 @@ export const settings = defineTranslations({
     budget: 'Budget',
     weeklyBudget: '{{amount}} a week',
     saved: 'Your changes are saved',
+    newPlan: {
+      title: 'Your plan was made before these changes',
+      message: 'A new plan keeps the dishes you have cooked or swapped, if they still fit.',
+      action: 'Make a new plan',
+    },
     offline: 'You need a connection to save changes.',
     storeRequired: 'Choose at least one store.',
     postcodeRequired: 'Enter your postcode to save.',
@@ -37,6 +42,12 @@ export const settings = defineTranslations({
     budget: 'Budget',
     weeklyBudget: '{{amount}} om ugen',
     saved: 'Dine ændringer er gemt',
+    newPlan: {
+      title: 'Din madplan er fra før ændringerne',
+      message:
+        'En ny madplan beholder de retter, du har lavet eller byttet, hvis de stadig passer.',
+      action: 'Lav en ny madplan',
+    },
     offline: 'Du skal have forbindelse for at gemme ændringer.',
     storeRequired: 'Vælg mindst én butik.',
     postcodeRequired: 'Skriv dit postnummer for at gemme.',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonList } from '../../components/household/person-list';
+import { NewPlanNotice } from '../../components/settings/new-plan-notice';
 import { PlanningMenuGroup } from '../../components/settings/planning-menu-group';
 import { ReadOnlyNotice } from '../../components/settings/read-only-notice';
 import { Notice } from '../../components/ui/notice';
@@ -24,6 +25,7 @@ export function HouseholdSettingsScreen({
     <Screen title={t('household')} hasBackButton>
       {!isReadOnly && <OfflineBanner message={t('offline')} />}
       <ReadOnlyNotice />
+      <NewPlanNotice />
       {settings.isStudent && firstPerson && persons.length > 1 && (
         <Notice
           tone="warning"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NewPlanNotice } from '../../components/settings/new-plan-notice';
 import { PlanningMenuGroup } from '../../components/settings/planning-menu-group';
 import { MenuGroup } from '../../components/ui/menu-group';
 import { MenuRow } from '../../components/ui/menu-row';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
   return (
     <Screen title={t('title')} hasBackButton>
+      <NewPlanNotice />
       <PlanningMenuGroup hasPersonsRow />
       <Section title={t('language.title')}>
         <SegmentedControl

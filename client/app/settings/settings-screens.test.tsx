@@ -1,6 +1,9 @@
+import { generatePlanEndpoint } from '@sparegryde/domain/api/plan';
 import { saveHouseholdEndpoint } from '@sparegryde/domain/api/profile';
+import { createSamplePlan, createSamplePlanWeek } from '@sparegryde/domain/testing/sample-plan';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
+import { planWeeksResource } from '../../stores/plan-store';
 import { usePreferencesStore } from '../../stores/preferences-store';
 import { profileResource } from '../../stores/profile-store';
 import { createFakeServices } from '../../testing/fake-services';
@@ -63,6 +66,22 @@ test('HouseholdSettingsScreen tells a family member who can edit', async () => {
 
   expect(screen.getByText(/Jonas owns the household/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add a person' })).toBeNull();
+});
+
+test('HouseholdSettingsScreen regenerates an outdated plan on request', async () => {
+  const week = createSamplePlanWeek(createSamplePlan());
+  const services = createFakeServices();
+  services.api.setHandler(generatePlanEndpoint, () => ({ week, isChanged: true }));
+  const { onNavigate } = await renderScreen(HouseholdSettingsScreen, {
+    services,
+    profile: buildProfile({ tier: 'pro' }),
+    seedStores: () => planWeeksResource.setData([{ ...week, isOutdated: true }]),
+  });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Make a new plan' }));
+
+  expect(planWeeksResource.getData()).toEqual([week]);
+  expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Plan' });
 });
 
 test('SettingsScreen switches to Danish when Dansk is selected', async () => {

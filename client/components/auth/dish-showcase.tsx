@@ -15,7 +15,7 @@ export function DishShowcase(): ReactElement | null {
   const { height, fontScale } = useWindowDimensions();
   if (height / fontScale < MIN_WINDOW_HEIGHT) return null;
   return (
-    <View className="flex-row justify-center gap-3 pb-6">
+    <View className="flex-row justify-center gap-3 pb-9">
       {DISHES.map(({ recipeId, rotate, translateY }) => (
         <DishImage
           key={recipeId}

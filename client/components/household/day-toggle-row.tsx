@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useDayNames } from '../../hooks/use-day-names';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { playSelectionHaptic } from '../../services/haptics';
 import { Text } from '../ui/text';
 
@@ -13,11 +14,12 @@ interface DayToggleRowProps {
   onToggle: (dayIndex: number) => void;
 }
 
-/** The row reaches into the page padding, which keeps each target 44 points wide at 320 points. */
 export function DayToggleRow({ label, selectedDays, onToggle }: DayToggleRowProps): ReactElement {
   const { getDayLabel, getShortDayLabel } = useDayNames();
+  // Reaching into the page padding keeps each target 44 points wide on a 320-point screen.
+  const marginClassName = useIsCompact() ? '-mx-2.5' : '-mx-0.5';
   return (
-    <View className="-mx-2.5 flex-row">
+    <View className={twMerge('flex-row', marginClassName)}>
       {DAY_INDEXES.map((dayIndex) => {
         const isSelected = selectedDays.includes(dayIndex);
         return (
@@ -42,7 +44,7 @@ export function DayToggleRow({ label, selectedDays, onToggle }: DayToggleRowProp
                 variant="label"
                 color={isSelected ? 'on-primary' : 'text'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
               >
                 {getShortDayLabel(dayIndex)}
               </Text>
