@@ -1,4 +1,5 @@
 import { RootStack } from '../navigation/root-stack';
+import { DinnerClubScreen } from '../shop/dinner-club-screen';
 import { TemporaryScreen } from '../navigation/temporary-screen';
 
 export type PlanParamList = {
@@ -12,7 +13,7 @@ export const PlanTab = TemporaryScreen;
 export const planScreens = (
   <RootStack.Group>
     <RootStack.Screen name="DishDetail" component={TemporaryScreen} />
-    <RootStack.Screen name="DinnerClub" component={TemporaryScreen} />
+    <RootStack.Screen name="DinnerClub" component={DinnerClubScreen} />
     <RootStack.Screen name="DishPreferences" component={TemporaryScreen} />
   </RootStack.Group>
 );

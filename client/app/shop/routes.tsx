@@ -1,7 +1,7 @@
-import { TemporaryScreen } from '../navigation/temporary-screen';
+import { ShopScreen } from './shop-screen';
 
 export type ShopParamList = Record<never, never>;
 
-export const ShopTab = TemporaryScreen;
+export const ShopTab = ShopScreen;
 
 export const shopScreens = null;
