@@ -6,6 +6,7 @@ import type { Person } from '@sparegryde/domain/schemas/person';
 import { updateHousehold } from '../../models/households';
 import { updateUser } from '../../models/users';
 import type { UserContext } from '../../request-context';
+import { enforceHardGoals } from '../plans/enforce-hard-goals';
 import { reloadProfile } from './get-profile';
 
 function assertKnownIngredients(persons: readonly Person[]): void {
@@ -30,5 +31,6 @@ export async function saveHousehold(
     updateUser(services.database, user.id, { ...settings, displayName }, transaction);
     updateHousehold(services.database, user.id, { persons }, transaction);
   });
+  await enforceHardGoals(context, persons);
   return reloadProfile(context);
 }

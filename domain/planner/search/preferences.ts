@@ -1,0 +1,80 @@
+import type { MealType } from '../../schemas/recipe';
+import { hasGoal } from '../exclusions';
+import type { PlanContext } from '../plan-context';
+import type { RecipeProfile } from '../planner-catalog';
+import { NOMINAL_MEAL_KCAL } from '../week-structure';
+import type { PortionNeeds } from './cost-model';
+
+/** What is known of a household's taste. */
+export interface Preferences {
+  /** Likes minus skips, by recipe id. */
+  weightByRecipeId: ReadonlyMap<string, number>;
+  hiddenRecipeIds: ReadonlySet<string>;
+  lastWeekRecipeIds: ReadonlySet<string>;
+}
+
+export const NO_PREFERENCES: Preferences = {
+  weightByRecipeId: new Map(),
+  hiddenRecipeIds: new Set(),
+  lastWeekRecipeIds: new Set(),
+};
+
+// Preferences are prices: the øre per portion that the default plan pays to satisfy each of them.
+const LIKE_VALUE_ORE: Record<MealType, number> = {
+  dinner: 2500,
+  lunch: 1500,
+  breakfast: 1200,
+  snack: 800,
+  dessert: 1000,
+};
+/** A liked dish may be repeated, but is not pushed into every single week. */
+const REPEATED_LIKE_SHARE = 0.25;
+const REPEATED_MEAL_COST_ORE = 200;
+const MEAT_OR_FISH_DINNER_VALUE_ORE = 300;
+const CHILD_FRIENDLY_VALUE_ORE = 400;
+/** Keeps the default plan near full energy, where price alone would settle at the lower limit. */
+const MISSING_KCAL_COST_ORE = 2;
+/** How much each øre saved on an offer counts, on top of lowering the total. */
+const DEAL_WEIGHT = 1;
+
+function calculateLikeValue({ recipe }: RecipeProfile, preferences: Preferences): number {
+  const weight = preferences.weightByRecipeId.get(recipe.id) ?? 0;
+  const valueOre = weight * LIKE_VALUE_ORE[recipe.mealType];
+  if (!preferences.lastWeekRecipeIds.has(recipe.id)) return valueOre;
+  return weight > 0 ? valueOre * REPEATED_LIKE_SHARE : valueOre - REPEATED_MEAL_COST_ORE;
+}
+
+/** Returns the part of a portion's preference cost that does not depend on the stores. */
+export function calculateTasteCost(
+  context: PlanContext,
+  profile: RecipeProfile,
+  preferences: Preferences,
+): number {
+  const { mealType, childFriendly } = profile.recipe;
+  let costOre = -calculateLikeValue(profile, preferences);
+  if (context.settings.isStudent) return costOre;
+  if (!hasGoal(context.persons, 'moderateKcal')) {
+    const missingKcal = Math.max(0, NOMINAL_MEAL_KCAL[mealType] - profile.nutrition.kcal);
+    costOre += missingKcal * MISSING_KCAL_COST_ORE;
+  }
+  if (mealType === 'dinner' && !profile.isVegetarian) costOre -= MEAT_OR_FISH_DINNER_VALUE_ORE;
+  if (childFriendly && context.persons.some(({ isChild }) => isChild)) {
+    costOre -= CHILD_FRIENDLY_VALUE_ORE;
+  }
+  return costOre;
+}
+
+/**
+ * Returns the part of a portion's preference cost that follows from the selected stores' unit
+ * prices: a student counts the price per portion first, and other households favour deals.
+ */
+export function calculatePricePreferenceCost(needs: PortionNeeds, isStudent: boolean): number {
+  let portionCostOre = 0;
+  let savingOre = 0;
+  for (const { tally, grams } of needs) {
+    const { minOrePerGram } = tally.curve.supply;
+    portionCostOre += grams * minOrePerGram;
+    savingOre += grams * (tally.regularOrePerGram - minOrePerGram);
+  }
+  return isStudent ? portionCostOre : -savingOre * DEAL_WEIGHT;
+}
