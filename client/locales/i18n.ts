@@ -18,6 +18,7 @@ import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { plan } from './plan';
 import { prep } from './prep';
+import { reasons } from './reasons';
 import { settings } from './settings';
 import { shop } from './shop';
 
@@ -36,6 +37,7 @@ const NAMESPACES = {
   paywall,
   plan,
   prep,
+  reasons,
   settings,
   shop,
 };
