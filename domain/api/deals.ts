@@ -3,14 +3,15 @@ import { catalogIdSchema } from '../schemas/common';
 import { dealSchema } from '../schemas/deal';
 import { allergenSchema, nutritionSchema } from '../schemas/ingredient';
 import { recipeSchema } from '../schemas/recipe';
+import { storeIdSchema } from '../schemas/store';
 import { defineEndpoint } from './endpoint';
 import { flyerStatusSchema } from './flyers';
 
 export const weekDealsSchema = flyerStatusSchema.extend({
   /** Identifies the week, its import and whether loyalty prices are included. */
   revision: z.string(),
-  /** The number of loyalty prices that a free user does not receive. */
-  lockedPriceCount: z.int().nonnegative(),
+  /** The number of loyalty prices, by store, that a free user does not receive. */
+  lockedPriceCounts: z.partialRecord(storeIdSchema, z.int().positive()),
   deals: z.array(dealSchema),
 });
 export type WeekDeals = z.infer<typeof weekDealsSchema>;

@@ -1,11 +1,10 @@
 import { roundOre } from '../money';
+import { UNIT_PRICE_QUANTITY } from '../price-alerts';
 import type { Deal } from '../schemas/deal';
-
-const BASE_UNITS_PER_COMPARISON_UNIT = { g: 1000, ml: 1000, pcs: 1 };
 
 /** Returns the price per kilo, litre or piece, or null when the size is unknown. */
 export function calculateDealUnitPriceOre({ priceOre, pack }: Deal): number | null {
-  return pack && roundOre((priceOre * BASE_UNITS_PER_COMPARISON_UNIT[pack.unit]) / pack.packSize);
+  return pack && roundOre((priceOre * UNIT_PRICE_QUANTITY[pack.unit]) / pack.packSize);
 }
 
 /** Returns a whole percentage, or 0 when there is no price to compare with. */

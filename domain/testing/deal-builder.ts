@@ -33,7 +33,7 @@ export function createTestWeekDeals(deals: Deal[], overrides: Partial<WeekDeals>
     revision: 'revision-1',
     availableStoreIds: [...STORE_IDS],
     missingStoreIds: [],
-    lockedPriceCount: 0,
+    lockedPriceCounts: {},
     deals,
     ...overrides,
   };

@@ -2,8 +2,10 @@ import { readFile, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { FILE_FORMATS, type FileFormat } from '@sparegryde/domain/api/operator';
 import { FlyerSourceError, type FlyerContent } from './flyer-row';
+import { readSavedLidlFeed } from './sources/lidl-feed';
 import { readOfferFeed } from './sources/offer-feed';
-import { assertFileSize } from './tables/table';
+import { readSavedRemaFeed } from './sources/rema-feed';
+import { assertFileSize, parseJson } from './tables/table';
 
 const TEXT_EXTENSIONS = ['', 'tsv', 'txt'];
 
@@ -33,7 +35,14 @@ export async function readFileWithinLimit(filePath: string): Promise<Buffer> {
   }
 }
 
-/** Reads a file in the offer feed format, as CSV, XLSX or JSON according to its extension. */
+/** Reads an offer feed, or a saved response of REMA 1000's or Lidl's own feed. */
+export async function readFlyerBytes(bytes: Uint8Array, format: FileFormat): Promise<FlyerContent> {
+  assertFileSize(bytes.byteLength);
+  const json = format === 'json' ? parseJson(bytes) : undefined;
+  return readSavedRemaFeed(json) ?? readSavedLidlFeed(json) ?? readOfferFeed(bytes, format);
+}
+
+/** Takes the format from the file's extension. */
 export async function readFlyerFile(filePath: string): Promise<FlyerContent> {
-  return readOfferFeed(await readFileWithinLimit(filePath), getFileFormat(filePath));
+  return readFlyerBytes(await readFileWithinLimit(filePath), getFileFormat(filePath));
 }

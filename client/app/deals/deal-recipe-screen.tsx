@@ -3,24 +3,21 @@ import { DealRecipe } from '../../components/deals/deal-recipe';
 import { ErrorState } from '../../components/ui/error-state';
 import { ListSkeleton } from '../../components/ui/list-skeleton';
 import { Screen } from '../../components/ui/screen';
-import { useLocalizedText } from '../../hooks/use-language';
 import { useResource } from '../../hooks/use-resource';
 import { dealRecipeResource } from '../../stores/deals-store';
 import type { ScreenProps } from '../navigation/root-stack';
 
 /** A dish that is not in the plan, and so has no price or day. */
 export function DealRecipeScreen({ route }: ScreenProps<'DealRecipe'>): ReactElement {
-  const localize = useLocalizedText();
   const { data, error, isLoading, refresh } = useResource(
     dealRecipeResource,
     route.params.recipeId,
   );
 
+  if (data) return <DealRecipe {...data} />;
   return (
-    <Screen title={data ? localize(data.recipe.name) : undefined} hasBackButton>
-      {isLoading && <ListSkeleton />}
-      {data === null && error !== null && <ErrorState error={error} onRetry={refresh} />}
-      {data && <DealRecipe {...data} />}
+    <Screen hasBackButton>
+      {isLoading ? <ListSkeleton /> : <ErrorState error={error} onRetry={refresh} />}
     </Screen>
   );
 }

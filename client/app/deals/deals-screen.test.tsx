@@ -96,7 +96,10 @@ test('DealsScreen opens DealDetail when a deal is pressed', async () => {
 });
 
 test('DealsScreen opens the paywall from the teaser for locked prices', async () => {
-  const { onNavigate } = await renderDeals({ ...WEEK_DEALS, lockedPriceCount: 12 });
+  const { onNavigate } = await renderDeals({
+    ...WEEK_DEALS,
+    lockedPriceCounts: { netto: 12, meny: 3 },
+  });
   await fireEvent.press(await screen.findByText('Unlock 12 loyalty-app prices'));
   expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
 });

@@ -4,6 +4,7 @@ import { getStore } from '@sparegryde/catalog/stores';
 import type { WeekDeals } from '@sparegryde/domain/api/deals';
 import type { Deal } from '@sparegryde/domain/schemas/deal';
 import intersection from 'lodash/intersection';
+import sumBy from 'lodash/sumBy';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -47,6 +48,8 @@ export function DealBrowser(props: DealBrowserProps): ReactElement {
     filter.stores === 'household' || filter.stores === 'all'
       ? t(`count.${filter.stores}`, { count: deals.length })
       : t('count.store', { count: deals.length, store: getStore(filter.stores).name });
+  const lockedPriceCount = sumBy(storeIds, (storeId) => weekDeals.lockedPriceCounts[storeId] ?? 0);
+  const isBrowsingAll = filter.query === '' && filter.category === null;
   const weekText = t('week', { number: Number(weekDeals.weekId.split('-W')[1]) });
 
   return (
@@ -80,7 +83,7 @@ export function DealBrowser(props: DealBrowserProps): ReactElement {
             </View>
             <DealNotices
               missingStoreIds={intersection(storeIds, weekDeals.missingStoreIds)}
-              lockedPriceCount={filter.query === '' ? weekDeals.lockedPriceCount : 0}
+              lockedPriceCount={isBrowsingAll ? lockedPriceCount : 0}
               hasRefreshFailed={hasRefreshFailed}
               onRetry={onRefresh}
             />

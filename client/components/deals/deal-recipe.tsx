@@ -3,17 +3,20 @@ import type { getDealRecipeEndpoint } from '@sparegryde/domain/api/deals';
 import type { EndpointResponse } from '@sparegryde/domain/api/endpoint';
 import { formatKitchenAmount, scaleRecipeIngredients } from '@sparegryde/domain/kitchen-amount';
 import { getPortionFactor } from '@sparegryde/domain/portions';
+import { calculateRecipeDurationMin } from '@sparegryde/domain/recipe-duration';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../hooks/use-language';
 import { useProfile } from '../../stores/profile-store';
-import { DishImage } from '../artwork/dish-image';
-import { IngredientIcon } from '../artwork/ingredient-icon';
+import { HeroScreen } from '../dish/hero-screen';
+import { IngredientRow } from '../dish/ingredient-row';
+import { useDishFormat } from '../dish/use-dish-format';
 import { Badge } from '../ui/badge';
 import { MenuGroup } from '../ui/menu-group';
 import { MenuRow } from '../ui/menu-row';
+import { Notice } from '../ui/notice';
 import { Stepper } from '../ui/stepper';
 import { Text } from '../ui/text';
 
@@ -21,29 +24,39 @@ const MAX_PORTION_COUNT = 20;
 
 export function DealRecipe(props: EndpointResponse<typeof getDealRecipeEndpoint>): ReactElement {
   const { recipe, nutrition, allergens } = props;
-  const { t } = useTranslation(['deals', 'common', 'labels']);
+  const { t } = useTranslation(['deals', 'common', 'dish', 'labels']);
   const language = useLanguage();
+  const { formatDuration } = useDishFormat();
   const householdPortions = Math.ceil(sumBy(useProfile().persons, getPortionFactor));
   const [portions, setPortions] = useState(Math.max(1, householdPortions));
   const allergenNames = allergens.map((allergen) => t(`labels:allergens.${allergen}`)).join(', ');
   const allergenText = allergenNames
     ? t('recipe.allergens', { allergens: allergenNames })
     : t('recipe.noAllergens');
+  const temperature = recipe.steps.find((step) => step.ovenTemperatureC)?.ovenTemperatureC;
 
   return (
-    <>
-      <DishImage
-        recipeId={recipe.id}
-        mealType={recipe.mealType}
-        className="aspect-[1.7] w-full rounded-2xl"
-      />
-      <View className="gap-1 px-1">
-        <Text>{recipe.description[language]}</Text>
-        <Text variant="secondary">
-          {t('recipe.nutrition', {
+    <HeroScreen
+      recipe={recipe}
+      footer={
+        <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.3}>
+          {t('common:notMedicalAdvice')}
+        </Text>
+      }
+    >
+      <View className="gap-1">
+        <Text role="heading" variant="title" color="primary" className="text-center">
+          {recipe.name[language]}
+        </Text>
+        <Text variant="label" className="text-center">
+          {t('recipe.summary', {
             kcal: Math.round(nutrition.kcal),
             protein: Math.round(nutrition.protein),
+            duration: formatDuration(calculateRecipeDurationMin(recipe)),
           })}
+        </Text>
+        <Text variant="secondary" className="text-center">
+          {recipe.description[language]}
         </Text>
       </View>
       <MenuGroup
@@ -63,34 +76,26 @@ export function DealRecipe(props: EndpointResponse<typeof getDealRecipeEndpoint>
           }
         />
         {scaleRecipeIngredients(recipe, portions).map(({ ingredientId, qty, unit, note }) => (
-          <MenuRow
+          <IngredientRow
             key={ingredientId}
-            leading={<IngredientIcon ingredientId={ingredientId} size={28} />}
+            ingredientId={ingredientId}
             title={ingredientMap.get(ingredientId)?.name[language] ?? ingredientId}
             subtitle={note?.[language]}
-            trailing={
-              <Text color="text-muted" isTabular>
-                {formatKitchenAmount(qty, unit, language)}
-              </Text>
-            }
+            value={formatKitchenAmount(qty, unit, language)}
           />
         ))}
       </MenuGroup>
-      <MenuGroup title={t('recipe.steps')} footnote={t('common:notMedicalAdvice')}>
-        {recipe.steps.map(({ id, text, ovenTemperatureC }, index) => (
-          <View key={id} className="flex-row gap-3 px-4 py-3">
-            <Badge label={String(index + 1)} tone="primary" size="large" />
-            <View className="flex-1 gap-1">
-              <Text>{text[language]}</Text>
-              {ovenTemperatureC !== undefined && (
-                <Text variant="secondary">
-                  {t('recipe.oven', { temperature: ovenTemperatureC })}
-                </Text>
-              )}
-            </View>
+      {temperature !== undefined && (
+        <Notice tone="warning" icon="stove" message={t('dish:steps.preheat', { temperature })} />
+      )}
+      <MenuGroup title={t('recipe.steps')}>
+        {recipe.steps.map(({ id, text }, stepIndex) => (
+          <View key={id} className="flex-row gap-3 p-4">
+            <Badge label={String(stepIndex + 1)} tone="primary" size="large" />
+            <Text className="flex-1">{text[language]}</Text>
           </View>
         ))}
       </MenuGroup>
-    </>
+    </HeroScreen>
   );
 }

@@ -5,6 +5,7 @@ import type { EndpointRequest, EndpointResponse } from '@sparegryde/domain/api/e
 import { createDeal } from '@sparegryde/domain/deals/create-deal';
 import { sortDeals } from '@sparegryde/domain/deals/sort-deals';
 import type { Offer } from '@sparegryde/domain/schemas/offer';
+import countBy from 'lodash/countBy.js';
 import { loadWeekOffers, type WeekOffers } from '../../models/week-offers';
 import type { UserContext } from '../../request-context';
 import { loadNewestWeek } from '../flyers/load-newest-week';
@@ -22,12 +23,13 @@ function createWeekDeals(weekOffers: WeekOffers, audience: Audience): WeekDeals 
   const deals = items.flatMap(
     ({ id, offers }) => createDeal(id, offers.filter(isVisible), ingredientMap) ?? [],
   );
+  const lockedItems = items.filter(({ offers }) => !offers.every(isVisible));
   return {
     weekId,
     revision: `${revision}-${audience}`,
     availableStoreIds,
     missingStoreIds,
-    lockedPriceCount: items.filter(({ offers }) => !offers.every(isVisible)).length,
+    lockedPriceCounts: countBy(lockedItems, ({ row }) => row.storeId),
     deals: sortDeals(deals, ingredientMap),
   };
 }

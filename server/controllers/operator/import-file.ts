@@ -5,14 +5,14 @@ import { STORE_IDS, type StoreId } from '@sparegryde/domain/schemas/store';
 import { getPlanningWeekId } from '@sparegryde/domain/week';
 import { selectReportedRowErrors } from '../../flyers/chain-import';
 import { FlyerSourceError, type FlyerContent } from '../../flyers/flyer-row';
-import { readOfferFeed } from '../../flyers/sources/offer-feed';
+import { readFlyerBytes } from '../../flyers/read-flyer-file';
 import type { UserContext } from '../../request-context';
 import { importFlyerContent } from '../flyers/import-flyers';
 import { followUpImport } from './follow-up-import';
 
 async function readUpload(contentBase64: string, format: FileFormat): Promise<FlyerContent> {
   try {
-    return await readOfferFeed(Buffer.from(contentBase64, 'base64'), format);
+    return await readFlyerBytes(Buffer.from(contentBase64, 'base64'), format);
   } catch (error) {
     throw error instanceof FlyerSourceError ? new ApiError('invalid-file', error.message) : error;
   }

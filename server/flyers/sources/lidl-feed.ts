@@ -1,4 +1,5 @@
 import { convertKronerToOre } from '@sparegryde/domain/money';
+import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { z } from 'zod';
 import { collectRows, type RowResult } from '../collect-rows';
@@ -29,6 +30,11 @@ const campaignSchema = z.object({
   products: z.array(z.unknown()),
 });
 type Campaign = z.infer<typeof campaignSchema>;
+
+const savedFeedSchema = z.object({
+  fetchedAt: z.iso.datetime({ offset: true }),
+  campaigns: z.record(z.string(), campaignSchema),
+});
 
 const productSchema = z.object({
   id: z.string().min(1),
@@ -93,6 +99,21 @@ function readProduct(input: unknown, campaign: Campaign, referenceDate: string):
   return { location, row };
 }
 
+function readCampaigns(campaigns: readonly Campaign[], referenceDate: string): FlyerContent {
+  assertRowCount(sumBy(campaigns, ({ products }) => products.length));
+  return collectRows(
+    campaigns.flatMap((campaign) =>
+      campaign.products.map((product) => readProduct(product, campaign, referenceDate)),
+    ),
+  );
+}
+
+/** Reads saved responses, or returns undefined when `json` is something else. */
+export function readSavedLidlFeed(json: unknown): FlyerContent | undefined {
+  const { data: feed } = savedFeedSchema.safeParse(json);
+  return feed && readCampaigns(Object.values(feed.campaigns), feed.fetchedAt.slice(0, 10));
+}
+
 /** `referenceDate` is any date near the offers, and supplies their year. */
 export async function fetchLidlFeed(
   baseUrl: string,
@@ -103,14 +124,10 @@ export async function fetchLidlFeed(
   const { groups } = await downloadJson(download, baseUrl, groupsPath, campaignGroupsSchema);
   const campaignIds = uniq(groups.flatMap(({ campaigns }) => campaigns.map(({ id }) => id)));
 
-  const results: RowResult[] = [];
+  const campaigns: Campaign[] = [];
   for (const campaignId of campaignIds) {
     const path = `${API_PATH}/campaigns/${encodeURIComponent(campaignId)}`;
-    const campaign = await downloadJson(download, baseUrl, path, campaignSchema);
-    assertRowCount(results.length + campaign.products.length);
-    results.push(
-      ...campaign.products.map((product) => readProduct(product, campaign, referenceDate)),
-    );
+    campaigns.push(await downloadJson(download, baseUrl, path, campaignSchema));
   }
-  return collectRows(results);
+  return readCampaigns(campaigns, referenceDate);
 }

@@ -92,6 +92,19 @@ function readProduct(input: unknown): RowResult[] {
   });
 }
 
+/** Reads a saved response, or returns undefined when `json` is something else. */
+export function readSavedRemaFeed(json: unknown): FlyerContent | undefined {
+  const { data: page } = pageSchema.safeParse(json);
+  if (!page) {
+    return undefined;
+  }
+  if (page.meta.pagination.last_page > 1) {
+    throw new FlyerSourceError('The file holds only one of several pages of the REMA 1000 feed.');
+  }
+  assertRowCount(page.data.length);
+  return collectRows(page.data.flatMap(readProduct));
+}
+
 export async function fetchRemaFeed(baseUrl: string, download: Download): Promise<FlyerContent> {
   const products: unknown[] = [];
   let pageCount = 1;
