@@ -8,7 +8,7 @@ import type { Offer } from './schemas/offer';
 import type { PlanningSettings } from './schemas/planning-settings';
 import type { PriceAlert, PriceAlertStatus } from './schemas/price-alert';
 
-const UNIT_PRICE_QUANTITY: Record<PackUnit, number> = { g: 1000, ml: 1000, pcs: 1 };
+export const UNIT_PRICE_QUANTITY: Record<PackUnit, number> = { g: 1000, ml: 1000, pcs: 1 };
 
 export interface AlertConditions {
   offers: readonly Offer[];

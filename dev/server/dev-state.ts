@@ -49,6 +49,11 @@ export function createAdjustableClock(stateStore: DevStateStore): Clock {
   return { now: () => Date.now() + stateStore.read().clockOffsetMs };
 }
 
+/** Moves the clock, which keeps running from `nowMs`. */
+export function setClock(stateStore: DevStateStore, nowMs: number): void {
+  stateStore.update({ clockOffsetMs: nowMs - Date.now() });
+}
+
 export function recordMailMessage(stateStore: DevStateStore, message: MailMessage): void {
   const mailMessages = [message, ...stateStore.read().mailMessages];
   stateStore.update({ mailMessages: mailMessages.slice(0, MAX_MAIL_MESSAGE_COUNT) });

@@ -69,11 +69,14 @@ export async function startBackend(
 }
 
 /** Starts a backend with no data, for tests, screenshots and benchmarks. */
-export async function startEmptyBackend(lifecycle: Lifecycle): Promise<Backend> {
+export async function startEmptyBackend(
+  lifecycle: Lifecycle,
+  flyerFilePath?: string,
+): Promise<Backend> {
   const dataDirectory = path.join(DATA_ROOT, 'temporary');
   await assertPortsAvailable(omit(PORTS, 'expo'));
   await rm(dataDirectory, { recursive: true, force: true });
-  return startBackend(lifecycle, { dataDirectory });
+  return startBackend(lifecycle, { dataDirectory, flyerFilePath });
 }
 
 /** Runs the scheduled `importFlyers` function in the Functions emulator. */

@@ -9,7 +9,7 @@ import axios from 'axios';
 import { program } from 'commander';
 import { getFunctionsUrl, LOOPBACK_HOST, PORTS } from '../addresses';
 import { createDevServices } from '../server/create-dev-services';
-import type { DevStateStore } from '../server/dev-state';
+import { setClock, type DevStateStore } from '../server/dev-state';
 import { seedTestUsers } from '../server/seed-test-users';
 import { DATA_ROOT, startBackend, triggerFlyerImport } from './backend';
 import { startExpo } from './expo';
@@ -66,8 +66,7 @@ await runWithLifecycle(async (lifecycle) => {
     flyerFilePath,
   });
   if (flyerWeekId) {
-    const mondayMs = getTimestamp(getDateInWeek(flyerWeekId, 0), FLYER_CLOCK_HOUR);
-    stateStore.update({ clockOffsetMs: mondayMs - Date.now() });
+    setClock(stateStore, getTimestamp(getDateInWeek(flyerWeekId, 0), FLYER_CLOCK_HOUR));
   }
 
   console.log('Importing flyers and starting Expo…');

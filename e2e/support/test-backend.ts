@@ -7,6 +7,8 @@ import {
   createAdjustableClock,
   createMemoryStateStore,
   recordMailMessage,
+  setClock,
+  type DevStateStore,
 } from '@sparegryde/dev/server/dev-state';
 import { startSmtpTestServer } from '@sparegryde/dev/server/smtp-test-server';
 import { TEST_PASSWORD } from '@sparegryde/dev/test-users';
@@ -16,6 +18,7 @@ import { getTimestamp } from '@sparegryde/domain/week';
 import { createFunctions } from '@sparegryde/server/create-functions';
 import type { MailMessage } from '@sparegryde/server/services/mailer';
 import type { Services } from '@sparegryde/server/services/services';
+import axios from 'axios';
 import type { TaskQueueFunction } from 'firebase-functions/tasks';
 import pick from 'lodash/pick.js';
 import { createApiCaller, type ApiCaller } from './api-caller';
@@ -53,14 +56,39 @@ export interface TestBackendOptions {
   serviceOverrides?: Partial<Services>;
 }
 
+/** Returns the test API of the dev functions that are served at `baseUrl`. */
+export function connectBackend(
+  baseUrl: string,
+  services: Services,
+  stateStore: DevStateStore,
+): TestBackend {
+  return {
+    baseUrl,
+    services,
+    signedOutCaller: createApiCaller(baseUrl),
+    setTime: (nowMs) => setClock(stateStore, nowMs),
+    async createUser(accountOptions) {
+      const email = accountOptions?.email ?? createUniqueEmail();
+      const userId = await createAccount(services, { ...accountOptions, email });
+      const idToken = await signInWithPassword(email, TEST_PASSWORD);
+      return { userId, email, idToken, ...createApiCaller(baseUrl, idToken) };
+    },
+    async importFlyers(failingStoreIds = []) {
+      await axios.post(`${baseUrl}/devControl/import`, { failingStoreIds });
+    },
+    getMailMessages: (recipient) =>
+      stateStore.read().mailMessages.filter(({ to }) => to === recipient),
+    stop: () => services.database.terminate(),
+  };
+}
+
 /**
  * Runs the real functions in this process against the Auth and Firestore emulators. Each backend has
  * its own documents, clock, mailbox and flyer server, so test files can run in parallel.
  */
 export async function startTestBackend(options: TestBackendOptions = {}): Promise<TestBackend> {
   const stateStore = createMemoryStateStore();
-  const setTime = (nowMs: number): void => stateStore.update({ clockOffsetMs: nowMs - Date.now() });
-  setTime(options.nowMs ?? TEST_START_MS);
+  setClock(stateStore, options.nowMs ?? TEST_START_MS);
 
   const smtpServer = await startSmtpTestServer(0, (message) =>
     recordMailMessage(stateStore, message),
@@ -94,22 +122,7 @@ export async function startTestBackend(options: TestBackendOptions = {}): Promis
   });
 
   return {
-    baseUrl: httpServer.url,
-    services,
-    signedOutCaller: createApiCaller(httpServer.url),
-    setTime,
-    async createUser(accountOptions) {
-      const email = accountOptions?.email ?? createUniqueEmail();
-      const userId = await createAccount(services, { ...accountOptions, email });
-      const idToken = await signInWithPassword(email, TEST_PASSWORD);
-      return { userId, email, idToken, ...createApiCaller(httpServer.url, idToken) };
-    },
-    async importFlyers(failingStoreIds = []) {
-      stateStore.update({ failingStoreIds });
-      await functions.importFlyers.run({ scheduleTime: new Date().toISOString() });
-    },
-    getMailMessages: (recipient) =>
-      stateStore.read().mailMessages.filter(({ to }) => to === recipient),
+    ...connectBackend(httpServer.url, services, stateStore),
     async stop() {
       await Promise.all([httpServer.stop(), smtpServer.stop(), flyerServer.stop()]);
       await services.database.terminate();
