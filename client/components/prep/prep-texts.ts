@@ -1,6 +1,7 @@
 import { formatDecimal } from '@sparegryde/domain/kitchen-amount';
 import type { PrepStep } from '@sparegryde/domain/prep/prep-steps';
 import type { StepTimer } from '@sparegryde/domain/prep/session-timers';
+import type { NamedAmount } from '@sparegryde/domain/prep/supplies';
 import type { Language } from '@sparegryde/domain/schemas/common';
 import { useMemo } from 'react';
 import { useLanguage } from '../../hooks/use-language';
@@ -10,6 +11,8 @@ export interface PrepTexts {
   /** `45 min`, `1 h 20 min` */
   formatDuration(durationMin: number): string;
   formatPortions(portions: number): string;
+  /** `Lentils (red)` */
+  getAmountName(amount: NamedAmount): string;
   getStepText(step: PrepStep): string;
   /** The dish's name, or "The oven" for preheating. */
   getDishName(step: PrepStep): string;
@@ -31,15 +34,17 @@ export function createPrepTexts(language: Language): PrepTexts {
     },
     formatPortions: (portions) =>
       t('portions', { count: portions, amount: formatDecimal(portions, language) }),
+    getAmountName: ({ name, note }) =>
+      note ? `${name[language]} (${note[language]})` : name[language],
     getStepText: ({ source, ovenTemperatureC }) =>
-      source?.step.text[language] ?? t('oven.preheat', { temperature: ovenTemperatureC }),
+      source?.step.text[language] ?? t('oven.preheat', { temperature: String(ovenTemperatureC) }),
     getDishName: ({ source }) => source?.recipe.name[language] ?? t('oven.name'),
     getEquipmentName: ({ equipment, ovenTemperatureC }) =>
-      t(`equipment.${equipment}`, { temperature: ovenTemperatureC }),
+      t(`equipment.${equipment}`, { temperature: String(ovenTemperatureC) }),
     getTimerName: ({ subject }) => subject?.[language] ?? t('oven.name'),
     getTimerAction({ step, followUp }) {
       if (step.source === null) {
-        return t('timer.action.preheated', { temperature: step.ovenTemperatureC });
+        return t('timer.action.preheated', { temperature: String(step.ovenTemperatureC) });
       }
       if (step.equipment === 'none') return t('timer.action.none');
       const heatSource = step.equipment === 'oven' ? 'oven' : 'burner';

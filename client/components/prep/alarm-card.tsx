@@ -1,0 +1,47 @@
+import type { StepTimer } from '@sparegryde/domain/prep/session-timers';
+import type { TimerChange } from '@sparegryde/domain/prep/timer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { usePrepTexts } from './prep-texts';
+import { TimerControls } from './timer-controls';
+
+interface AlarmCardProps {
+  stepTimer: StepTimer;
+  /** The step that is shown below this card, whose text is not repeated. */
+  shownStepId: string | null;
+  nowMs: number;
+  onChange: (change: TimerChange) => void;
+}
+
+/** An expired timer, with what to do about the food. */
+export function AlarmCard({
+  stepTimer,
+  shownStepId,
+  nowMs,
+  onChange,
+}: AlarmCardProps): ReactElement {
+  const { t } = useTranslation('prep');
+  const { getTimerName, getTimerAction, getStepText } = usePrepTexts();
+  const { timer, followUp } = stepTimer;
+  return (
+    <Card className="gap-3 border-2 border-primary bg-primary-container">
+      <View accessible role="alert" className="gap-1">
+        <View className="flex-row items-center gap-2">
+          <Icon name="bell-ring" size={24} color="primary" />
+          <Text variant="subheading" color="primary" className="flex-1">
+            {t('timer.expiredTitle', { name: getTimerName(stepTimer) })}
+          </Text>
+        </View>
+        <Text>{getTimerAction(stepTimer)}</Text>
+        {followUp && followUp.id !== shownStepId && (
+          <Text variant="secondary">{t('timer.next', { text: getStepText(followUp) })}</Text>
+        )}
+      </View>
+      <TimerControls timer={timer} nowMs={nowMs} onChange={onChange} />
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import type { CookingPhase } from '@sparegryde/domain/prep/cooking-view';
+import type { PrepDish } from '@sparegryde/domain/schemas/prep-session';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { usePrepTexts } from './prep-texts';
+import { StatusCard } from './status-card';
+import { StepCard } from './step-card';
+
+interface PhaseCardProps {
+  phase: CookingPhase;
+  dishes: readonly PrepDish[];
+}
+
+/** The main card of the cooking screen. */
+export function PhaseCard({ phase, dishes }: PhaseCardProps): ReactElement | null {
+  const { t } = useTranslation('prep');
+  const { formatDuration, getTimerName } = usePrepTexts();
+  switch (phase.kind) {
+    case 'step':
+      return (
+        <StepCard step={phase.step} dishes={dishes}>
+          {phase.step.passiveMin > 0 && (
+            <View className="flex-row items-center gap-2">
+              <Icon name="timer-outline" size={18} color="text-muted" />
+              <Text variant="secondary" className="flex-1">
+                {t('cooking.timerFollows', { duration: formatDuration(phase.step.passiveMin) })}
+              </Text>
+            </View>
+          )}
+        </StepCard>
+      );
+    case 'waiting':
+      return (
+        phase.stepTimer && (
+          <StatusCard
+            icon="timer-sand"
+            tone="primary"
+            title={t('cooking.waitingTitle', { name: getTimerName(phase.stepTimer) })}
+            message={t(
+              phase.nextStepAt === null ? 'cooking.lastWaitMessage' : 'cooking.waitingMessage',
+            )}
+          />
+        )
+      );
+    case 'paused':
+      return (
+        <StatusCard
+          icon="pause"
+          tone="warning"
+          title={t('cooking.pausedTitle')}
+          message={t('cooking.pausedMessage')}
+        />
+      );
+    case 'all-cooked':
+      return (
+        <StatusCard
+          icon="check"
+          tone="success"
+          title={t('cooking.allDoneTitle')}
+          message={t('cooking.allDoneMessage')}
+        />
+      );
+  }
+}
