@@ -41,6 +41,15 @@ function drawColoredMark(pot: string, potHighlight: string, scale: number): stri
   return drawMark({ pot, potHighlight, ...coinColors }, scale);
 }
 
+function drawRedMark(scale: number): string {
+  return drawColoredMark(PRIMARY_ON_ANY_BACKGROUND, '#FF9A90', scale);
+}
+
+/** Draws the mark about the origin in scene units, for the plates of the fallback dish images. */
+export function drawPlateEmblem(): string {
+  return `<g transform="scale(0.115) translate(-512 -512)">${drawRedMark(1)}</g>`;
+}
+
 /** Android uses only the alpha channel of these icons, so details are cut out with a mask. */
 function drawSilhouette(scale: number): string {
   const mask = drawMark(
@@ -73,8 +82,6 @@ const ADAPTIVE_ICON_SCALE = 0.68;
 export function drawBrandImages(): BrandImage[] {
   const background = `<rect width="1024" height="1024" fill="${PRIMARY}"/>`;
   const drawLightMark = (scale: number): string => drawColoredMark(WHITE, '#FFDAD6', scale);
-  const drawRedMark = (scale: number): string =>
-    drawColoredMark(PRIMARY_ON_ANY_BACKGROUND, '#FF9A90', scale);
   return [
     createBrandImage('icon', 1024, background + drawLightMark(1), true),
     createBrandImage('adaptive-icon', 1024, drawLightMark(ADAPTIVE_ICON_SCALE)),

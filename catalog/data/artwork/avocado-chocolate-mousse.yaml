@@ -6,4 +6,12 @@ cutlery: spoon
 props: [avocado-half, hazelnut]
 layers:
   - { surface: cocoa-cream }
-  - { pieces: [hazelnut, chopped-nuts], region: [10, -6, 30], count: 20, scale: 1.25 }
+  - {
+      pieces: [banana-slice],
+      region: [18, -14, 24],
+      count: 3,
+      layout: row,
+      angle: -40,
+      scale: 1.35,
+    }
+  - { pieces: [hazelnut, chopped-nuts], region: [-12, 14, 30], count: 18, scale: 1.3 }

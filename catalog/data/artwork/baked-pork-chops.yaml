@@ -1,6 +1,6 @@
 vessel: oven-dish
-glaze: cream
-tint: sage
+glaze: teal
+tint: sand
 napkin: striped
 cutlery: knife-and-fork
 props: [mushroom, thyme-sprig, whole-tomato]

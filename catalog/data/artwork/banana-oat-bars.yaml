@@ -1,10 +1,10 @@
-vessel: board
+vessel: slate
 tint: mint
 napkin: striped
 props: [banana-slice, oats, raisin]
 layers:
-  - copies: [[-54, 0, 86], [-18, -4, 92], [18, 4, 88], [54, -2, 94]]
-    scale: 1.15
+  - copies: [[-62, 0, 87], [-21, -4, 92], [21, 4, 88], [62, -2, 93]]
+    scale: 1.22
     layers:
       - { pieces: [oat-bar], count: 1, angle: 0, scale: 1.1 }
       - { pieces: [oat-flake], region: [0, 0, 44, 13], count: 22, scale: 0.9 }

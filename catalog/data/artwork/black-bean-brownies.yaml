@@ -1,10 +1,11 @@
-vessel: board
-tint: sky
+vessel: plate
+glaze: pale-blue
+tint: sand
 napkin: plain
-cutlery: knife
+cutlery: fork
 props: [brown-powder, date]
 layers:
-  - copies: [[-54, -30, -4], [0, -34, 3], [54, -30, -2], [-54, 30, 3], [0, 28, -3], [56, 36, 12]]
-    scale: 1.15
+  - copies: [[-30, -30, -8], [31, -29, 7], [-30, 31, 6], [31, 31, -7]]
+    scale: 1.28
     layers:
       - { pieces: [brownie], count: 1, angle: 0 }

@@ -1,4 +1,4 @@
-vessel: board
+vessel: slate
 tint: sky
 napkin: plain
 props: [sweetcorn, black-bean]

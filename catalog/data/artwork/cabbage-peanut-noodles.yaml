@@ -6,6 +6,6 @@ cutlery: chopsticks
 props: [peanut, whole-chili, whole-carrot]
 layers:
   - { surface: noodles }
-  - { pieces: [green-cabbage, grated-carrot, green-cabbage], region: inner, count: 46, scale: 1.15 }
-  - { pieces: [peanut], region: middle, count: 24, scale: 1.15 }
+  - { pieces: [green-cabbage, grated-carrot], region: inner, count: 34, scale: 1.25 }
+  - { pieces: [peanut], region: middle, count: 22, scale: 1.4 }
   - { pieces: [chili-flakes], region: inner, count: 30 }

@@ -6,7 +6,7 @@ cutlery: spoon
 props: [whole-carrot, red-lentils]
 layers:
   - { surface: pumpkin-soup }
-  - { pieces: [carrot-slice], region: middle, count: 7, coating: pumpkin-soup }
+  - { surface: paprika-dusting, region: middle }
+  - { pieces: [carrot-slice], region: middle, count: 8, scale: 1.25 }
   - { pieces: [yellow-lentil], region: middle, count: 30 }
-  - { surface: paprika-dusting, region: center }
-  - { pieces: [chopped-herbs, black-pepper], region: inner, count: 30 }
+  - { pieces: [chopped-herbs, chopped-herbs, black-pepper], region: middle, count: 40 }

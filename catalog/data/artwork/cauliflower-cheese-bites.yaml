@@ -15,9 +15,9 @@ layers:
         [-12, 42, 0],
         [30, 42, 0],
       ]
-    scale: 1.02
+    scale: 1.12
     layers:
       - { pieces: [yellow-patty], count: 1 }
-      - { pieces: [grated-cheese], region: [0, 0, 12], count: 5 }
+      - { pieces: [parmesan], region: [0, 0, 12], count: 3, scale: 0.7 }
   - { surface: tomato-sauce, region: [44, -26, 32] }
   - { pieces: [cauliflower], region: [62, 30, 18, 28], count: 3 }

@@ -1,11 +1,11 @@
 vessel: plate
-glaze: terracotta
-tint: sage
+glaze: teal
+tint: rose
 napkin: striped
 props: [kidney-bean, whole-tomato]
 layers:
-  - copies: [[-6, -30, -12], [-2, 32, 6]]
-    scale: 1.55
+  - copies: [[-6, -33, -8], [-4, 34, 6]]
+    scale: 1.8
     layers:
       - { pieces: [wrap-half], count: 1, angle: 0 }
       - { pieces: [pale-mince], region: [24, 0, 11, 16], count: 12, scale: 0.7 }

@@ -1,14 +1,15 @@
 vessel: plate
-tint: sage
+glaze: pale-blue
+tint: peach
 napkin: striped
 cutlery: knife-and-fork
 props: [lemon-slice, whole-carrot]
 layers:
-  - copies: [[-8, -32, -6], [8, 34, -6]]
-    scale: 1.18
+  - copies: [[0, -2, -14]]
+    scale: 1.85
     layers:
       - { pieces: [rye-slice], count: 1, angle: 0 }
-      - { pieces: [cod-roe], region: [0, 0, 30, 3], count: 2, layout: row, angle: 90 }
-      - { pieces: [remoulade-dollop], count: 1, scale: 0.8 }
-      - { pieces: [carrot-dice, chopped-herbs], region: [0, 0, 10], count: 8, scale: 0.5 }
-  - { pieces: [lemon-wedge], region: [58, -20, 9], count: 1, angle: 80 }
+      - { pieces: [cod-roe], region: [0, 0, 27, 3], count: 3, layout: row, angle: 90, scale: 0.95 }
+      - { surface: curry-dressing, region: [2, 3, 16, 8] }
+      - { pieces: [grated-carrot, white-cabbage], region: [2, 3, 16, 8], count: 12, scale: 0.5 }
+  - { pieces: [lemon-wedge], region: [14, 62, 9], count: 1, angle: 170, scale: 1.2 }

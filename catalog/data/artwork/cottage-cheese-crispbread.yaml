@@ -1,12 +1,12 @@
 vessel: plate
-glaze: terracotta
-tint: mint
+glaze: teal
+tint: peach
 napkin: striped
 cutlery: knife
 props: [whole-radish]
 layers:
-  - copies: [[-6, -32, -8], [6, 32, -8]]
-    scale: 1.45
+  - copies: [[-8, -30, -10], [8, 32, -10]]
+    scale: 1.65
     layers:
       - { pieces: [crispbread], count: 1, angle: 0 }
       - { surface: cottage-cheese, region: [0, 0, 25, 14] }

@@ -5,8 +5,8 @@ napkin: striped
 cutlery: knife-and-fork
 props: [strawberry, egg]
 layers:
-  - copies: [[-24, -24, 0], [-28, 12, 0], [-2, -6, 0]]
-    scale: 1.3
+  - copies: [[-14, -32, 0], [-32, 12, 0], [4, -6, 0]]
+    scale: 1.42
     layers:
       - { pieces: [pancake], count: 1 }
   - { surface: berry-compote, region: [36, 36, 32] }

@@ -1,12 +1,12 @@
 vessel: plate
-glaze: green
-tint: butter
+glaze: blue
+tint: rose
 napkin: striped
 cutlery: knife-and-fork
 props: [whole-radish, cucumber-slice]
 layers:
-  - copies: [[-8, -32, -8], [8, 34, -8]]
-    scale: 1.18
+  - copies: [[0, -2, -14]]
+    scale: 1.85
     layers:
       - { pieces: [rye-slice], count: 1, angle: 0 }
       - { surface: cottage-cheese, region: [0, 0, 30, 21] }

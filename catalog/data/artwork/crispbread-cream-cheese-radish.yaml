@@ -1,4 +1,4 @@
-vessel: board
+vessel: slate
 tint: butter
 napkin: striped
 cutlery: knife

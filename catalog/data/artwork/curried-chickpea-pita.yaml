@@ -4,8 +4,8 @@ tint: butter
 napkin: checked
 props: [whole-apple, yellow-powder, raisin]
 layers:
-  - copies: [[-24, -22, -22], [26, 26, 14]]
-    scale: 1.02
+  - copies: [[-26, -22, -22], [26, 24, 14]]
+    scale: 1.18
     layers:
       - { pieces: [tortilla], count: 1 }
       - { surface: curry-dressing, region: [0, -10, 34, 22] }

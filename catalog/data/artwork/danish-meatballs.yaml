@@ -12,8 +12,8 @@ layers:
       coating: white-sauce,
     }
   - { pieces: [potato], region: [-38, 34, 36], count: 5 }
-  - copies: [[-40, -22, -50], [-2, -48, 10], [38, -30, 40], [0, -10, 0]]
-    scale: 1.1
+  - copies: [[-42, -26, -50], [2, -52, 10], [44, -28, 40], [0, -10, 0]]
+    scale: 1.2
     layers:
       - { pieces: [pork-patty], count: 1, angle: 0 }
   - { pieces: [chopped-herbs], region: bottom-left, count: 16 }

@@ -4,8 +4,8 @@ tint: peach
 napkin: striped
 props: [egg, whole-tomato, kidney-bean]
 layers:
-  - copies: [[-8, -28, -20], [0, 32, -8]]
-    scale: 1.5
+  - copies: [[-10, -32, -18], [0, 34, -8]]
+    scale: 1.8
     layers:
       - { pieces: [wrap-half], count: 1, angle: 0 }
       - { pieces: [scrambled-egg], region: [24, 0, 11, 16], count: 9, scale: 0.7 }

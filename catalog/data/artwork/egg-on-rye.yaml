@@ -5,8 +5,8 @@ napkin: striped
 cutlery: knife-and-fork
 props: [egg, whole-tomato]
 layers:
-  - copies: [[-8, -32, -8], [8, 34, -8]]
-    scale: 1.18
+  - copies: [[0, -2, -14]]
+    scale: 1.85
     layers:
       - { pieces: [rye-slice], count: 1, angle: 0 }
       - {

@@ -8,4 +8,4 @@ layers:
   - { surface: oil, region: [-22, -8, 20] }
   - { pieces: [chickpea], region: [-22, -8, 22], count: 9 }
   - { surface: paprika-dusting, region: [-36, 18, 14] }
-  - { pieces: [carrot-stick], region: [46, 18, 26, 48], count: 13, angle: -65, scale: 1.3 }
+  - { pieces: [carrot-stick], region: [46, 14, 30, 56], count: 7, angle: -70, scale: 1.4 }

@@ -1,10 +1,10 @@
 vessel: lunch-box
-glaze: yellow
-tint: lilac
+glaze: teal
+tint: butter
 napkin: checked
 cutlery: fork
 props: [whole-carrot, red-powder]
 layers:
-  - { pieces: [roast-potato, roast-carrot, roast-potato], count: 46 }
+  - { pieces: [potato, roast-carrot, roast-carrot], count: 50 }
   - { pieces: [chicken-leg], region: [-6, 0, 62], count: 3, layout: row, angle: -15, scale: 1.2 }
   - { pieces: [chopped-herbs], count: 20 }

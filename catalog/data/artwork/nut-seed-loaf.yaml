@@ -1,4 +1,4 @@
-vessel: board
+vessel: slate
 tint: mint
 napkin: striped
 cutlery: knife

@@ -1,6 +1,6 @@
 vessel: plate
-glaze: yellow
-tint: sky
+glaze: blue
+tint: rose
 napkin: striped
 cutlery: knife-and-fork
 props: [lemon-slice, pea]

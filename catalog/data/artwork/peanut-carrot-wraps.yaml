@@ -4,8 +4,8 @@ tint: sand
 napkin: striped
 props: [whole-carrot, peanut-butter]
 layers:
-  - copies: [[-6, -30, -16], [-2, 32, 2]]
-    scale: 1.55
+  - copies: [[-8, -33, -14], [-2, 34, 0]]
+    scale: 1.8
     layers:
       - { pieces: [wrap-half], count: 1, angle: 0 }
       - { surface: peanut-butter, region: [24, 0, 10, 15] }

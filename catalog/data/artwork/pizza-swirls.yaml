@@ -3,7 +3,7 @@ tint: sage
 napkin: plain
 props: [whole-tomato, grated-cheese]
 layers:
-  - copies: [[-52, -36, 0], [0, -38, 60], [52, -36, 20], [-52, 34, 100], [0, 36, 10], [52, 34, 140]]
-    scale: 1.1
+  - copies: [[-55, -36, 0], [0, -38, 60], [55, -36, 20], [-55, 34, 100], [0, 36, 10], [55, 34, 140]]
+    scale: 1.17
     layers:
       - { pieces: [pizza-swirl], count: 1 }

@@ -5,8 +5,8 @@ napkin: striped
 cutlery: fork
 props: [lemon-slice, whole-tomato]
 layers:
-  - { surface: bulgur, region: [-8, -14, 66, 58] }
-  - { pieces: [tomato-half, cucumber-dice], region: [-24, 52, 40, 22], count: 14 }
-  - { surface: herb-yoghurt, region: [44, 42, 25] }
-  - { pieces: [skewer], region: [-4, -18, 38], count: 3, layout: row, angle: -22, scale: 1.1 }
+  - { surface: bulgur, region: [-36, 34, 42] }
+  - { pieces: [tomato-half, cucumber-dice], region: [10, 58, 24, 18], count: 9 }
+  - { surface: herb-yoghurt, region: [50, 26, 26] }
+  - { pieces: [skewer], region: [-4, -26, 40], count: 3, layout: row, angle: -16, scale: 1.1 }
   - { pieces: [dried-herbs], region: top, count: 30 }

@@ -1,12 +1,12 @@
 vessel: plate
-glaze: blue
-tint: peach
+glaze: green
+tint: rose
 napkin: checked
 cutlery: knife-and-fork
 props: [whole-onion, potato]
 layers:
-  - copies: [[-8, -32, -8], [8, 34, -8]]
-    scale: 1.18
+  - copies: [[0, -2, -14]]
+    scale: 1.85
     layers:
       - { pieces: [rye-slice], count: 1, angle: 0 }
       - {
@@ -27,4 +27,5 @@ layers:
         }
       - { surface: cream-drizzle, region: [0, 0, 22, 8] }
       - { pieces: [soft-onion], region: [0, 0, 20, 13], count: 9, scale: 0.8 }
+      - { pieces: [red-onion-ring], region: [0, 0, 24, 14], count: 3, scale: 0.7 }
       - { pieces: [black-pepper], region: [0, 0, 28, 20], count: 20 }

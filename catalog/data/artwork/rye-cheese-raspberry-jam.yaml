@@ -5,10 +5,10 @@ napkin: plain
 cutlery: knife
 props: [raspberry, berry-compote]
 layers:
-  - copies: [[-10, -32, -8], [10, 34, -8]]
-    scale: 1.18
+  - copies: [[0, 0, -14]]
+    scale: 1.85
     layers:
       - { pieces: [rye-slice], count: 1, angle: 0 }
       - { pieces: [cheese-slice], count: 1, angle: 6 }
       - { surface: berry-compote, region: [0, 0, 17, 13] }
-      - { pieces: [raspberry], region: [0, 0, 14, 10], count: 2 }
+      - { pieces: [raspberry], region: [0, 0, 14, 10], count: 3, scale: 0.8 }

@@ -1,5 +1,6 @@
-vessel: round-board
-tint: sage
+vessel: plate
+glaze: blue
+tint: sand
 napkin: striped
 props: [pumpkin-seed, sunflower-seed]
 layers:

@@ -1,6 +1,6 @@
 vessel: oven-dish
-glaze: yellow
-tint: sky
+glaze: teal
+tint: sand
 napkin: striped
 cutlery: wooden-spoon
 props: [sweetcorn, pea]

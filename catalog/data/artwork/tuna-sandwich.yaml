@@ -1,18 +1,18 @@
-vessel: board
+vessel: slate
 tint: sky
 napkin: striped
 cutlery: knife
 props: [sweetcorn, lettuce]
 layers:
-  - copies: [[-38, -18, -10]]
-    scale: 1.25
+  - copies: [[-38, -24, -10]]
+    scale: 1.42
     layers:
       - { pieces: [bread-slice], count: 1, angle: 0 }
       - { pieces: [lettuce], region: [0, 2, 14], count: 4, layout: ring, scale: 0.85 }
       - { pieces: [tuna], region: [0, 2, 23], count: 20, scale: 0.85 }
       - { pieces: [sweetcorn], region: [0, 2, 22], count: 12 }
-  - copies: [[40, 28, 10]]
-    scale: 1.15
+  - copies: [[38, 30, 10]]
+    scale: 1.3
     layers:
       - { pieces: [bread-slice], region: [2, 4, 9], count: 1, angle: 0 }
       - { pieces: [lettuce], region: [0, 2, 22], count: 6, layout: ring, scale: 0.9 }

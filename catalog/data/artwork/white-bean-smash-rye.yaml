@@ -4,8 +4,8 @@ napkin: plain
 cutlery: knife
 props: [whole-tomato, white-bean]
 layers:
-  - copies: [[-38, 0, 84], [40, 2, 96]]
-    scale: 1.3
+  - copies: [[-43, -6, 86], [43, 6, 94]]
+    scale: 1.5
     layers:
       - { pieces: [rye-slice], count: 1, angle: 0 }
       - { surface: white-mash, region: [0, 0, 31, 22] }

@@ -36,7 +36,7 @@ export function createArea(
   const outline = times(OUTLINE_POINT_COUNT, (index) => {
     const radians = (index * 2 * Math.PI) / OUTLINE_POINT_COUNT;
     const wave =
-      1 + amplitude * (Math.sin(3 * radians + slowPhase) + 0.8 * Math.sin(7 * radians + fastPhase));
+      1 + amplitude * (Math.sin(3 * radians + slowPhase) + 0.5 * Math.sin(5 * radians + fastPhase));
     const offset = getOutlinePoint(region, (index * 360) / OUTLINE_POINT_COUNT);
     const point = { x: center.x + offset.x * wave, y: center.y + offset.y * wave };
     const inside = interpolatePoints(

@@ -119,14 +119,7 @@ export const BREAD_PARTS: PartLibrary = {
   ),
   'rye-crumb': defineChunk(3, 2.3, { color: '#6A4226', roughness: 0.28, pointCount: 6 }),
   yeast: defineChunk(24, 20, { color: '#D8BC94', exponent: 9, roughness: 0.02, specks: '#B4966A' }),
-  crouton: defineChunk(5.5, 5, { color: '#E2AE5C', edge: '#B4702A', exponent: 5 }),
   tortilla: defineDisc(40, FLATBREAD, drawCharSpots),
-  'tortilla-triangle': defineShapedPiece(createShape(18, 15, 'M-18 0L15 -15Q21 0 15 15Z'), {
-    ...FLATBREAD,
-    color: '#F0C878',
-    edge: '#D2963E',
-    specks: '#B8602A',
-  }),
   'pita-front': defineShapedPiece(
     POCKET,
     { ...FLATBREAD, roundness: 0.5, height: 2.2 },

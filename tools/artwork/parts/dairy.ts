@@ -2,7 +2,7 @@ import { drawAt, drawRepeated, type DrawContext } from '../drawing/context';
 import { darkenColor, lightenColor } from '../drawing/color';
 import { createPolarPoint } from '../drawing/geometry';
 import { drawDot, drawSoftStroke, drawStripes, drawStroke } from '../drawing/primitives';
-import { createBlob, createEllipse, createRectangle, createShape } from '../drawing/shapes';
+import { createEllipse, createRectangle, createShape } from '../drawing/shapes';
 import { drawSolid } from '../drawing/solid';
 import {
   defineChunk,
@@ -79,7 +79,8 @@ export const DAIRY_PARTS: PartLibrary = {
   'scrambled-egg': defineChunk(7.5, 5.5, {
     color: '#FFDC62',
     browning: '#FFF2BC',
-    roughness: 0.24,
+    roughness: 0.3,
+    pointCount: 12,
     roundness: 0.55,
   }),
   'omelette-strip': defineChunk(17, 3.8, {
@@ -130,23 +131,6 @@ export const DAIRY_PARTS: PartLibrary = {
     roughness: 0.2,
     roundness: 0.3,
   }),
-  butter: definePiece(
-    9,
-    (context) =>
-      drawSolid(context, createBlob(context, 14, 12), {
-        color: '#FBD45A',
-        roundness: 0.15,
-        height: 0,
-      }) +
-      drawSolid(context, createRectangle(7, 6, 2), {
-        color: '#FFEC9E',
-        roundness: 0.4,
-        gloss: 0.5,
-      }),
-  ),
   'cream-dollop': defineDollop('#FFFDF7'),
-  'avocado-dollop': defineDollop('#A9C85A'),
-  'mustard-dollop': defineDollop('#DDAE34'),
   'remoulade-dollop': defineDollop('#F6DC78'),
-  'peanut-butter-dollop': defineDollop('#CE8E44'),
 };

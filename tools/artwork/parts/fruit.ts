@@ -78,9 +78,6 @@ export const FRUIT_PARTS: PartLibrary = {
   'apple-dice': defineChunk(5.2, 4.6, { color: '#FCF0C2', exponent: 5, roundness: 0.4 }, () =>
     drawStroke('M-6 -4.4H6', '#D8342A', 2.6),
   ),
-  'apple-ring': defineDisc(21, { color: '#FCF0C2', skin: ['#D8342A', 1.3] }, () =>
-    drawDot(ORIGIN, 4.4, '#C8A468'),
-  ),
   'baked-apple': defineChunk(
     25,
     24,
@@ -116,12 +113,6 @@ export const FRUIT_PARTS: PartLibrary = {
       drawSoftDot(context, ORIGIN, 5, '#E6C674', 0.7) +
       drawRadially(context, 6, 2.3, () => drawDot(ORIGIN, 0.5, '#8A6A3A')),
   ),
-  'banana-half': defineShapedPiece(createWedge(46, 15, 1), {
-    color: '#F8DC8A',
-    browning: '#C8842C',
-    edge: '#D8A040',
-    gloss: 0.3,
-  }),
   blueberry: defineSphere(
     4.8,
     '#44509A',

@@ -13,14 +13,17 @@ import { drawSolid } from '../drawing/solid';
 import { defineChunk, defineSurface, type PartLibrary, type Surface } from './part';
 
 /** The share of the area that the grains of one pass cover. */
-const PASS_COVERAGE = 0.3;
+const PASS_COVERAGE = 0.36;
 
 function createGrainPath(context: DrawContext, area: Area, length: number, width: number): string {
   const count = (measureArea(area) * PASS_COVERAGE) / ((length + width) * width);
-  const segments = scatterPoints(context, area, count, 0).map(
-    (point) =>
-      `M${formatPoint(point)}l${formatPoint(createPolarPoint(sampleNumber(context, 0, 360), length))}`,
-  );
+  const segments = scatterPoints(context, area, count, 0.5).map((center) => {
+    const angle = sampleNumber(context, 0, 360);
+    const ends = [angle, angle + 180].map((direction) =>
+      createPolarPoint(direction, length / 2, center),
+    );
+    return `M${ends.map(formatPoint).join('L')}`;
+  });
   return segments.join('');
 }
 

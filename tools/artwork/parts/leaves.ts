@@ -104,6 +104,7 @@ export const LEAF_PARTS: PartLibrary = {
   lettuce: defineCurlyLeaf(19, 14, '#8CC84E', 0.1),
   kale: defineCurlyLeaf(11, 8, '#2C7038', 0.2),
   'cabbage-leaf': defineCurlyLeaf(13, 9, '#B8D278', 0.07),
+  'baked-cabbage-leaf': defineCurlyLeaf(13, 9, '#D2C868', 0.07),
   'green-cabbage': defineShred(28, 4.2, '#B6D876', 5),
   'white-cabbage': defineShred(28, 4.2, '#EEF0C0', 5),
   'fried-cabbage': defineShred(26, 5, '#E2CA7C', 5),

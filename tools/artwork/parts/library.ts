@@ -6,6 +6,8 @@ import { GRAIN_PARTS } from './grains';
 import { LEAF_PARTS } from './leaves';
 import { LEGUME_AND_NUT_PARTS } from './legumes';
 import { MEAT_PARTS } from './meat';
+import { ONION_PARTS } from './onions';
+import { PACKAGING_PARTS } from './packaging';
 import type { Part, Piece, Surface } from './part';
 import { PASTA_PARTS } from './pasta';
 import { POULTRY_PARTS } from './poultry';
@@ -26,6 +28,8 @@ export const PARTS: ReadonlyMap<string, Part> = new Map(
     LEAF_PARTS,
     LEGUME_AND_NUT_PARTS,
     MEAT_PARTS,
+    ONION_PARTS,
+    PACKAGING_PARTS,
     PASTA_PARTS,
     POULTRY_PARTS,
     PRODUCE_PARTS,

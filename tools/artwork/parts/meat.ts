@@ -1,4 +1,4 @@
-import { darkenColor, lightenColor } from '../drawing/color';
+import { darkenColor, lightenColor, mixColors } from '../drawing/color';
 import {
   drawAt,
   drawRepeated,
@@ -6,7 +6,15 @@ import {
   samplePoint,
   type DrawContext,
 } from '../drawing/context';
-import { drawDot, drawSpecks, drawStripes, drawStroke, drawTube } from '../drawing/primitives';
+import { ORIGIN } from '../drawing/geometry';
+import {
+  drawDot,
+  drawSoftDot,
+  drawSpecks,
+  drawStripes,
+  drawStroke,
+  drawTube,
+} from '../drawing/primitives';
 import { createBlob, createRectangle, createShape, type Shape } from '../drawing/shapes';
 import { drawSolid, type Material } from '../drawing/solid';
 import {
@@ -14,13 +22,12 @@ import {
   defineDisc,
   definePiece,
   defineShapedPiece,
-  defineShred,
   type PartLibrary,
   type Piece,
 } from './part';
 
 const BEEF: Material = { color: '#96562E', browning: '#55290F', edge: '#62301A', roundness: 0.45 };
-const PORK: Material = { color: '#DDA468', browning: '#A85C22', edge: '#9A5220', gloss: 0.3 };
+const PORK: Material = { color: '#EABA7E', browning: '#A85C22', edge: '#9A5220', gloss: 0.3 };
 const CRACKLING: Material = { color: '#D8862C', browning: '#9C4A14', gloss: 0.5, height: 0.6 };
 const GRILL_MARK = '#3A1A0A';
 
@@ -32,12 +39,21 @@ export function definePatty(
   browning: string,
   specks?: string,
 ): Piece {
-  const style = { color, browning, specks, roundness: 0.7, roughness: 0.04, pointCount: 22 };
+  const style = {
+    color,
+    browning,
+    specks,
+    roundness: 0.6,
+    gloss: 0.3,
+    roughness: 0.04,
+    pointCount: 22,
+  };
   return defineChunk(radiusX, radiusY, style, (context, shape) => {
     const count = Math.ceil((radiusX * radiusY) / 14);
     return (
-      drawSpecks(context, shape, lightenColor(color, 0.4), count, 0.8) +
-      drawSpecks(context, shape, darkenColor(browning, 0.3), count, 0.9)
+      drawSoftDot(context, ORIGIN, radiusY * 1.15, browning, 0.6) +
+      drawSpecks(context, shape, mixColors(color, browning, 0.6), count, 1.1) +
+      drawSpecks(context, shape, lightenColor(color, 0.2), count, 0.8)
     );
   });
 }
@@ -68,10 +84,20 @@ function drawCrackling(context: DrawContext, length: number, y: number): string 
   );
 }
 
+function drawKofta(context: DrawContext): string {
+  const shape = createBlob(context, 29, 9, { exponent: 3.6, roughness: 0.03 });
+  return drawSolid(
+    context,
+    shape,
+    { color: '#B87038', browning: '#743616', specks: '#4F8A2E' },
+    drawStripes(shape, 5, GRILL_MARK, 2.4, 0.6),
+  );
+}
+
 const CHOP = createShape(
   33,
   24,
-  'M-33 -4C-33 -20 -14 -26 6 -23C24 -21 35 -12 33 2C31 14 20 13 11 19C0 27 -33 22 -33 -4Z',
+  'M-33 -4C-33 -20 -14 -26 6 -23C24 -21 36 -16 35 -6C34 2 18 2 11 13C2 28 -33 24 -33 -4Z',
 );
 const PORK_ROAST_SLICE = createRectangle(30, 15, 10);
 const PORK_BELLY = createRectangle(36, 9, 4);
@@ -91,14 +117,15 @@ export const MEAT_PARTS: PartLibrary = {
   'beef-strip': defineChunk(16, 5.5, { ...BEEF, exponent: 3, roughness: 0.13 }, drawFibres),
   'pork-cube': defineChunk(9, 7.5, { ...PORK, exponent: 3.5 }, drawFibres),
   'pork-medallion': defineChunk(15, 13, { ...PORK, specks: '#5A3218' }, drawFibres),
-  'shredded-meat': defineShred(18, 4.6, '#A9683A', 2),
-  meatball: definePatty(12, 11.5, '#A8622E', '#5E2C12'),
   'poached-meatball': definePatty(12, 11.5, '#D8B48A', '#B98B5A'),
   'chicken-meatball': definePatty(12, 11.5, '#DDA45E', '#A65E22'),
-  'pork-patty': definePatty(21, 16, '#B06A30', '#55260E'),
+  'pork-patty': definePatty(21, 16, '#CC8844', '#66300F'),
   'beef-patty': definePatty(28, 26, '#74401F', '#3C1C0C'),
   'breaded-patty': definePatty(27, 24, '#E09E3C', '#B0621A'),
-  kofta: definePatty(26, 9.5, '#8A4C26', '#40200E', '#4F8A2E'),
+  kofta: definePiece(
+    18,
+    (context) => drawTube(context, 'M-38 0H46', '#E2C08A', 2.2) + drawKofta(context),
+  ),
   'meatloaf-slice': defineChunk(27, 17, {
     color: '#C0906A',
     skin: ['#74391A', 2.6],
@@ -131,7 +158,8 @@ export const MEAT_PARTS: PartLibrary = {
     { ...PORK, specks: '#4A2A14' },
     (_, shape) =>
       drawStripes(shape, 5, '#7A3A12', 2.8, 0.6) +
-      drawStroke('M-30 -8C-26 -20 -10 -22 6 -20C20 -18 29 -12 30 -2', '#F6DCA8', 3.4, 0.85),
+      drawStroke('M-30 -8C-26 -20 -10 -22 6 -20C20 -18 29 -15 32 -9', '#FBE8BE', 4.4, 0.95) +
+      drawStroke('M31 -3Q14 -1 6 14M13 3L4 -5', '#FBF0D8', 3.2),
   ),
   'pork-roast-slice': definePiece(22, (context) => {
     const details = drawFibres(context, PORK_ROAST_SLICE) + drawStroke('M-30 -9H30', '#FBF0D8', 6);

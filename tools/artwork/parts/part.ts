@@ -101,7 +101,7 @@ export function defineShred(
   bend: number,
   innerColor = lightenColor(color, 0.7),
 ): Piece {
-  return definePiece(Math.sqrt(length * width) * 0.5, (context) => {
+  return definePiece(Math.sqrt(length * width) * 0.4, (context) => {
     const x = (length / 2) * sampleNumber(context, 0.75, 1.15);
     const y = bend * sampleNumber(context, 0.3, 1);
     const createPath = (thickness: number): string =>

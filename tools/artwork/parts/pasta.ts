@@ -19,15 +19,15 @@ const PENNE = createShape(12, 4, 'M-13 4L-8 -4H13L8 4Z');
 /** Defines a nest of long strands, laid in bundles that curl around wandering centres. */
 function defineNest(color: string, width: number, tangle: number): Surface {
   return defineSurface(color, (context, area) => {
-    const radius = Math.min(area.radiusX, area.radiusY) - width;
+    const radius = Math.min(area.radiusX, area.radiusY);
     const base = createEllipse(radius * 0.95).path;
-    const bundleCount = Math.ceil(radius * 0.62);
+    const bundleCount = Math.ceil(radius * 0.7);
     const bundles = drawRepeated(bundleCount, (index) => {
       const wander = radius * tangle * Math.min(1, 0.08 + (2 * index) / bundleCount);
       const center = samplePoint(context, wander);
       const bundleRadius = Math.max(
         width * 4,
-        (radius - wander) * (1 - (0.7 * index) / bundleCount),
+        (radius - wander) * (1 - (0.5 * index) / bundleCount),
       );
       const startAngle = index * 137;
       return drawRepeated(3, (strand) =>
@@ -81,7 +81,7 @@ function defineLasagne(fillingColor: string): Piece {
 }
 
 export const PASTA_PARTS: PartLibrary = {
-  spaghetti: defineNest(PASTA, 3, 0.22),
+  spaghetti: defineNest(PASTA, 3.2, 0.36),
   noodles: defineNest('#E2AE5A', 3, 0.55),
   penne: defineShapedPiece(
     PENNE,

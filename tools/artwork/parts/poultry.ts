@@ -1,6 +1,6 @@
 import { drawAt, type DrawContext } from '../drawing/context';
 import { drawSoftStroke, drawStripes, drawStroke, drawTube } from '../drawing/primitives';
-import { createBlob, createShape } from '../drawing/shapes';
+import { createLeaf, createShape } from '../drawing/shapes';
 import { drawSolid, type Material } from '../drawing/solid';
 import { defineChunk, definePiece, defineShapedPiece, defineShred, type PartLibrary } from './part';
 
@@ -58,21 +58,21 @@ function drawLeg(context: DrawContext, skin: Material): string {
 
 function drawWholeChicken(context: DrawContext): string {
   const drawWing = (side: number): string =>
-    drawAt(context, { x: -24, y: side * 34, angle: side * 12 }, (local) =>
-      drawSolid(local, createBlob(local, 20, 10), CHICKEN_SKIN),
+    drawAt(context, { x: -26, y: side * 33, angle: side * 24 }, (local) =>
+      drawSolid(local, createLeaf(20, 9), DUCK_SKIN),
     );
   const drawThigh = (side: number): string =>
-    drawAt(context, { x: 24, y: side * 26, angle: side * -28, scale: 0.95 }, (local) =>
-      drawLeg(local, CHICKEN_SKIN),
+    drawAt(context, { x: 28, y: side * 27, angle: side * -18, scale: 0.88 }, (local) =>
+      drawLeg(local, DUCK_SKIN),
     );
-  const breastbone = drawStroke('M-38 0Q0 -2 40 0', '#9A4614', 1.6, 0.45);
-  return (
-    drawWing(-1) +
-    drawWing(1) +
-    drawSolid(context, BODY, { ...CHICKEN_SKIN, height: 4 }, breastbone) +
-    drawThigh(-1) +
-    drawThigh(1)
+  const breastbone = drawSoftStroke('M-38 0Q0 -2 40 0', '#9A4614', 4, 0.6);
+  const body = drawSolid(
+    context,
+    BODY,
+    { ...CHICKEN_SKIN, color: '#F4B250', browning: '#C4661C', height: 4 },
+    breastbone,
   );
+  return drawWing(-1) + drawWing(1) + body + drawThigh(-1) + drawThigh(1);
 }
 
 export const POULTRY_PARTS: PartLibrary = {

@@ -142,6 +142,12 @@ export const PRODUCE_PARTS: PartLibrary = {
     { color: '#3A7C34', specks: '#9CC470', gloss: 0.3 },
     'M-34 0H-41',
   ),
+  'whole-pumpkin': defineStemmedPiece(
+    createEllipse(21, 26),
+    { color: '#F68A22', gloss: 0.3 },
+    'M-19 -1L-27 1M-19 1L-27 2',
+    drawStroke(createEllipse(21, 17).path + createEllipse(21, 6).path, '#C85A12', 1.1, 0.8),
+  ),
   'whole-leek': defineStalk(10, '#CCE296', '#3F8440'),
   'whole-spring-onion': defineStalk(4.4, '#B4DA7C', '#4CA038'),
   'whole-celery': defineStalk(9, '#B8D878', '#86BC4E'),

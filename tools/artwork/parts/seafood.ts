@@ -13,7 +13,7 @@ const SALMON: Material = {
   gloss: 0.25,
   roundness: 0.5,
 };
-const WHITE_FISH: Material = { color: '#FCF5E6', edge: '#EBCB92', gloss: 0.4, roundness: 0.45 };
+const WHITE_FISH: Material = { color: '#FFFBF0', edge: '#F6D89C', gloss: 0.4, roundness: 0.22 };
 const BREADING: Material = {
   color: '#E9AC48',
   browning: '#BC6C1C',
@@ -85,10 +85,10 @@ export const SEAFOOD_PARTS: PartLibrary = {
       specks: '#6A5A3A',
       height: 3,
     },
-    (_, shape) => drawFlakes(shape, '#DCC49A'),
+    (_, shape) => drawFlakes(shape, '#E8CC98'),
   ),
   'white-fish-piece': defineChunk(12, 9, { ...WHITE_FISH, exponent: 4 }, (_, shape) =>
-    drawFlakes(shape, '#DCC49A'),
+    drawFlakes(shape, '#E8CC98'),
   ),
   'breaded-fillet': defineShapedPiece(createLeaf(48, 22), BREADING, () =>
     drawStroke('M-42 0Q0 -3 42 0', '#A85C18', 1.4, 0.5),

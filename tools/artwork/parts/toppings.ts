@@ -1,5 +1,6 @@
+import { drawPlateEmblem } from '../brand';
 import { darkenColor, lightenColor } from '../drawing/color';
-import { drawRepeated, sampleNumber, type DrawContext } from '../drawing/context';
+import { drawRepeated, sampleNumber } from '../drawing/context';
 import { createArcPath, createPolarPoint, formatPoint, ORIGIN } from '../drawing/geometry';
 import {
   clipToPath,
@@ -10,7 +11,6 @@ import {
   drawTube,
   shiftTowardsLight,
 } from '../drawing/primitives';
-import { createEllipse } from '../drawing/shapes';
 import { drawSolid } from '../drawing/solid';
 import { definePiece, defineSurface, type PartLibrary, type Surface } from './part';
 import { drawAcrossArea } from './sauces';
@@ -95,22 +95,6 @@ function definePowder(color: string): Surface {
   );
 }
 
-/** A serving dome, for the fallback images, which cannot know what the dish contains. */
-function drawCloche(context: DrawContext): string {
-  const copper = { color: '#E29A68', roundness: 1, gloss: 0.85 };
-  const reflection = drawSoftStroke(
-    createArcPath(54, context.lightAngle - 35, 70),
-    '#FFF4E6',
-    7,
-    1.1,
-  );
-  return (
-    drawSolid(context, createEllipse(73), { color: '#D88C5A', roundness: 0.5 }) +
-    drawSolid(context, createEllipse(67), { ...copper, height: 3.5 }, reflection) +
-    drawSolid(context, createEllipse(11), { ...copper, color: '#F2C45A', height: 4 })
-  );
-}
-
 const PASTRY = '#E2AC5A';
 const CUT_COLOR = '#6A3410';
 const CREAM = '#FFFBEE';
@@ -121,7 +105,6 @@ export const TOPPING_PARTS: PartLibrary = {
   'egg-crust': defineCrust('#FDDC6A', '#E6A63C'),
   'cheesecake-crust': defineCrust('#FCF0C8', '#ECCA84'),
   'cake-crust': defineCrust('#E2AC5C', '#B8722C'),
-  'cocoa-crust': defineCrust('#6A3C24', '#44220F'),
   pastry: defineSurface(PASTRY, (context, area) => {
     const flutes = area.outline.map(
       (point) => `M${formatPoint(point)}L${formatPoint({ x: point.x * 0.88, y: point.y * 0.88 })}`,
@@ -164,7 +147,17 @@ export const TOPPING_PARTS: PartLibrary = {
   'dark-drizzle': defineDrizzle('#54290F', 1.8),
   'cinnamon-dusting': defineDusting('#9C5624'),
   'paprika-dusting': defineDusting('#C8401A'),
-  cloche: definePiece(70, drawCloche),
+  straw: definePiece(
+    20,
+    (context) =>
+      drawTube(context, 'M-34 0H34', '#FFFFFF', 7) +
+      drawStroke(
+        drawRepeated(6, (index) => `M${index * 11 - 29} 2l4 -4`),
+        '#D2322C',
+        3,
+      ),
+  ),
+  'brand-mark': definePiece(40, drawPlateEmblem),
   'white-powder': definePowder('#FCF9F0'),
   'beige-powder': definePowder('#DDC296'),
   'yellow-powder': definePowder('#EBAE20'),

@@ -6,7 +6,7 @@ import {
   sampleNumber,
   type DrawContext,
 } from '../drawing/context';
-import { createArcPath, createPolarPoint, ORIGIN } from '../drawing/geometry';
+import { createPolarPoint, ORIGIN } from '../drawing/geometry';
 import {
   drawDot,
   drawFill,
@@ -30,7 +30,6 @@ import {
   defineDisc,
   definePiece,
   defineShapedPiece,
-  defineShred,
   defineStrand,
   type PartLibrary,
   type Piece,
@@ -151,12 +150,6 @@ export const VEGETABLE_PARTS: PartLibrary = {
   'cucumber-dice': defineChunk(5.4, 4.8, { color: '#D4EAA6', exponent: 5, roundness: 0.4 }, () =>
     drawStroke('M-6 -4.4H6', '#3A8434', 2.8),
   ),
-  'cucumber-stick': defineChunk(
-    24,
-    4.4,
-    { color: '#D8ECAE', exponent: 7, roughness: 0.02, roundness: 0.4 },
-    () => drawStroke('M-25 -4H25', '#357E32', 3),
-  ),
   'cucumber-boat': defineShapedPiece(createRectangle(48, 14, 12), {
     color: '#D8ECAE',
     edge: '#A6D070',
@@ -184,31 +177,6 @@ export const VEGETABLE_PARTS: PartLibrary = {
   'red-pepper-half': definePepperHalf(PEPPER_RED),
   'yellow-pepper-half': definePepperHalf(PEPPER_YELLOW),
   'chili-slice': defineRing(2.8, 1.7, '#DE2A1A'),
-  'red-onion': defineShred(19, 3.8, '#96306E', 6, '#F2D8EA'),
-  'red-onion-ring': definePiece(
-    9,
-    (context) =>
-      drawTube(context, createEllipse(9).path, '#96306E', 2.4) +
-      drawStroke(createEllipse(8.2).path, '#F2D8EA', 0.9),
-  ),
-  'onion-wedge': defineShapedPiece(
-    createWedge(12, 6.5),
-    { color: '#E2B8CC', skin: ['#82285C', 0.9], browning: '#B4684E' },
-    () =>
-      drawRepeated(3, (index) =>
-        drawStroke(createArcPath(5 + index * 3, 180, 180, { x: 0, y: 7 }), '#96306E', 0.9),
-      ),
-  ),
-  'soft-onion': defineShred(20, 4, '#D08A34', 7, '#F2C878'),
-  'pale-onion': defineShred(16, 3.4, '#F6E4B4', 5),
-  'spring-onion': defineDisc(3, { color: '#E6F4C2', skin: ['#58AC3A', 1.2], height: 0.7 }),
-  leek: defineDisc(7.5, { color: '#EEF2BE', skin: ['#86B846', 1.4] }, () =>
-    drawStroke(createEllipse(4.2).path + createEllipse(2).path, '#B4CE6E', 0.8),
-  ),
-  celery: definePiece(4.6, (context) =>
-    drawTube(context, createArcPath(4, 190, 160), '#A8CE66', 3.4),
-  ),
-  fennel: defineShred(22, 5, '#E8EEBE', 7),
   mushroom: defineShapedPiece(
     MUSHROOM,
     { color: '#DDBA8A', browning: '#A87040', edge: '#8A5630', roundness: 0.4 },

@@ -18,9 +18,9 @@ export const NAMED_REGIONS = {
 
 /** To the left of the central square, which a thumbnail shows. The napkin is on the right. */
 export const PROP_POSITIONS: Point[] = [
-  { x: -126, y: -52 },
-  { x: -128, y: 50 },
-  { x: -180, y: -2 },
+  { x: -133, y: -52 },
+  { x: -134, y: 50 },
+  { x: -184, y: -2 },
 ];
 
 /** A region's name, or its centre and radii in scene units. */

@@ -1,28 +1,16 @@
-import { darkenColor, lightenColor, mixColors } from '../drawing/color';
+import { lightenColor } from '../drawing/color';
 import {
-  defineElement,
   drawAt,
   drawRadially,
   drawRepeated,
   sampleNumber,
   type DrawContext,
 } from '../drawing/context';
-import { createArcPath, createPolarPoint, type Superellipse } from '../drawing/geometry';
-import {
-  clipToPath,
-  drawDot,
-  drawFill,
-  drawShadow,
-  drawSoftStroke,
-  drawStroke,
-  drawTube,
-  formatStop,
-  SHADOW_COLOR,
-  shiftTowardsLight,
-  WHITE,
-} from '../drawing/primitives';
+import { createPolarPoint, type Superellipse } from '../drawing/geometry';
+import { drawDot, drawFill, drawShadow, drawStroke, drawTube, WHITE } from '../drawing/primitives';
 import { createEllipse, createRectangle, type Shape } from '../drawing/shapes';
 import { drawSolid } from '../drawing/solid';
+import { drawRim, drawRimGlint, drawWell } from './ceramics';
 import { GLAZES } from './palette';
 
 export interface Vessel {
@@ -33,54 +21,12 @@ export interface Vessel {
 
 const IRON = '#35343A';
 const STEEL = '#B9BEC4';
-const WOOD = '#D2A068';
+const WOOD = '#DDB27C';
+const BOARD = createRectangle(94, 86, 18);
+const BOARD_BOUNDS: Superellipse = { radiusX: 86, radiusY: 78, exponent: 7 };
 
 function createRoundBounds(radius: number): Superellipse {
   return { radiusX: radius, radiusY: radius, exponent: 2 };
-}
-
-/** Ceramic has cooler shadows than food, so the warm shade is mixed with grey. */
-function shadeGlaze(glaze: string, ratio: number): string {
-  return mixColors(darkenColor(glaze, ratio * 0.5), '#3C3632', ratio * 0.22);
-}
-
-function defineSlope(context: DrawContext, from: string, to: string): string {
-  return defineElement(
-    context,
-    'linearGradient',
-    'x1="0.2" y1="0.1" x2="0.8" y2="0.9"',
-    formatStop(0, from) + formatStop(1, to),
-  );
-}
-
-function drawRim(context: DrawContext, { path }: Shape, glaze: string, height: number): string {
-  const edgeLight = shiftTowardsLight(context, -0.8, drawStroke(path, WHITE, 1.4, 0.35));
-  return (
-    drawShadow(context, path, height) +
-    drawFill(path, defineSlope(context, lightenColor(glaze, 0.22), shadeGlaze(glaze, 0.22))) +
-    clipToPath(context, path, edgeLight + drawStroke(path, shadeGlaze(glaze, 0.8), 1, 0.6))
-  );
-}
-
-/** Draws a hollow, whose wall is dark on the side of the light and bright opposite. */
-function drawWell(context: DrawContext, { path }: Shape, glaze: string, depth: number): string {
-  const wallShadow = shiftTowardsLight(
-    context,
-    -depth * 2,
-    drawSoftStroke(path, SHADOW_COLOR, depth * 9, 0.14),
-  );
-  return (
-    drawFill(
-      path,
-      defineSlope(context, shadeGlaze(glaze, depth * 0.55), lightenColor(glaze, 0.1)),
-    ) +
-    clipToPath(context, path, wallShadow) +
-    drawStroke(path, lightenColor(glaze, 0.6), 0.7, 0.7)
-  );
-}
-
-function drawRimGlint(context: DrawContext, radius: number): string {
-  return drawSoftStroke(createArcPath(radius, context.lightAngle - 22, 44), WHITE, 2.4, 0.8);
 }
 
 function drawBowl(context: DrawContext, glaze: string, radius: number): string {
@@ -194,10 +140,10 @@ function drawLunchBox(context: DrawContext, glaze: string): string {
 export const VESSELS = {
   plate: { bounds: createRoundBounds(79), draw: drawPlate },
   'deep-plate': {
-    bounds: createRoundBounds(71),
+    bounds: createRoundBounds(73),
     draw: (context, glaze) =>
       drawRim(context, createEllipse(92), glaze, 4.6) +
-      drawWell(context, createEllipse(75), glaze, 1.1) +
+      drawWell(context, createEllipse(77), glaze, 1.1) +
       drawRimGlint(context, 88),
   },
   bowl: { bounds: createRoundBounds(77), draw: (context, glaze) => drawBowl(context, glaze, 89) },
@@ -206,12 +152,22 @@ export const VESSELS = {
   'oven-dish': { bounds: { radiusX: 80, radiusY: 73, exponent: 7 }, draw: drawOvenDish },
   tray: { bounds: { radiusX: 82, radiusY: 74, exponent: 9 }, draw: drawTray },
   board: {
-    bounds: { radiusX: 86, radiusY: 78, exponent: 7 },
-    draw: (context) => drawBoard(context, createRectangle(94, 86, 18)),
+    bounds: BOARD_BOUNDS,
+    draw: (context) => drawBoard(context, BOARD),
   },
   'round-board': {
     bounds: createRoundBounds(85),
     draw: (context) => drawBoard(context, createEllipse(92)),
+  },
+  slate: {
+    bounds: BOARD_BOUNDS,
+    draw: (context) =>
+      drawSolid(context, BOARD, {
+        color: '#4A505A',
+        browning: '#545B66',
+        roundness: 0.25,
+        height: 3.6,
+      }),
   },
   glass: { bounds: createRoundBounds(63), draw: drawGlass },
   'lunch-box': { bounds: { radiusX: 81, radiusY: 70, exponent: 6 }, draw: drawLunchBox },

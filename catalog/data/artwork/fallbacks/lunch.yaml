@@ -1,8 +1,8 @@
 vessel: plate
-glaze: green
-tint: butter
+tint: sand
 napkin: checked
 cutlery: knife-and-fork
 props: [whole-tomato, rye-slice]
 layers:
-  - { pieces: [cloche], count: 1 }
+  - { pieces: [brand-mark], count: 1 }
+  - { pieces: [basil, radish], region: [0, 0, 64], count: 22, layout: ring, angle: 90 }

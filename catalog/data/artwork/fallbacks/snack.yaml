@@ -1,7 +1,7 @@
 vessel: plate
-glaze: yellow
-tint: mint
+tint: sage
 napkin: checked
-props: [whole-apple, almond]
+props: [whole-apple, orange-slice]
 layers:
-  - { pieces: [cloche], count: 1 }
+  - { pieces: [brand-mark], count: 1 }
+  - { pieces: [mint, grape], region: [0, 0, 64], count: 24, layout: ring, angle: 90 }

@@ -20,9 +20,13 @@ chicken-breast:
 chicken-thigh: { noto: poultry-leg }
 whole-chicken:
   layers:
-    - { pieces: [whole-chicken], count: 1, angle: -40, scale: 0.56 }
-turkey-breast: { noto: turkey }
-duck-breast: { noto: duck }
+    - { pieces: [whole-chicken], region: [-2, 2, 9], count: 1, angle: -40, scale: 0.54 }
+turkey-breast:
+  layers:
+    - { pieces: [chicken-slice], region: [0, 0, 26], count: 4, layout: row, angle: 40, scale: 1.15 }
+duck-breast:
+  layers:
+    - { pieces: [duck-slice], region: [0, 0, 25], count: 3, layout: row, angle: 40, scale: 1.15 }
 duck-leg:
   layers:
     - { pieces: [duck-leg], count: 1, angle: 40, scale: 0.95 }
@@ -52,10 +56,10 @@ pork-roast:
 pork-belly-sliced: { noto: bacon }
 diced-pork:
   layers:
-    - { pieces: [pork-cube], region: [0, 0, 17], count: 4, layout: ring, scale: 1.5 }
+    - { pieces: [pork-cube], region: [0, 0, 17], count: 3, layout: ring, angle: 20, scale: 1.65 }
 diced-beef:
   layers:
-    - { pieces: [beef-cube], region: [0, 0, 17], count: 4, layout: ring, scale: 1.35 }
+    - { pieces: [beef-cube], region: [0, 0, 16], count: 3, layout: ring, angle: 40, scale: 1.45 }
 beef-steak: { noto: cut-of-meat }
 beef-roast:
   layers:
@@ -77,30 +81,24 @@ prawns: { noto: shrimp }
 egg: { noto: egg }
 milk: { noto: glass-of-milk }
 cream:
-  bowl: blue
   layers:
-    - { surface: milk }
-    - { pieces: [cream-dollop], count: 1, scale: 3 }
+    - { pieces: [cream-tub], count: 1 }
 creme-fraiche:
-  bowl: green
   layers:
-    - { surface: yoghurt }
+    - { pieces: [creme-fraiche-tub], count: 1 }
 skyr:
-  bowl: blue
   layers:
-    - { surface: yoghurt }
+    - { pieces: [skyr-tub], count: 1 }
 plain-yoghurt:
-  bowl: teal
   layers:
-    - { surface: yoghurt }
+    - { pieces: [yoghurt-tub], count: 1 }
 cottage-cheese:
   bowl: green
   layers:
     - { surface: cottage-cheese }
 cream-cheese:
-  bowl: terracotta
   layers:
-    - { surface: yoghurt }
+    - { pieces: [cream-cheese-tub], count: 1 }
 grated-cheese:
   bowl: blue
   layers:
@@ -123,7 +121,7 @@ halloumi:
 butter: { noto: butter }
 tofu:
   layers:
-    - { pieces: [tofu], region: [0, 0, 18], count: 4, layout: ring, scale: 1.55 }
+    - { pieces: [tofu], region: [0, 0, 17], count: 3, layout: ring, angle: 20, scale: 1.7 }
 potato: { noto: potato }
 sweet-potato: { noto: roasted-sweet-potato }
 carrot: { noto: carrot }
@@ -190,14 +188,7 @@ courgette:
 aubergine: { noto: eggplant }
 pumpkin:
   layers:
-    - {
-        pieces: [pumpkin-wedge],
-        region: [0, 0, 24],
-        count: 2,
-        layout: row,
-        angle: -15,
-        scale: 1.25,
-      }
+    - { pieces: [whole-pumpkin], region: [0, 2, 9], count: 1, angle: 90, scale: 1.2 }
 green-beans:
   layers:
     - { pieces: [green-bean], region: [0, 0, 22], count: 5, layout: row, angle: -45, scale: 1.5 }
@@ -235,17 +226,15 @@ almonds:
     - { pieces: [almond], region: [0, 0, 17], count: 3, layout: ring, scale: 2.6 }
 walnuts:
   layers:
-    - { pieces: [walnut], region: [0, 0, 16], count: 2, layout: ring, scale: 2.4 }
+    - { pieces: [walnut], region: [0, 0, 17], count: 3, layout: ring, scale: 2.05 }
 hazelnuts: { noto: chestnut }
 cashews:
   bowl: terracotta
   layers:
     - { pieces: [cashew], count: 9, scale: 4 }
 peanut-butter:
-  bowl: blue
   layers:
-    - { surface: peanut-butter }
-    - { pieces: [peanut], count: 3, scale: 5 }
+    - { pieces: [peanut-butter-jar], count: 1 }
 oats:
   bowl: blue
   layers:
@@ -301,11 +290,12 @@ lentils:
   bowl: white
   layers:
     - { surface: red-lentils }
-olive-oil: { noto: olive }
-rapeseed-oil:
-  bowl: white
+olive-oil:
   layers:
-    - { surface: oil }
+    - { pieces: [olive-oil-bottle], count: 1 }
+rapeseed-oil:
+  layers:
+    - { pieces: [rapeseed-oil-bottle], count: 1 }
 honey: { noto: honey-pot }
 water: { noto: droplet }
 salt: { noto: salt }
@@ -398,16 +388,15 @@ wholemeal-flour:
   bowl: blue
   layers:
     - { surface: beige-powder }
-vinegar: { noto: pouring-liquid }
+vinegar:
+  layers:
+    - { pieces: [vinegar-bottle], count: 1 }
 balsamic-vinegar:
-  bowl: white
   layers:
-    - { surface: soy-glaze }
+    - { pieces: [balsamic-bottle], count: 1 }
 sesame-oil:
-  bowl: charcoal
   layers:
-    - { surface: oil }
-    - { pieces: [sesame], count: 14, scale: 5 }
+    - { pieces: [sesame-oil-bottle], count: 1 }
 parsley:
   layers:
     - { pieces: [parsley-sprig], count: 1, angle: -45, scale: 1.1 }
@@ -454,7 +443,7 @@ rhubarb:
 melon: { noto: melon }
 plum:
   layers:
-    - { pieces: [whole-plum], region: [0, 0, 13], count: 2, layout: ring, scale: 1.3 }
+    - { pieces: [whole-plum], count: 1, angle: 40, scale: 1.9 }
 mixed-berries:
   layers:
     - {
@@ -469,9 +458,8 @@ pomegranate:
     - { pieces: [whole-pomegranate], region: [0, 3, 9], count: 1, angle: -80, scale: 1.55 }
 buttermilk: { noto: glass-of-milk }
 ricotta:
-  bowl: pink
   layers:
-    - { surface: white-mash }
+    - { pieces: [ricotta-tub], count: 1 }
 oat-drink: { noto: beverage-box }
 yeast:
   layers:
@@ -538,29 +526,23 @@ brown-sugar:
   layers:
     - { surface: tan-powder }
 tahini:
-  bowl: teal
   layers:
-    - { surface: hummus }
+    - { pieces: [tahini-jar], count: 1 }
 pesto:
-  bowl: white
   layers:
-    - { surface: pesto }
+    - { pieces: [pesto-jar], count: 1 }
 curry-paste:
-  bowl: charcoal
   layers:
-    - { surface: chili-sauce }
+    - { pieces: [curry-paste-jar], count: 1 }
 soy-sauce:
-  bowl: red
   layers:
-    - { surface: soy-glaze }
+    - { pieces: [soy-sauce-bottle], count: 1 }
 mustard:
-  bowl: white
   layers:
-    - { pieces: [mustard-dollop], count: 1, scale: 4.8 }
+    - { pieces: [mustard-jar], count: 1 }
 mayonnaise:
-  bowl: yellow
   layers:
-    - { pieces: [cream-dollop], count: 1, scale: 4.8 }
+    - { pieces: [mayonnaise-jar], count: 1 }
 olives: { noto: olive }
 capers:
   bowl: white
