@@ -8,7 +8,6 @@ import {
   defineChunk,
   defineCube,
   defineDisc,
-  definePiece,
   defineShapedPiece,
   defineShred,
   type PartLibrary,
