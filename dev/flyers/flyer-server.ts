@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import type { Clock } from '@sparegryde/domain/clock';
 import { STORE_IDS, type StoreId } from '@sparegryde/domain/schemas/store';
 import { getLocalDate } from '@sparegryde/domain/week';
@@ -7,12 +5,11 @@ import type { FlyerRow } from '@sparegryde/server/flyers/flyer-row';
 import { readFlyerFile } from '@sparegryde/server/flyers/read-flyer-file';
 import express, { Router } from 'express';
 import memoize from 'lodash/memoize.js';
+import { startLocalServer, type LocalServer } from '../local-server';
 import { createLidlCampaigns, createRemaPage } from './chain-feed-writer';
 import { writeOfferFeed } from './offer-feed-writer';
 import { SAMPLE_FORMATS } from './sample-flyer-sources';
 import { getPublishedSampleRows } from './sample-rows';
-
-const LOOPBACK_HOST = '127.0.0.1';
 
 export interface FlyerServerOptions {
   /** 0 takes a free port. */
@@ -23,11 +20,6 @@ export interface FlyerServerOptions {
   flyerFilePath?: string;
   /** Asked on every request. These chains answer 404, which the import does not retry. */
   getFailingStoreIds?: () => readonly StoreId[];
-}
-
-export interface FlyerServer {
-  url: string;
-  stop(): Promise<void>;
 }
 
 function createChainRouter(storeId: StoreId, getRows: () => FlyerRow[]): Router {
@@ -54,7 +46,7 @@ function createChainRouter(storeId: StoreId, getRows: () => FlyerRow[]): Router 
 }
 
 /** Serves the eight chains' flyers on loopback, at the addresses of `getSampleFlyerSources`. */
-export async function startFlyerServer(options: FlyerServerOptions): Promise<FlyerServer> {
+export async function startFlyerServer(options: FlyerServerOptions): Promise<LocalServer> {
   const { port, clock, flyerFilePath, getFailingStoreIds } = options;
   const fileRows = flyerFilePath ? (await readFlyerFile(flyerFilePath)).rows : undefined;
   const getRowsForDate = memoize(getPublishedSampleRows);
@@ -71,14 +63,5 @@ export async function startFlyerServer(options: FlyerServerOptions): Promise<Fly
     app.use(`/${storeId}`, createChainRouter(storeId, getRows));
   }
 
-  const server = app.listen(port, LOOPBACK_HOST);
-  await once(server, 'listening');
-  return {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
-    async stop() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  return startLocalServer(app, port);
 }

@@ -5,6 +5,8 @@ import sharp from 'sharp';
 import { PHONE_VIEWPORT } from '../support/browser';
 
 const SMALL_VIEWPORT = { width: 320, height: 640 };
+/** A browser reports no font scale, so this width selects the layout that large text gets. */
+const LARGE_TEXT_VIEWPORT = { width: 349, height: 844 };
 const LAYOUT_DELAY_MS = 350;
 const SHEET_GAP_PX = 12;
 
@@ -13,7 +15,7 @@ const VARIANTS = [
   { name: '390-dark', viewport: PHONE_VIEWPORT, colorScheme: 'dark', textScale: 1 },
   { name: '320-dark', viewport: SMALL_VIEWPORT, colorScheme: 'dark', textScale: 1 },
   { name: '320-light', viewport: SMALL_VIEWPORT, colorScheme: 'light', textScale: 1 },
-  { name: '390-large-text', viewport: PHONE_VIEWPORT, colorScheme: 'light', textScale: 2 },
+  { name: 'large-text', viewport: LARGE_TEXT_VIEWPORT, colorScheme: 'light', textScale: 2 },
 ] as const;
 
 /** A browser has no system text size, so this scales every Roboto text as a phone would. */

@@ -1,9 +1,9 @@
 import path from 'node:path';
+import { startLocalServer } from '@sparegryde/dev/local-server';
 import { DATA_ROOT } from '@sparegryde/dev/stack/backend';
 import { exportPreview } from '@sparegryde/dev/stack/expo';
 import type { Lifecycle } from '@sparegryde/dev/stack/lifecycle';
 import express from 'express';
-import { startLocalServer } from './serve-functions';
 
 /** Builds the browser preview, serves it on loopback and returns its address. */
 export async function startPreview({ signal, onStop }: Lifecycle): Promise<string> {

@@ -1,26 +1,5 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { LOOPBACK_HOST } from '@sparegryde/dev/addresses';
-import express, { type Express, type RequestHandler } from 'express';
-
-export interface LocalServer {
-  url: string;
-  stop(): Promise<void>;
-}
-
-/** Listens on a free loopback port. */
-export async function startLocalServer(app: Express): Promise<LocalServer> {
-  const server = app.listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  return {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
-    async stop() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
-}
+import { startLocalServer, type LocalServer } from '@sparegryde/dev/local-server';
+import express, { type RequestHandler } from 'express';
 
 /** Serves each handler under its name, parsing request bodies as Cloud Functions does. */
 export function serveFunctions(handlers: Record<string, unknown>): Promise<LocalServer> {
