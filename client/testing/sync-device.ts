@@ -1,0 +1,41 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore } from 'zustand/vanilla';
+import type { SyncContext } from '../services/shopping/sync-context';
+import {
+  changeQueueSchema,
+  INITIAL_CHANGE_QUEUE,
+  INITIAL_LIST_CACHE,
+  INITIAL_SYNC_STATUS,
+  listCacheSchema,
+} from '../services/shopping/sync-state';
+
+/** Returns the sync context of a phone with empty storage. */
+export function createDevice(fields: Pick<SyncContext, 'api' | 'clock' | 'userId'>): SyncContext {
+  return {
+    ...fields,
+    createId: randomUUID,
+    cacheStore: createStore(() => INITIAL_LIST_CACHE),
+    queueStore: createStore(() => INITIAL_CHANGE_QUEUE),
+    statusStore: createStore(() => INITIAL_SYNC_STATUS),
+  };
+}
+
+/** Keeps only what the phone has stored. Requests in flight can no longer affect the result. */
+export function restartDevice(device: SyncContext): SyncContext {
+  const readStoredState = (state: object): unknown => JSON.parse(JSON.stringify(state));
+  return {
+    ...device,
+    cacheStore: createStore(() =>
+      listCacheSchema.parse(readStoredState(device.cacheStore.getState())),
+    ),
+    queueStore: createStore(() =>
+      changeQueueSchema.parse(readStoredState(device.queueStore.getState())),
+    ),
+    statusStore: createStore(() => INITIAL_SYNC_STATUS),
+  };
+}
+
+/** Resolves once every promise that can settle has done so. */
+export function flushPromises(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
+}
