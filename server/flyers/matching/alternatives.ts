@@ -1,5 +1,5 @@
 import { TREATMENT_TRAITS } from '@sparegryde/catalog/vocabulary/types';
-import { splitCompound } from './compounds';
+import { MAX_WORD_LENGTH, splitCompound } from './compounds';
 import { lexicon, normalizeText } from './lexicon';
 
 /** One of the products that a text offers a choice between. */
@@ -11,7 +11,6 @@ export interface Alternative {
 
 export const PREPOSITIONS = new Set(['med', 'm', 'i', 'på', 'af', 'fra', 'til', 'uden', 'u']);
 
-const MAX_TERM_WORD_COUNT = 3;
 const SEPARATOR_PATTERN = /,(?!\d)|;|\s(?:eller|el\.|ell\.|samt)\s|\.\s(?=-\p{L})|\s[-–]\s/u;
 /** Keeps a hyphen that marks an elision: "okse-" and "-inderfilet". "45+" marks a cheese. */
 const WORD_PATTERN =
@@ -20,13 +19,19 @@ const WORD_PATTERN =
 /** Joins adjacent words that the vocabulary lists as one term, such as "creme fraiche". */
 function joinTerms(words: string[]): string[] {
   const joinedWords: string[] = [];
-  for (let index = 0; index < words.length;) {
-    let wordCount = Math.min(MAX_TERM_WORD_COUNT, words.length - index);
-    while (wordCount > 1 && !lexicon.has(words.slice(index, index + wordCount).join(''))) {
-      wordCount -= 1;
+  for (let index = 0; index < words.length; index += 1) {
+    const word = words[index] ?? '';
+    const twoWords = word + (words[index + 1] ?? ' ');
+    const threeWords = twoWords + (words[index + 2] ?? ' ');
+    if (lexicon.has(threeWords)) {
+      joinedWords.push(threeWords);
+      index += 2;
+    } else if (lexicon.has(twoWords)) {
+      joinedWords.push(twoWords);
+      index += 1;
+    } else {
+      joinedWords.push(word);
     }
-    joinedWords.push(words.slice(index, index + wordCount).join(''));
-    index += wordCount;
   }
   return joinedWords;
 }
@@ -52,6 +57,9 @@ function isCompoundTreatment(word: string): boolean {
 
 /** Completes "rød-" from "spidskål", and "okse-" from "hønsekødssuppe". */
 function completeEnding(fragment: string, nextWord: string): string {
+  if (nextWord.length > MAX_WORD_LENGTH) {
+    return nextWord;
+  }
   for (let index = 1; index < nextWord.length - 1; index += 1) {
     if (lexicon.has(fragment + nextWord.slice(index))) {
       return fragment + nextWord.slice(index);
@@ -75,6 +83,32 @@ function completeBeginning(fragment: string, previousWord: string): string {
   return (firstKnownMorpheme?.text ?? '') + fragment;
 }
 
+function completeElisions(alternatives: Alternative[]): void {
+  for (const [index, alternative] of [...alternatives.entries()].reverse()) {
+    const nextWords = alternatives[index + 1]?.words;
+    if (!alternative.words.some((word) => word.endsWith('-'))) {
+      continue;
+    }
+    const nextWord = (nextWords?.find(isCompoundTreatment) ?? findMainWord(nextWords)).replace(
+      /^-/,
+      '',
+    );
+    // An elided ending takes the rest of the next name with it: "okse- eller grisekød i tern".
+    const sharedWords = alternative.words.at(-1)?.endsWith('-')
+      ? listComplementWords(nextWords)
+      : [];
+    alternative.words = alternative.words
+      .map((word) => (word.endsWith('-') ? completeEnding(word.slice(0, -1), nextWord) : word))
+      .concat(sharedWords);
+  }
+  for (const [index, alternative] of alternatives.entries()) {
+    const previousWord = findMainWord(alternatives[index - 1]?.words);
+    alternative.words = alternative.words.map((word) =>
+      word.startsWith('-') ? completeBeginning(word.slice(1), previousWord) : word,
+    );
+  }
+}
+
 export function hasConjunction(text: string): boolean {
   return /\s(?:eller|ell?\.|samt|og)\s/i.test(text);
 }
@@ -87,28 +121,8 @@ export function splitAlternatives(text: string): Alternative[] {
     .map((part) => ({ text: part, words: joinTerms(part.match(WORD_PATTERN) ?? []) }))
     .filter(({ words }) => words.length > 0);
 
-  for (const [index, alternative] of [...alternatives.entries()].reverse()) {
-    const nextWords = alternatives[index + 1]?.words;
-    const nextWord = (nextWords?.find(isCompoundTreatment) ?? findMainWord(nextWords)).replace(
-      /^-/,
-      '',
-    );
-    // An elided ending takes the rest of the next name with it: "okse- eller grisekød i tern".
-    const sharedWords = alternative.words.at(-1)?.endsWith('-')
-      ? listComplementWords(nextWords)
-      : [];
-    alternative.words = [
-      ...alternative.words.map((word) =>
-        word.endsWith('-') ? completeEnding(word.slice(0, -1), nextWord) : word,
-      ),
-      ...sharedWords,
-    ];
-  }
-  for (const [index, alternative] of alternatives.entries()) {
-    const previousWord = findMainWord(alternatives[index - 1]?.words);
-    alternative.words = alternative.words.map((word) =>
-      word.startsWith('-') ? completeBeginning(word.slice(1), previousWord) : word,
-    );
+  if (text.includes('-')) {
+    completeElisions(alternatives);
   }
   return alternatives;
 }

@@ -6,7 +6,8 @@ export interface Morpheme {
   lexeme: Lexeme;
 }
 
-const MAX_WORD_LENGTH = 40;
+/** No Danish product word is longer. The bound keeps the work per word constant. */
+export const MAX_WORD_LENGTH = 40;
 const UNKNOWN_PREFIX: Lexeme = { traits: ['unknownPrefix'], rules: [] };
 
 /** Splits the first part of a compound, which may end in a linking -s or -e. */

@@ -27,10 +27,15 @@ const VARIETY_TRAITS: Partial<Record<OfferCategory, readonly Trait[]>> = {
 };
 const SENTENCE_SEPARATOR_PATTERN = /(?<!\b(?:f|eks|el|ca|alm|bl|a))\.(?!\d)|[\n:!•]/i;
 
+const BOILERPLATE_PATTERN =
+  /^ ?(?:flere varianter|udvalgte varianter|fast lav pris|frit valg|partivare|ma(?:x|ks)|ved køb af.*)$/i;
+
 function splitSentences(description: string): string[] {
   return description
     .split(SENTENCE_SEPARATOR_PATTERN)
-    .filter((sentence) => /\p{L}{2}/u.test(sentence));
+    .filter(
+      (sentence) => /[a-zæøå]{3}|æg|\d\+/i.test(sentence) && !BOILERPLATE_PATTERN.test(sentence),
+    );
 }
 
 /** True when `variety` names another food, as "Jordbær" does under "Skyr". */

@@ -43,6 +43,8 @@ export function readHeadingProducts(
     const varietyTraits = readVarietyTraits(productText, product, context).filter(
       (trait) => trait !== 'mixed' || phrases.length === 1,
     );
-    return resolveProduct(phrase, { ...context, traits: [...context.traits, ...varietyTraits] });
+    return varietyTraits.length === 0
+      ? product
+      : resolveProduct(phrase, { ...context, traits: [...context.traits, ...varietyTraits] });
   });
 }

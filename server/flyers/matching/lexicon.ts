@@ -10,6 +10,7 @@ import {
 } from '@sparegryde/catalog/vocabulary/qualifiers';
 import type { TermList, Trait } from '@sparegryde/catalog/vocabulary/types';
 import type { OfferCategory } from '@sparegryde/domain/schemas/offer';
+import deburr from 'lodash/deburr.js';
 import { categorizeIngredient } from './categories';
 
 /** Everything that the vocabulary says about one term. */
@@ -31,11 +32,10 @@ export const MIN_FREE_TERM_LENGTH = 4;
 /** Lower-cases `text` and removes accents and apostrophes, keeping æ, ø and å. */
 export function normalizeText(text: string): string {
   return text
+    .normalize()
     .toLowerCase()
     .replace(/['’´`]/g, '')
-    .normalize('NFD')
-    .replace(/[\u0300-\u0309\u030b-\u036f]/g, '')
-    .normalize('NFC');
+    .replace(/[à-äç-öù-ÿ]/g, (letter) => deburr(letter));
 }
 
 function listInflections(term: string): string[] {

@@ -1,10 +1,9 @@
 import { SPECIES_TRAITS, type Trait } from '@sparegryde/catalog/vocabulary/types';
-
 import compact from 'lodash/compact.js';
 import { PREPOSITIONS, type Alternative } from './alternatives';
 import { isFlavouredCategory } from './categories';
-import { splitCompound } from './compounds';
 import { MIN_FREE_TERM_LENGTH, type Lexeme } from './lexicon';
+import { analyzeWord, type Word } from './words';
 
 /** The grammar of one product name. */
 export interface Phrase {
@@ -30,37 +29,14 @@ export interface Phrase {
 /** Only mince is sold with a fat content such as "8-12 %". */
 const FAT_RANGE_PATTERN = /\d-\d+ ?%/;
 
-/** Leaves out sizes and abbreviations. */
-const NAME_PATTERN = /^\p{L}{4,}$/u;
-/** Marks a compound such as "appelsinskal", whose last part is no food by itself. */
-const BY_PRODUCT: Lexeme = { traits: ['processed'], rules: [] };
-
 export function selectTraits(traits: Iterable<Trait>, group: readonly Trait[]): Trait[] {
   return [...traits].filter((trait) => group.includes(trait));
 }
 
 export function addTraits(phrase: Phrase, traits: readonly Trait[]): void {
-  traits.forEach((trait) => phrase.traits.add(trait));
-}
-
-function isSpecies({ traits }: Lexeme): boolean {
-  return selectTraits(traits, SPECIES_TRAITS).length > 0;
-}
-
-function isNeutral({ category, traits }: Lexeme): boolean {
-  return category === undefined && traits.length === 0;
-}
-
-function listLexemes(word: string): Lexeme[] {
-  const lexemes = splitCompound(word).map(({ lexeme }) => lexeme);
-  const [previous, last] = lexemes.slice(-2);
-  const isByProduct =
-    previous && last && isNeutral(last) && (previous.category !== undefined || isSpecies(previous));
-  return isByProduct ? [...lexemes, BY_PRODUCT] : lexemes;
-}
-
-function hasUnknownPrefix(wordLexemes: Lexeme[]): boolean {
-  return wordLexemes[0]?.traits.includes('unknownPrefix') ?? false;
+  for (const trait of traits) {
+    phrase.traits.add(trait);
+  }
 }
 
 /** A noun with traits, such as "skinke" in "skinkeschnitzel", acts through its traits. */
@@ -70,7 +46,7 @@ function isModifierNoun(lexeme: Lexeme): boolean {
 
 /** Adds what `word` says about the product when it follows `preposition`. */
 function addComplement(phrase: Phrase, preposition: string, word: string): void {
-  const lexemes = listLexemes(word);
+  const { lexemes } = analyzeWord(word);
   const traits = lexemes
     .flatMap((lexeme) => lexeme.traits)
     .filter((trait) => trait !== 'unknownPrefix');
@@ -106,11 +82,14 @@ function addComplement(phrase: Phrase, preposition: string, word: string): void 
  * Keeps the parts of a word before the head that can be trusted. The ending of an unknown word is
  * mostly an accident of a name: "Alexander" holds no duck.
  */
-function selectReliableLexemes(wordLexemes: Lexeme[], head: Lexeme): Lexeme[] {
-  if (!hasUnknownPrefix(wordLexemes) || wordLexemes.includes(head)) {
-    return wordLexemes;
+function selectReliableLexemes(
+  { lexemes, hasUnknownPrefix }: Word,
+  head?: Lexeme,
+): readonly Lexeme[] {
+  if (!head || !hasUnknownPrefix || lexemes.includes(head)) {
+    return lexemes;
   }
-  return wordLexemes.filter(
+  return lexemes.filter(
     ({ traits }) =>
       traits.length > 0 &&
       !traits.includes('unknownPrefix') &&
@@ -118,15 +97,9 @@ function selectReliableLexemes(wordLexemes: Lexeme[], head: Lexeme): Lexeme[] {
   );
 }
 
-/** Returns the last noun of a compound, unless a species follows it: "citronkylling". */
-function findWordHead(wordLexemes: Lexeme[]): Lexeme | undefined {
-  const lexeme = wordLexemes.findLast((candidate) => candidate.category ?? isSpecies(candidate));
-  return lexeme?.category && !lexeme.isBrand ? lexeme : undefined;
-}
-
 /** Returns the last noun, unless it is a flavour after the product's name: "Skyr jordbær". */
-function findHead(wordLexemes: Lexeme[][]): Lexeme | undefined {
-  const nouns = compact(wordLexemes.map((word) => findWordHead(word)));
+function findHead(words: Word[]): Lexeme | undefined {
+  const nouns = compact(words.map(({ head }) => head));
   const [firstNoun] = nouns;
   const lastNoun = nouns.at(-1);
   const isFlavoured =
@@ -137,30 +110,46 @@ function findHead(wordLexemes: Lexeme[][]): Lexeme | undefined {
   return isFlavoured ? firstNoun : lastNoun;
 }
 
+/** Adds what `word` says about the product when it precedes any preposition. */
+function addNameWord(phrase: Phrase, word: Word, isLastWord: boolean): void {
+  const lexemes = selectReliableLexemes(word, phrase.head);
+  for (const lexeme of lexemes) {
+    const endsEarlierWord = !isLastWord && lexeme === lexemes.at(-1);
+    addTraits(phrase, lexeme.traits);
+    if (endsEarlierWord) {
+      phrase.adjectiveTraits.push(...lexeme.traits);
+    }
+    if (lexeme.isBrand) {
+      phrase.brand = lexeme;
+    } else if (lexeme !== phrase.head && isModifierNoun(lexeme)) {
+      phrase.modifierNouns.push(lexeme);
+      if (endsEarlierWord) {
+        phrase.precedingNouns.push(lexeme);
+      }
+    }
+  }
+  if (isLastWord && word.isUnknownName) {
+    phrase.traits.add('unknownEnding');
+  }
+}
+
 export function parsePhrase({ text, words }: Alternative): Phrase {
   const prepositionIndex = words.findIndex((word) => PREPOSITIONS.has(word));
   const wordCount = prepositionIndex < 0 ? words.length : prepositionIndex;
-  const wordLexemes = words.slice(0, wordCount).map(listLexemes);
-  const head = findHead(wordLexemes);
-  const lexemes = wordLexemes.flatMap((word) => (head ? selectReliableLexemes(word, head) : word));
-
+  const nameWords = words.slice(0, wordCount).map(analyzeWord);
   const phrase: Phrase = {
     text,
-    head,
-    brand: lexemes.findLast((lexeme) => lexeme.isBrand),
-    modifierNouns: lexemes.filter((lexeme) => lexeme !== head && isModifierNoun(lexeme)),
-    precedingNouns: compact(wordLexemes.slice(0, -1).map((word) => word.at(-1))).filter(
-      (lexeme) => lexeme !== head && lexemes.includes(lexeme) && isModifierNoun(lexeme),
-    ),
-    traits: new Set(lexemes.flatMap((lexeme) => lexeme.traits)),
-    adjectiveTraits: wordLexemes.slice(0, -1).flatMap((word) => word.at(-1)?.traits ?? []),
+    head: findHead(nameWords),
+    brand: undefined,
+    modifierNouns: [],
+    precedingNouns: [],
+    traits: new Set(),
+    adjectiveTraits: [],
     originTraits: [],
     wordCount,
     hasAccompaniment: false,
   };
-  if (wordLexemes.at(-1)?.length === 0 && NAME_PATTERN.test(words[wordCount - 1] ?? '')) {
-    phrase.traits.add('unknownEnding');
-  }
+  nameWords.forEach((word, index) => addNameWord(phrase, word, index === wordCount - 1));
   if (FAT_RANGE_PATTERN.test(text)) {
     phrase.traits.add('chopped');
   }

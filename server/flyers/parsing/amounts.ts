@@ -20,3 +20,12 @@ export function findPriceOre(text: string, pattern: RegExp): number | undefined 
   const priceText = pattern.exec(text)?.[1];
   return priceText === undefined ? undefined : parsePriceOre(priceText);
 }
+
+/** Returns every match of the global `pattern`. `matchAll` would copy the pattern on each call. */
+export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
+}

@@ -48,17 +48,23 @@ function isLoyaltyPriceOf(ordinaryPriceOre: number, priceOre: number | undefined
   );
 }
 
+function findMatchingSize(facts: RowFacts, unitPrice: UnitPrice): Size | undefined {
+  return listCandidateSizes(facts).find((size) =>
+    matchesUnitPrice(size, facts.row.priceOre, unitPrice),
+  );
+}
+
 /** Returns the pack price behind a printed unit price that is too low for `row.priceOre`. */
 function deriveLoyaltyPriceOre(facts: RowFacts, isMarked: boolean): number | undefined {
-  const { row, fieldSize, unitPrices } = facts;
-  const sizes = listCandidateSizes(facts);
-  const findSize = (unitPrice: UnitPrice): Size | undefined =>
-    sizes.find((size) => matchesUnitPrice(size, row.priceOre, unitPrice));
-  const confirmedSize = unitPrices.map(findSize).find((size) => size !== undefined);
+  const { fieldSize, unitPrices } = facts;
   // Without a marker, only a second unit price for a confirmed size proves a second price.
-  const size = confirmedSize ?? (isMarked ? fieldSize : undefined);
+  if (!isMarked && unitPrices.length < 2) {
+    return undefined;
+  }
+  const matchingSizes = unitPrices.map((unitPrice) => findMatchingSize(facts, unitPrice));
+  const size = matchingSizes.find(Boolean) ?? (isMarked ? fieldSize : undefined);
   const loyaltyUnitPrice = unitPrices.find(
-    (unitPrice) => unitPrice.unit === size?.unit && !findSize(unitPrice),
+    ({ unit }, index) => unit === size?.unit && !matchingSizes[index],
   );
   if (!size || !loyaltyUnitPrice || (size.unit === 'pcs' && !isMarked)) {
     return undefined;

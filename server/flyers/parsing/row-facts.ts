@@ -15,10 +15,12 @@ export interface RowFacts {
   unitPrices: UnitPrice[];
 }
 
+const IRREGULAR_SPACE_PATTERN = /\s{2,}|[^\S \n]/g;
+
 export function readRowFacts(row: FlyerRow): RowFacts {
   const lines = row.description
     .trim()
-    .replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '));
+    .replace(IRREGULAR_SPACE_PATTERN, (space) => (space.includes('\n') ? '\n' : ' '));
   const text = lines.replaceAll('\n', ' ');
   const unitPrices = findUnitPrices(text);
   return {

@@ -1,6 +1,6 @@
 import type { PackUnit } from '@sparegryde/domain/schemas/common';
-import round from 'lodash/round.js';
-import { NUMBER_SOURCE, parseNumber } from './amounts';
+
+import { findMatches, NUMBER_SOURCE, parseNumber } from './amounts';
 
 export interface Size {
   amount: number;
@@ -21,8 +21,11 @@ const UNIT_SIZES: Record<string, Size> = {
 };
 const PIECE_SIZE: Size = { amount: 1, unit: 'pcs' };
 
+/** Rounding to this precision removes binary error: 1.1 kg is 1100 g, not 1100.0000000000002. */
+const PRECISION = 1e6;
+
 const SIZE_PATTERN = new RegExp(
-  String.raw`(?<![\d.,/]\d?|flere end |ma(?:x|ks)\.? )(?:(\d{1,2})(?:-\d+)? ?[x×] ?)?` +
+  String.raw`(?=[\d½])(?<!\d[.,/]?|flere end |ma(?:x|ks)\.? )(?:(\d{1,2})(?:-\d+)? ?[x×] ?)?` +
     String.raw`(½|1/2|${NUMBER_SOURCE})(?: ?[-–/] ?${NUMBER_SOURCE})? ?` +
     String.raw`(${Object.keys(UNIT_SIZES).join('|')}|stk)(?![a-zæøåé])(?!.?.?pris| protein)`,
   'gi',
@@ -31,14 +34,15 @@ const SIZE_PATTERN = new RegExp(
 /** Converts `amount` of `unitName` to g or ml. Any other unit counts pieces. */
 export function createSize(amount: number, unitName: string): Size {
   const unitSize = UNIT_SIZES[unitName.toLowerCase()] ?? PIECE_SIZE;
-  return { amount: round(amount * unitSize.amount, 6), unit: unitSize.unit };
+  return {
+    amount: Math.round(amount * unitSize.amount * PRECISION) / PRECISION,
+    unit: unitSize.unit,
+  };
 }
 
 /** Returns the sizes that `text` states: the lower bound of a range, the total of a multipack. */
 export function findSizes(text: string): Size[] {
-  // A slash after a unit separates two sizes; between two numbers it belongs to one size.
-  const separatedText = text.replace(/(?<=[a-z]\.?)\/(?=\d)|(?<=[a-z])\.(?=\d)/gi, ' ');
-  return [...separatedText.matchAll(SIZE_PATTERN)]
+  return findMatches(text, SIZE_PATTERN)
     .map(([, countText = '1', amountText = '', unitName = '']) => {
       const amount = ['½', '1/2'].includes(amountText) ? 0.5 : parseNumber(amountText);
       return createSize(Number(countText) * amount, unitName);
@@ -47,6 +51,6 @@ export function findSizes(text: string): Size[] {
 }
 
 /** Flyers give `1 pcs` both for one piece and for an unknown size. */
-export function isSinglePiece(size: Size): boolean {
+function isSinglePiece(size: Size): boolean {
   return size.unit === 'pcs' && size.amount === 1;
 }

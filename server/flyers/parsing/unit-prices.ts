@@ -1,5 +1,5 @@
 import type { PackUnit } from '@sparegryde/domain/schemas/common';
-import { parsePriceOre, PRICE_SOURCE } from './amounts';
+import { findMatches, parsePriceOre, PRICE_SOURCE } from './amounts';
 import type { Size } from './sizes';
 
 /** A printed comparison price, such as `Pr. kg 62,50`. */
@@ -20,7 +20,7 @@ const LABEL_FIRST_PATTERN = new RegExp(
   'giu',
 );
 const PRICE_FIRST_PATTERN = new RegExp(
-  String.raw`(?<!prisen (?:op til )?|op til |plus.? |-)${PRICE_SOURCE}(?: kr\.?)?(?: pr\.? ?|/)(kg|liter|ltr|l|stk)\b`,
+  String.raw`(?=\d)(?<!prisen (?:op til )?|op til |plus.? |-)${PRICE_SOURCE}(?: kr\.?)?(?: pr\.? ?|/)(kg|liter|ltr|l|stk)\b`,
   'gi',
 );
 
@@ -34,13 +34,13 @@ function createUnitPrice(priceText: string, label: string, index: number): UnitP
 
 /** Returns the unit prices of `text` in order. A chain puts the label either first or last. */
 export function findUnitPrices(text: string): UnitPrice[] {
-  const labelFirstPrices = [...text.matchAll(LABEL_FIRST_PATTERN)].map((match) =>
+  const labelFirstPrices = findMatches(text, LABEL_FIRST_PATTERN).map((match) =>
     createUnitPrice(match[3] ?? '', match[1] ?? match[2] ?? '', match.index),
   );
   const unitPrices =
     labelFirstPrices.length > 0
       ? labelFirstPrices
-      : [...text.matchAll(PRICE_FIRST_PATTERN)].map((match) =>
+      : findMatches(text, PRICE_FIRST_PATTERN).map((match) =>
           createUnitPrice(match[1] ?? '', match[2] ?? '', match.index),
         );
   return unitPrices.filter(({ rateOre }) => rateOre > 0);
