@@ -1,8 +1,11 @@
+import type { PaidTier } from '@sparegryde/domain/schemas/user';
 import { RootStack } from '../navigation/root-stack';
 import { TemporaryScreen } from '../navigation/temporary-screen';
+import { PaywallScreen } from './paywall-screen';
 
 export type AccountParamList = {
-  Paywall: undefined;
+  Paywall: { tierId: PaidTier } | undefined;
+  Subscription: undefined;
   JoinHousehold: undefined;
   StudentVerification: undefined;
   Family: undefined;
@@ -14,7 +17,7 @@ export type AccountParamList = {
 /** Reachable during onboarding and after it. */
 export const accountScreens = (
   <RootStack.Group>
-    <RootStack.Screen name="Paywall" component={TemporaryScreen} />
+    <RootStack.Screen name="Paywall" component={PaywallScreen} />
     <RootStack.Screen name="JoinHousehold" component={TemporaryScreen} />
     <RootStack.Screen name="StudentVerification" component={TemporaryScreen} />
     <RootStack.Screen name="Family" component={TemporaryScreen} />

@@ -1,3 +1,14 @@
+import { useEffect } from 'react';
+import { useResumeEffect } from '../../hooks/use-resume-effect';
+import { synchronizeEntitlement } from '../../services/billing/submit-entitlement';
+import { useServices } from '../../services/services';
+
 export function useAccountEffects(): void {
-  // Sends the store's entitlement to the server.
+  const services = useServices();
+
+  useEffect(() => {
+    void synchronizeEntitlement(services);
+  }, [services]);
+
+  useResumeEffect(() => void synchronizeEntitlement(services));
 }

@@ -20,5 +20,6 @@ export interface Billing {
   /** Rejects with an `AppError` whose code is `cancelled` or `unavailable`. */
   purchase(tierId: PaidTier, period: BillingPeriod): Promise<Entitlement>;
   restore(): Promise<Entitlement | null>;
+  /** Returns the latest purchase, also after it has expired, so that the server learns of a lapse. */
   currentEntitlement(): Promise<Entitlement | null>;
 }

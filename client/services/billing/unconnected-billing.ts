@@ -1,14 +1,24 @@
+import { TRIAL_DAY_COUNT } from '@sparegryde/domain/api/subscription';
+import { PAID_TIERS, type PaidTier } from '@sparegryde/domain/schemas/user';
 import { AppError } from '../app-error';
 import type { Billing, BillingOffer } from './billing';
 
-export const BILLING_OFFERS: BillingOffer[] = [
-  { tierId: 'pro', period: 'monthly', priceOre: 4900, trialDayCount: 7 },
-  { tierId: 'pro', period: 'yearly', priceOre: 39_900, trialDayCount: 7 },
-  { tierId: 'student', period: 'monthly', priceOre: 2900, trialDayCount: 7 },
-  { tierId: 'student', period: 'yearly', priceOre: 24_900, trialDayCount: 7 },
-  { tierId: 'family', period: 'monthly', priceOre: 7900, trialDayCount: 7 },
-  { tierId: 'family', period: 'yearly', priceOre: 64_900, trialDayCount: 7 },
-];
+const MONTHLY_PRICE_ORE_BY_TIER: Record<PaidTier, number> = {
+  pro: 4900,
+  student: 2900,
+  family: 6900,
+};
+const BILLED_MONTH_COUNT_PER_YEAR = 10;
+
+/** The default prices. A connected store reports its own. */
+export const BILLING_OFFERS = PAID_TIERS.flatMap((tierId): BillingOffer[] => {
+  const monthlyPriceOre = MONTHLY_PRICE_ORE_BY_TIER[tierId];
+  const yearlyPriceOre = monthlyPriceOre * BILLED_MONTH_COUNT_PER_YEAR;
+  return [
+    { tierId, period: 'monthly', priceOre: monthlyPriceOre, trialDayCount: TRIAL_DAY_COUNT },
+    { tierId, period: 'yearly', priceOre: yearlyPriceOre, trialDayCount: TRIAL_DAY_COUNT },
+  ];
+});
 
 /** The production `Billing` until an app store is connected: it lists the tiers and sells none. */
 export function createUnconnectedBilling(): Billing {
