@@ -37,7 +37,7 @@ const weekRequestSchema = z.strictObject({ weekId: weekIdSchema });
 const weekResponseSchema = z.object({ week: planWeekSchema });
 const feedbackResponseSchema = z.object({ feedback: z.array(namedDishFeedbackSchema) });
 
-export const plansResponseSchema = feedbackResponseSchema.extend({
+export const plansResponseSchema = z.object({
   /** The current week and, on Sunday, the next. A user who is new on Sunday gets only the next. */
   weeks: z.array(planWeekSchema).min(1),
 });

@@ -1,12 +1,14 @@
 import { catalogIdSchema, entityIdSchema, weekIdSchema } from '@sparegryde/domain/schemas/common';
 import { z } from 'zod';
-import { defineCollection, type Database, type Transaction } from './collection';
+import { defineCollection, deleteAtSchema, type Database, type Transaction } from './collection';
+import { getWeekExpiryDate } from './plans';
 
 const cookedMarksSchema = z.object({
   schemaVersion: z.literal(1),
   userId: entityIdSchema,
   weekId: weekIdSchema,
   recipeIds: z.array(catalogIdSchema),
+  deleteAt: deleteAtSchema,
 });
 type CookedMarksKey = Pick<z.infer<typeof cookedMarksSchema>, 'userId' | 'weekId'>;
 
@@ -37,5 +39,6 @@ export function setCookedRecipeIds(
     userId: key.userId,
     weekId: key.weekId,
     recipeIds,
+    deleteAt: getWeekExpiryDate(key.weekId),
   });
 }

@@ -1,8 +1,12 @@
 import { entityIdSchema, weekIdSchema } from '@sparegryde/domain/schemas/common';
 import { getPlanId, weekPlanSchema } from '@sparegryde/domain/schemas/week-plan';
 import type { PlanScope, WeekPlan } from '@sparegryde/domain/schemas/week-plan';
+import { addWeeks, getDateInWeek } from '@sparegryde/domain/week';
 import { z } from 'zod';
-import { defineCollection, type Database, type Transaction } from './collection';
+import { defineCollection, deleteAtSchema, type Database, type Transaction } from './collection';
+
+/** A free plan is still read in the following week, so that its dinners are not repeated. */
+const RETENTION_WEEKS = 4;
 
 /** A plan has thousands of values that no query uses, so it is stored as one unindexed string. */
 const planDocumentSchema = z.object({
@@ -10,6 +14,7 @@ const planDocumentSchema = z.object({
   userId: entityIdSchema,
   weekId: weekIdSchema,
   planJson: z.string(),
+  deleteAt: deleteAtSchema.optional(),
 });
 export type PlanDocument = z.infer<typeof planDocumentSchema>;
 
@@ -24,6 +29,11 @@ export interface PlanKey {
   userId: string;
   weekId: string;
   scope: PlanScope;
+}
+
+/** Returns the `deleteAt` of a week's document that is not part of the plan history. */
+export function getWeekExpiryDate(weekId: string): Date {
+  return new Date(getDateInWeek(addWeeks(weekId, RETENTION_WEEKS), 0));
 }
 
 export function parsePlanDocument({ planJson }: PlanDocument): WeekPlan {
@@ -51,5 +61,6 @@ export function setPlan(database: Database, plan: WeekPlan, transaction: Transac
     userId,
     weekId,
     planJson: JSON.stringify(plan),
+    deleteAt: scope === 'free' ? getWeekExpiryDate(weekId) : undefined,
   });
 }

@@ -8,6 +8,7 @@ import isEqual from 'lodash/isEqual.js';
 import type { Transaction } from '../../models/collection';
 import { setFreezerEntries } from '../../models/freezer-stock';
 import { setPlan, type PlanKey } from '../../models/plans';
+import { prepareShoppingListUpdate } from '../../models/shopping-lists';
 import { saveWeekSummary } from '../../models/week-summaries';
 import type { UserContext } from '../../request-context';
 import { getProgress } from './current-plan';
@@ -28,6 +29,9 @@ async function savePlan(
   transaction: Transaction,
 ): Promise<void> {
   if (plan.scope === 'full') {
+    // The list update reads, and a transaction must read before it writes.
+    const writeShoppingList = await prepareShoppingListUpdate(database, plan, transaction);
+    writeShoppingList();
     const freezerEntries = recordFreezerEntries(inputs.freezerEntries, plan);
     setFreezerEntries(database, plan.userId, freezerEntries, transaction);
     saveWeekSummary(database, plan, transaction);

@@ -9,7 +9,6 @@ import type { UserContext } from '../../request-context';
 import { changePlan } from './change-plan';
 import { findCompliantPlan, makePlan } from './current-plan';
 import { describePlannedWeek, describeWeek } from './describe-week';
-import { getFeedback } from './feedback';
 import { getOtherScope, getPlanKey, loadPlanningHousehold } from './plan-inputs';
 
 async function hasMissingFlyerArrived({ services }: UserContext, plan: WeekPlan): Promise<boolean> {
@@ -56,6 +55,5 @@ async function loadOpenWeeks(context: UserContext): Promise<PlanWeek[]> {
 }
 
 export async function getPlans(context: UserContext): Promise<PlansResponse> {
-  const [weeks, { feedback }] = await Promise.all([loadOpenWeeks(context), getFeedback(context)]);
-  return { weeks, feedback };
+  return { weeks: await loadOpenWeeks(context) };
 }
