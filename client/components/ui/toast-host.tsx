@@ -18,7 +18,14 @@ export function ToastHost(): ReactElement {
       }}
       toastOptions={{
         style: { backgroundColor: colors.surface, borderColor: colors.outline, borderWidth: 1 },
-        titleStyle: { color: colors.text, fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' },
+        textContainerStyle: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+        buttonsStyle: { marginTop: -8, marginBottom: -8 },
+        titleStyle: {
+          flex: 1,
+          color: colors.text,
+          fontFamily: FONT_FAMILIES.medium,
+          fontWeight: 'normal',
+        },
         actionButtonStyle: {
           backgroundColor: colors['primary-container'],
           borderWidth: 0,
