@@ -46,7 +46,7 @@ export const shop = defineTranslations({
     },
     atHome: {
       title: 'Already have',
-      all: 'I have all of it',
+      all: 'I already have it all',
       part: 'Or how much do you have?',
       error: 'Enter a number above 0, such as 250.',
       pieces: 'pcs',
@@ -61,7 +61,9 @@ export const shop = defineTranslations({
     staples: {
       title: 'Check that you have',
       add: 'Buy {{name}}',
-      footnote: 'Tap what you have run out of to add it to the list.',
+      count_one: '{{count}} staple for the week',
+      count_other: '{{count}} staples for the week',
+      hint: 'Tap what you have run out of to add it to the list.',
     },
     ownItem: {
       title: 'Your own items',
@@ -163,7 +165,7 @@ export const shop = defineTranslations({
     },
     atHome: {
       title: 'Har allerede',
-      all: 'Jeg har det hele',
+      all: 'Jeg har allerede det hele',
       part: 'Eller hvor meget har du?',
       error: 'Skriv et tal over 0, fx 250.',
       pieces: 'stk.',
@@ -178,7 +180,9 @@ export const shop = defineTranslations({
     staples: {
       title: 'Tjek, at du har',
       add: 'Køb {{name}}',
-      footnote: 'Tryk på det, du mangler, for at sætte det på listen.',
+      count_one: '{{count}} basisvare til ugen',
+      count_other: '{{count}} basisvarer til ugen',
+      hint: 'Tryk på det, du mangler, for at sætte det på listen.',
     },
     ownItem: {
       title: 'Egne varer',

@@ -106,10 +106,10 @@ test('an own item can be deleted', async () => {
   expect(listOwnItems(server.list)).toEqual([]);
 });
 
-test('“I have all of it” takes the line off the list', async () => {
+test('“I already have it all” takes the line off the list', async () => {
   await renderShop();
   await pressButton('More about Rice');
-  await pressButton('I have all of it');
+  await pressButton('I already have it all');
   expect(screen.queryByRole('checkbox', { name: 'Rice' })).toBeNull();
 });
 
@@ -141,7 +141,9 @@ test('one tap takes last week’s leftovers as already at home', async () => {
 
 test('one tap adds a staple to the list', async () => {
   await renderShop();
+  await pressButton('Check that you have');
   await pressCheckbox('Buy Rapeseed oil');
+  await pressButton('Done');
   expect(await screen.findByRole('button', { name: 'More about Rapeseed oil' })).toBeOnTheScreen();
 });
 

@@ -46,7 +46,7 @@ export function ClubCalculator({
             className="rounded-xl bg-price-tag px-3 py-1"
             style={{ alignSelf: isCompact ? 'center' : 'flex-start' }}
           >
-            <Text variant="display" color="on-price-tag" isTabular>
+            <Text testID="price-per-person" variant="display" color="on-price-tag" isTabular>
               {formatPrice(quote.pricePerPersonOre)}
             </Text>
           </View>

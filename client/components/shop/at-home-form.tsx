@@ -6,11 +6,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useLocalizedText } from '../../hooks/use-language';
 import { Button } from '../ui/button';
 import { FormTextField } from '../ui/form-text-field';
-import { Section } from '../ui/section';
 import { showUndoToast } from '../ui/toast';
-import { useLocalizedText } from '../../hooks/use-language';
 import { useOpenList } from './list-context';
 
 const amountFormSchema = z.object({
@@ -52,10 +51,10 @@ export function AtHomeForm({ need, onSaved }: AtHomeFormProps): ReactElement {
   );
 
   return (
-    <Section title={t('atHome.title')} className="gap-3">
+    <>
       <Button
         variant="tonal"
-        icon="cupboard-outline"
+        icon="home-outline"
         label={t('atHome.all')}
         onPress={() => saveGrams(need.grams - need.tickedGrams)}
       />
@@ -76,6 +75,6 @@ export function AtHomeForm({ need, onSaved }: AtHomeFormProps): ReactElement {
           />
         }
       />
-    </Section>
+    </>
   );
 }

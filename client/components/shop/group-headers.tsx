@@ -30,7 +30,11 @@ function GroupHeader({
   return (
     <View className={twMerge('flex-row items-center gap-3 px-4 pt-4', className)}>
       <IconTile icon={isComplete ? 'check-bold' : icon} tone={isComplete ? 'success' : 'primary'} />
-      <View className={isCompact ? 'flex-1' : 'flex-1 flex-row items-center justify-between gap-2'}>
+      <View
+        className={
+          isCompact ? 'flex-1' : 'flex-1 flex-row flex-wrap items-center justify-between gap-x-2'
+        }
+      >
         <Text role="heading" variant="subheading" className="shrink">
           {title}
         </Text>

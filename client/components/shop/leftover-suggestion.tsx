@@ -30,13 +30,9 @@ export function LeftoverSuggestion(): ReactElement | null {
     (leftover) => `${leftover.ingredient.name[language]} (${formatWeight(leftover, language)})`,
   );
   return (
-    <Card className="mx-4 gap-3">
+    <Card className="gap-3">
       <View className="flex-row gap-3">
-        <RowContent
-          icon="cupboard-outline"
-          title={t('leftovers.title')}
-          subtitle={formatList(names)}
-        />
+        <RowContent icon="home-outline" title={t('leftovers.title')} subtitle={formatList(names)} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -33,7 +33,7 @@ export function LineRow({ lineId, position, onOpenDetails }: LineRowProps): Reac
   const deal = lineText.describeDeal(product);
   const tickedBy = lineText.formatTickedBy(line.tickedBy);
   const note = (
-    <Text variant="secondary" color={isTicked ? 'text-muted' : deal?.color} numberOfLines={1}>
+    <Text variant="secondary" color={isTicked ? 'text-muted' : deal?.color}>
       {tickedBy ?? deal?.text ?? dishes}
     </Text>
   );
@@ -64,7 +64,11 @@ export function LineRow({ lineId, position, onOpenDetails }: LineRowProps): Reac
         {amount}
         {!isCompact && <> · {note}</>}
       </Text>
-      {isCompact && note}
+      {isCompact && (
+        <Text variant="secondary" numberOfLines={1}>
+          {note}
+        </Text>
+      )}
       {product.offer && (
         <Text variant="caption" numberOfLines={1}>
           {`“${product.offer.productName}” · ${dishes}`}

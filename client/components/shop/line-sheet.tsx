@@ -35,16 +35,21 @@ export function LineSheet({ lineId, onClose }: LineSheetProps): ReactElement | n
   }, [line, onClose]);
   if (!line) return null;
 
-  const { product } = line;
+  const { product, isTicked } = line;
   const storeName = getStore(product.storeId).name;
   const deal = lineText.describeDeal(product);
   const formatGrams = ({ ingredient }: ListNeed, grams: number): string =>
     formatWeight({ ingredient, grams }, language);
-  const openNeed = line.isTicked ? undefined : need;
 
   function removeStaple(): void {
     editList({ kind: 'staple', key: product.ingredientId, value: null });
     onClose();
+  }
+
+  function renderActions(): ReactElement | null {
+    if (!need || isTicked) return null;
+    if (!need.ingredient.isStaple) return <AtHomeForm need={need} onSaved={onClose} />;
+    return <Button variant="tonal" label={t('line.removeStaple')} onPress={removeStaple} />;
   }
 
   return (
@@ -53,6 +58,7 @@ export function LineSheet({ lineId, onClose }: LineSheetProps): ReactElement | n
       title={product.name[language]}
       subtitle={`${lineText.formatAmount(product)} · ${formatPrice(product.lineOre)}`}
       onClose={onClose}
+      footer={renderActions()}
     >
       <MenuGroup>
         <MenuRow
@@ -69,7 +75,7 @@ export function LineSheet({ lineId, onClose }: LineSheetProps): ReactElement | n
         )}
         {need && need.atHomeGrams > 0 && (
           <MenuRow
-            icon="cupboard-outline"
+            icon="home-outline"
             title={t('atHome.title')}
             subtitle={formatGrams(need, need.atHomeGrams)}
           />
@@ -82,10 +88,6 @@ export function LineSheet({ lineId, onClose }: LineSheetProps): ReactElement | n
           />
         )}
       </MenuGroup>
-      {openNeed?.ingredient.isStaple === true && (
-        <Button variant="tonal" label={t('line.removeStaple')} onPress={removeStaple} />
-      )}
-      {openNeed?.ingredient.isStaple === false && <AtHomeForm need={openNeed} onSaved={onClose} />}
     </Sheet>
   );
 }

@@ -3,40 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../hooks/use-language';
-import { Chip, ChipGroup } from '../ui/chip';
 import { IconButton } from '../ui/icon-button';
 import { MenuGroup } from '../ui/menu-group';
 import { MenuRow } from '../ui/menu-row';
-import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { showUndoToast } from '../ui/toast';
 import { useListView, useOpenList } from './list-context';
-
-function StapleSection(): ReactElement | null {
-  const { t } = useTranslation('shop');
-  const language = useLanguage();
-  const { editList } = useOpenList();
-  const staples = useListView((view) => view.staples);
-  if (staples.length === 0) return null;
-  return (
-    <Section title={t('staples.title')} footnote={t('staples.footnote')}>
-      <ChipGroup>
-        {staples.map(({ ingredient, isListed }) => (
-          <Chip
-            key={ingredient.id}
-            label={ingredient.name[language]}
-            icon={isListed ? 'cart-check' : 'plus'}
-            accessibilityLabel={t('staples.add', { name: ingredient.name[language] })}
-            isSelected={isListed}
-            onPress={() =>
-              editList({ kind: 'staple', key: ingredient.id, value: isListed ? null : true })
-            }
-          />
-        ))}
-      </ChipGroup>
-    </Section>
-  );
-}
 
 function FreezeSection(): ReactElement | null {
   const { t } = useTranslation('shop');
@@ -70,7 +42,7 @@ function AtHomeSection(): ReactElement | null {
         return (
           <MenuRow
             key={id}
-            icon="cupboard-outline"
+            icon="home-outline"
             title={name[language]}
             subtitle={formatWeight(weight, language)}
             trailing={
@@ -132,7 +104,6 @@ export function ListSections(): ReactElement {
   const hasLines = useListView(({ lines }) => lines.length > 0);
   return (
     <View className="gap-4 px-4 pb-24 pt-4">
-      <StapleSection />
       <FreezeSection />
       <DinnerClubSection />
       <AtHomeSection />

@@ -17,11 +17,22 @@ import { ListSections } from './list-sections';
 import { OwnItemRow } from './own-item-row';
 import { AddItemSheet, EditItemSheet } from './own-item-sheets';
 import { RefusalNotice } from './refusal-notice';
+import { StapleCheck } from './staple-check';
 import { SyncBanner } from './sync-banner';
 import { TotalsFooter } from './totals-footer';
 
 /** Near the top, a new own item scrolls into view; further down, the visible rows stay in place. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 10 };
+
+/** What is settled at home, before the stores. */
+function ListHeader(): ReactElement {
+  return (
+    <View className="gap-3 px-4">
+      <LeftoverSuggestion />
+      <StapleCheck />
+    </View>
+  );
+}
 
 function ListFooter(): ReactElement {
   return (
@@ -77,7 +88,7 @@ export function ShoppingList(): ReactElement {
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
-          ListHeaderComponent={LeftoverSuggestion}
+          ListHeaderComponent={ListHeader}
           ListFooterComponent={ListFooter}
           refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshList} />}
         />

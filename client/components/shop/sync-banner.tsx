@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useIsOnline } from '../../stores/network-store';
 import { useChangeQueueStore, useSyncStatusStore } from '../../stores/shopping-stores';
-import { FOOTER_SHADOW } from '../../theme';
+import { CARD_SHADOW } from '../../theme';
 import { Icon, type IconName } from '../ui/icon';
 import { Text } from '../ui/text';
 import { TONES, type Tone } from '../ui/tones';
@@ -27,11 +27,8 @@ function Banner({ icon, tone, parts }: BannerProps): ReactElement {
     <View
       role="status"
       aria-live="polite"
-      style={FOOTER_SHADOW}
-      className={twMerge(
-        'pointer-events-none max-w-full flex-row items-center gap-2 self-center rounded-2xl px-3.5 py-2',
-        className,
-      )}
+      style={CARD_SHADOW}
+      className={twMerge('flex-row items-center gap-2 rounded-xl px-3.5 py-2.5', className)}
     >
       <Icon name={icon} size={18} color={color} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.4} className="shrink">

@@ -66,11 +66,10 @@ export function TickRow({
           <CheckMark isChecked={isTicked} />
           <View className="flex-1">
             <View
-              className={
-                isCompact
-                  ? 'flex-row flex-wrap items-baseline justify-between gap-x-2'
-                  : 'flex-row items-baseline justify-between gap-x-2'
-              }
+              className={twMerge(
+                'flex-row items-baseline justify-between gap-x-2',
+                isCompact && 'flex-wrap',
+              )}
             >
               <Text
                 variant="bodyStrong"

@@ -28,7 +28,9 @@ export function TotalsFooter({ onAddItem }: { onAddItem: () => void }): ReactEle
       <View className="flex-1 gap-2">
         <View
           className={
-            isCompact ? 'flex-col-reverse' : 'flex-row items-baseline justify-between gap-2'
+            isCompact
+              ? 'flex-col-reverse'
+              : 'flex-row flex-wrap-reverse items-center justify-between gap-x-2'
           }
         >
           <Text

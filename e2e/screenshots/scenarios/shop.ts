@@ -5,14 +5,14 @@ import { createTickEdit } from '@sparegryde/domain/testing/sample-list';
 import { getTimestamp } from '@sparegryde/domain/week';
 import chunk from 'lodash/chunk.js';
 import times from 'lodash/times.js';
-import type { Page } from 'playwright-core';
-import { setOffline, setServerDown } from '../../support/browser';
+import type { Page, Route } from 'playwright-core';
+import { setOffline, setServerDown, signIn } from '../../support/browser';
+import { getDinnerCards, openDish } from '../../support/plan-page';
+import { openShop } from '../../support/shop-page';
 import { createFamily, getLines, getList, sendEdits } from '../../support/shopping';
-import type { Scenario, ScenarioContext } from '../scenario';
+import type { Scenario } from '../scenario';
 
-function openShop(page: Page, { localize }: ScenarioContext): Promise<void> {
-  return page.getByRole('tab', { name: localize({ da: 'Indkøb', en: 'Shop' }) }).click();
-}
+const LIST_URL_PATTERN = /\/shopping-list/;
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
@@ -27,8 +27,7 @@ async function scrollToEnd(page: Page): Promise<void> {
   }
 }
 
-export const captureShoppingList: Scenario = async (context) => {
-  const { backend, openApp, capture, localize } = context;
+export const captureShoppingList: Scenario = async ({ backend, openApp, capture, localize }) => {
   await backend.importFlyers();
   const { owner, member } = await createFamily(backend);
   const lines = await getLines(owner);
@@ -42,7 +41,7 @@ export const captureShoppingList: Scenario = async (context) => {
     ...produceLines.filter((_line, index) => index % 2 === 0).map(createTickEdit),
   ]);
   const page = await openApp(owner.email);
-  await openShop(page, context);
+  await openShop(page);
   await page.getByRole('checkbox').first().waitFor();
   await capture(page, 'shop-list');
 
@@ -62,6 +61,14 @@ export const captureShoppingList: Scenario = async (context) => {
   await pressButton(page, /^(Edit|Rediger) /);
   await capture(page, 'shop-edit-item');
   await pressButton(page, localize({ da: 'Luk', en: 'Close' }));
+
+  await pressButton(page, localize({ da: 'Tjek, at du har', en: 'Check that you have' }));
+  await page
+    .getByRole('checkbox', { name: /^(Buy|Køb) / })
+    .first()
+    .click();
+  await capture(page, 'shop-staples');
+  await pressButton(page, localize({ da: 'Færdig', en: 'Done' }));
 
   await setOffline(page, true);
   await page.getByRole('checkbox').first().click();
@@ -88,8 +95,7 @@ export const captureShoppingList: Scenario = async (context) => {
   await capture(page, 'shop-sections');
 };
 
-export const captureWeekBoundary: Scenario = async (context) => {
-  const { backend, openApp, capture, localize } = context;
+export const captureWeekBoundary: Scenario = async ({ backend, openApp, capture, localize }) => {
   await backend.importFlyers();
   const user = await backend.createUser({ tier: 'pro' });
   const ticks = (await getLines(user)).map(createTickEdit);
@@ -99,7 +105,7 @@ export const captureWeekBoundary: Scenario = async (context) => {
   await user.call(getPlansEndpoint, {});
 
   const page = await openApp(user.email);
-  await openShop(page, context);
+  await openShop(page);
   await page.getByRole('checkbox').first().waitFor();
   await capture(page, 'shop-sunday');
   await page
@@ -110,11 +116,10 @@ export const captureWeekBoundary: Scenario = async (context) => {
   await capture(page, 'shop-all-done');
 };
 
-export const captureListWithoutPlan: Scenario = async (context) => {
-  const { backend, openApp, capture, localize } = context;
+export const captureListWithoutPlan: Scenario = async ({ backend, openApp, capture, localize }) => {
   const user = await backend.createUser({ tier: 'pro' });
   const page = await openApp(user.email);
-  await openShop(page, context);
+  await openShop(page);
   await page
     .getByRole('button', { name: localize({ da: 'Åbn madplanen', en: 'Open the plan' }) })
     .waitFor();
@@ -136,10 +141,46 @@ export const captureListWithoutPlan: Scenario = async (context) => {
   await capture(page, 'shop-refused');
 };
 
-export const captureLockedList: Scenario = async (context) => {
-  const { backend, openApp, capture } = context;
+export const captureSlowServer: Scenario = async ({ backend, openApp, capture, localize }) => {
+  await backend.importFlyers();
+  const user = await backend.createUser({ tier: 'pro' });
+  await getLines(user);
+  const page = await openApp();
+  const heldRoutes: Route[] = [];
+  await page.route(LIST_URL_PATTERN, (route) => void heldRoutes.push(route));
+  await signIn(page, user.email);
+  await openShop(page);
+  await capture(page, 'shop-loading');
+
+  await page.route(LIST_URL_PATTERN, (route) => route.abort());
+  await Promise.allSettled(heldRoutes.map((route) => route.abort()));
+  await page
+    .getByRole('button', { name: localize({ da: 'Prøv igen', en: 'Try again' }) })
+    .waitFor();
+  await capture(page, 'shop-error');
+
+  await page.unroute(LIST_URL_PATTERN);
+  await page.route(/\/shopping-list\/changes/, (route) => void heldRoutes.push(route));
+  await page.getByRole('checkbox').first().click();
+  await page.getByText(localize({ da: 'Synkroniserer', en: 'Syncing' })).waitFor();
+  await capture(page, 'shop-syncing');
+};
+
+export const captureDinnerClub: Scenario = async ({ backend, openApp, capture, localize }) => {
+  await backend.importFlyers();
+  const page = await openApp((await backend.createUser({ tier: 'pro' })).email);
+  await openDish(getDinnerCards(page).first());
+  await pressButton(page, localize({ da: 'Madklub', en: 'Dinner club' }));
+  await page.getByRole('textbox').fill('12');
+  await page.getByRole('textbox').blur();
+  await capture(page, 'dinner-club');
+  await pressButton(page, localize({ da: 'Føj til indkøbslisten', en: 'Add to shopping list' }));
+  await capture(page, 'dinner-club-added');
+};
+
+export const captureLockedList: Scenario = async ({ backend, openApp, capture }) => {
   await backend.importFlyers();
   const page = await openApp((await backend.createUser()).email);
-  await openShop(page, context);
+  await openShop(page);
   await capture(page, 'shop-locked');
 };
