@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy.js';
+import { DAY_MS } from '../clock';
 import { SKIP_COUNT_TO_HIDE, type DishFeedback, type Feedback } from '../schemas/feedback';
 import type { Preferences } from './search/preferences';
 
-const HIDDEN_DURATION_MS = 8 * 7 * 24 * 60 * 60 * 1000;
+const HIDDEN_DURATION_MS = 8 * 7 * DAY_MS;
 
 export interface FeedbackChange {
   recipeId: string;

@@ -17,12 +17,27 @@ export interface SolveRequest extends SearchRequest {
 }
 
 /** Returns the stores whose offers the plan uses, the largest spend first; at least one. */
-export function listOfferStoreIds({ storeIds, items }: WeekPlan): StoreId[] {
+function listOfferStoreIds({ storeIds, items }: WeekPlan): StoreId[] {
   const sumOfferSpend = (storeId: StoreId): number =>
     sumBy(items, (line) => (line.offer && line.storeId === storeId ? line.lineOre : 0));
   const usedStoreIds = storeIds.filter((storeId) => sumOfferSpend(storeId) > 0);
   if (usedStoreIds.length === 0) return storeIds.slice(0, 1);
   return sortBy(usedStoreIds, (storeId) => -sumOfferSpend(storeId));
+}
+
+/** Returns the largest sets of stores that `maxStoreCount` allows. A smaller set is never cheaper. */
+export function listAllowedStoreSets({
+  availableStoreIds,
+  settings,
+  weekId,
+}: PlanContext): StoreId[][] {
+  if (availableStoreIds.length === 0) {
+    throw new Error(`availableStoreIds must not be empty (weekId=${weekId})`);
+  }
+  return listStoreSets(
+    availableStoreIds,
+    Math.min(settings.maxStoreCount, availableStoreIds.length),
+  );
 }
 
 function meetsHardRules(plan: WeekPlan): boolean {
@@ -36,17 +51,10 @@ function meetsHardRules(plan: WeekPlan): boolean {
 
 /**
  * Searches for the best week. Returns null when no week has distinct dinners and meets the hard
- * goals. `context.availableStoreIds` must not be empty.
+ * goals.
  */
 export function solvePlan(context: PlanContext, request: SolveRequest): WeekPlan | null {
-  const { availableStoreIds, settings } = context;
-  if (!request.storeIds && availableStoreIds.length === 0) {
-    throw new Error(`availableStoreIds must not be empty (weekId=${context.weekId})`);
-  }
-  const storeCount = Math.min(settings.maxStoreCount, availableStoreIds.length);
-  const storeSets = request.storeIds
-    ? [request.storeIds]
-    : listStoreSets(availableStoreIds, storeCount);
+  const storeSets = request.storeIds ? [request.storeIds] : listAllowedStoreSets(context);
   const { storeIds, assignment } = searchStoreSets(
     createSearchProblem(context, request),
     storeSets,

@@ -21,14 +21,14 @@ export const NO_PREFERENCES: Preferences = {
 
 // Preferences are prices: the øre per portion that the default plan pays to satisfy each of them.
 const LIKE_VALUE_ORE: Record<MealType, number> = {
-  dinner: 2500,
-  lunch: 1500,
-  breakfast: 1200,
-  snack: 800,
-  dessert: 1000,
+  dinner: 4500,
+  lunch: 3000,
+  breakfast: 2000,
+  snack: 1500,
+  dessert: 2500,
 };
 /** A liked dish may be repeated, but is not pushed into every single week. */
-const REPEATED_LIKE_SHARE = 0.25;
+const REPEATED_LIKE_SHARE = 0.1;
 const REPEATED_MEAL_COST_ORE = 200;
 const MEAT_OR_FISH_DINNER_VALUE_ORE = 300;
 const CHILD_FRIENDLY_VALUE_ORE = 400;
