@@ -4,8 +4,7 @@ import {
   INITIAL_PLANNING_SETTINGS,
   type PlanningSettings,
 } from '@sparegryde/domain/schemas/planning-settings';
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/ui/toast';
+import { playSuccessHaptic } from '../services/haptics';
 import { useServices } from '../services/services';
 import { profileResource, useProfile } from '../stores/profile-store';
 
@@ -21,7 +20,6 @@ interface HouseholdState extends Household {
 }
 
 export function useHousehold(): HouseholdState {
-  const { t } = useTranslation('settings');
   const { api } = useServices();
   const profile = useProfile();
   const household = {
@@ -31,7 +29,7 @@ export function useHousehold(): HouseholdState {
 
   async function saveHousehold(changes: Partial<Household>): Promise<void> {
     profileResource.setData(await api.call(saveHouseholdEndpoint, { ...household, ...changes }));
-    showToast(t('saved'));
+    playSuccessHaptic();
   }
 
   return { ...household, isReadOnly: !profile.isHouseholdOwner, saveHousehold };

@@ -11,7 +11,6 @@ export const household = defineTranslations({
     },
     loyalty: {
       title: 'Loyalty apps you have',
-      appName: '{{name}} app',
       hint: 'App-only prices count for the apps that are switched on.',
       freeHint: 'App-only prices count when you have a subscription.',
     },
@@ -106,7 +105,6 @@ export const household = defineTranslations({
     },
     loyalty: {
       title: 'Dine medlemsapps',
-      appName: '{{name}}-appen',
       hint: 'App-priser tæller med for de apps, der er slået til.',
       freeHint: 'App-priser tæller med, når du har et abonnement.',
     },

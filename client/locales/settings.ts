@@ -6,10 +6,9 @@ export const settings = defineTranslations({
     mealPlan: 'Meal plan',
     household: 'Household',
     stores: 'Stores',
-    shopping: 'Shopping trip',
+    shopping: 'Shopping and postcode',
     budget: 'Budget',
     weeklyBudget: '{{amount}} a week',
-    saved: 'Your changes are saved',
     newPlan: {
       title: 'Your plan was made before these changes',
       message: 'A new plan keeps the dishes you have cooked or swapped, if they still fit.',
@@ -38,10 +37,9 @@ export const settings = defineTranslations({
     mealPlan: 'Madplan',
     household: 'Husstand',
     stores: 'Butikker',
-    shopping: 'Indkøbstur',
+    shopping: 'Indkøb og postnummer',
     budget: 'Budget',
     weeklyBudget: '{{amount}} om ugen',
-    saved: 'Dine ændringer er gemt',
     newPlan: {
       title: 'Din madplan er fra før ændringerne',
       message:

@@ -27,8 +27,8 @@ export function LoyaltyFields({
       {storesWithApp.map(({ id, name, loyaltyAppName }) => (
         <SwitchRow
           key={id}
-          title={t('loyalty.appName', { name: String(loyaltyAppName) })}
-          subtitle={name}
+          title={loyaltyAppName ?? name}
+          subtitle={loyaltyAppName?.includes(name) ? undefined : name}
           value={settings.loyaltyStoreIds.includes(id)}
           isDisabled={isDisabled}
           onChange={() => onChange({ loyaltyStoreIds: xor(settings.loyaltyStoreIds, [id]) })}

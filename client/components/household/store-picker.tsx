@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useResource } from '../../hooks/use-resource';
 import { flyerStatusResource } from '../../stores/flyer-status-resource';
 import { CheckboxRow } from '../ui/checkbox';
-import { IconTile } from '../ui/icon-tile';
 import { MenuGroup } from '../ui/menu-group';
 import { Notice } from '../ui/notice';
 import type { SettingsFieldsProps } from './settings-fields';
@@ -28,13 +27,8 @@ export function StorePicker({ settings, onChange, isDisabled }: SettingsFieldsPr
               key={id}
               title={name}
               subtitle={isMissing ? t('stores.noFlyer') : undefined}
-              leading={
-                isMissing ? (
-                  <IconTile icon="tag-off-outline" tone="warning" />
-                ) : (
-                  <IconTile icon="storefront-outline" />
-                )
-              }
+              icon={isMissing ? 'tag-off-outline' : 'storefront-outline'}
+              iconTone={isMissing ? 'warning' : 'neutral'}
               isChecked={settings.storeIds.includes(id)}
               isDisabled={isDisabled}
               onChange={() => onChange({ storeIds: xor(settings.storeIds, [id]) })}

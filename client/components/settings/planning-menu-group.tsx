@@ -37,7 +37,6 @@ export function PlanningMenuGroup({ hasPersonsRow }: { hasPersonsRow: boolean })
         subtitle={[
           t(`household:shoppingDay.${settings.shoppingDay}`),
           t('household:storeCap.value', { count: settings.maxStoreCount }),
-          settings.postcode,
         ].join(' · ')}
         onPress={() => navigation.navigate('ShoppingSettings')}
       />

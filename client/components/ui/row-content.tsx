@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
+import type { Tone } from './tones';
+
+/** Above this font scale a long word needs the width of the icon tile. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 export const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 
@@ -10,6 +14,7 @@ export interface RowContentProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
+  iconTone?: Tone;
   /** Shown instead of an icon tile. */
   leading?: ReactNode;
   isDestructive?: boolean;
@@ -20,12 +25,15 @@ export function RowContent({
   title,
   subtitle,
   icon,
+  iconTone,
   leading,
   isDestructive = false,
 }: RowContentProps): ReactElement {
+  const hasIconSpace = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <>
-      {icon ? <IconTile icon={icon} tone={isDestructive ? 'primary' : 'neutral'} /> : leading}
+      {icon && hasIconSpace && <IconTile icon={icon} tone={isDestructive ? 'primary' : iconTone} />}
+      {leading}
       <View className="flex-1">
         <Text variant="bodyStrong" color={isDestructive ? 'primary' : 'text'}>
           {title}

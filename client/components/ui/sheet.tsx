@@ -45,7 +45,7 @@ function SheetPanel({
     <Animated.View style={[{ flexShrink: 1, flexGrow: isFullHeight ? 1 : 0 }, slideStyle]}>
       <View
         onAccessibilityEscape={onClose}
-        className="shrink grow rounded-t-3xl bg-background"
+        className="shrink grow rounded-t-3xl border-t border-surface-muted bg-background"
         style={{ paddingBottom: Math.max(insets.bottom, 16) }}
       >
         <View className="flex-row items-start gap-2 pb-3 pl-4 pr-2 pt-3">
