@@ -4,13 +4,9 @@ export const prep = defineTranslations({
   en: {
     title: 'Prep',
     night: 'Prep night {{night}}',
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    portions_one: '{{amount}} portion',
-    portions_other: '{{amount}} portions',
     boxes_one: '{{count}} box',
     boxes_other: '{{count}} boxes',
-    equipment: { oven: 'Oven {{temperature}} °C', pot: 'Pot', pan: 'Pan', none: 'Worktop' },
+    equipment: { oven: 'Oven {{temperature}} °C', pot: 'Pot', pan: 'Pan', none: 'No heat' },
     storage: { fridge: 'Fridge', freezer: 'Freezer' },
     oven: { name: 'The oven', preheat: 'Set the oven to {{temperature}} °C, conventional heat.' },
     channels: { timers: 'Timers', thawReminders: 'Thaw reminders', priceAlerts: 'Price alerts' },
@@ -70,6 +66,7 @@ export const prep = defineTranslations({
       resume: 'Resume',
       handsOn: '{{duration}} hands-on',
       timerFollows: 'A timer for {{duration}} starts when you tap.',
+      finalStep: 'This finishes the dish. Box it, and chill it within two hours.',
       complete: 'Done, next step',
       completeWithTimer: 'Done, start timer',
       previous: 'Previous step',
@@ -89,13 +86,14 @@ export const prep = defineTranslations({
         'The timers have stopped, but the food has not. Turn off the heat if you leave.',
       allDoneTitle: 'Everything is cooked',
       allDoneMessage:
-        'Turn off the oven and the hob. Divide the food into shallow boxes, and chill it within two hours.',
+        'Turn off the oven and the hob. The labels show which boxes go in the fridge and which in the freezer.',
       finish: 'Finish and get labels',
       end: 'End prep night',
       endTitle: 'End prep night?',
       endWithLabels:
         'You get labels for {{names}}. The other dishes stay in your plan, to cook on the day.',
       endWithoutLabels: 'No dish is finished yet. The timers stop, and you can start again later.',
+      endNow: 'End now',
       keepCooking: 'Keep cooking',
     },
     timer: {
@@ -114,9 +112,9 @@ export const prep = defineTranslations({
       action: {
         preheated: 'The oven should now be at {{temperature}} °C.',
         oven: 'Check that it is done, and take it out of the oven.',
-        ovenWithFollowUp: 'Take it out of the oven, unless you can do its next step now.',
+        ovenWithFollowUp: 'Take it out of the oven until its next step.',
         burner: 'Check that it is done, and take it off the heat.',
-        burnerWithFollowUp: 'Take it off the heat, unless you can do its next step now.',
+        burnerWithFollowUp: 'Take it off the heat until its next step.',
         none: 'The waiting time is over.',
       },
     },
@@ -157,13 +155,9 @@ export const prep = defineTranslations({
   da: {
     title: 'Prep',
     night: 'Prep-aften {{night}}',
-    minutes: '{{minutes}} min.',
-    hours: '{{hours}} t.',
-    portions_one: '{{amount}} portion',
-    portions_other: '{{amount}} portioner',
     boxes_one: '{{count}} boks',
     boxes_other: '{{count}} bokse',
-    equipment: { oven: 'Ovn {{temperature}} °C', pot: 'Gryde', pan: 'Pande', none: 'Køkkenbord' },
+    equipment: { oven: 'Ovn {{temperature}} °C', pot: 'Gryde', pan: 'Pande', none: 'Uden varme' },
     storage: { fridge: 'Køleskab', freezer: 'Fryser' },
     oven: { name: 'Ovnen', preheat: 'Sæt ovnen på {{temperature}} °C, almindelig ovn.' },
     channels: {
@@ -228,6 +222,7 @@ export const prep = defineTranslations({
       resume: 'Fortsæt',
       handsOn: '{{duration}} arbejde',
       timerFollows: 'En timer på {{duration}} starter, når du trykker.',
+      finalStep: 'Så er retten færdig. Kom den i bokse, og sæt den på køl inden for to timer.',
       complete: 'Færdig, næste trin',
       completeWithTimer: 'Færdig, start timer',
       previous: 'Forrige trin',
@@ -246,7 +241,7 @@ export const prep = defineTranslations({
       pausedMessage: 'Timerne står stille, men det gør maden ikke. Sluk for varmen, hvis du går.',
       allDoneTitle: 'Al maden er lavet',
       allDoneMessage:
-        'Sluk ovn og komfur. Fordel maden i lave bokse, og sæt den på køl inden for to timer.',
+        'Sluk ovn og komfur. Etiketterne viser, hvilke bokse der skal i køleskabet, og hvilke der skal i fryseren.',
       finish: 'Afslut, og få etiketter',
       end: 'Afslut prep-aften',
       endTitle: 'Vil du afslutte?',
@@ -254,6 +249,7 @@ export const prep = defineTranslations({
         'Du får etiketter til {{names}}. De andre retter bliver i madplanen og laves på dagen.',
       endWithoutLabels:
         'Ingen ret er færdig endnu. Timerne stopper, og du kan starte forfra senere.',
+      endNow: 'Afslut nu',
       keepCooking: 'Bliv i køkkenet',
     },
     timer: {
@@ -272,9 +268,9 @@ export const prep = defineTranslations({
       action: {
         preheated: 'Ovnen bør nu være {{temperature}} °C.',
         oven: 'Tjek, at maden er færdig, og tag den ud af ovnen.',
-        ovenWithFollowUp: 'Tag maden ud af ovnen, medmindre du kan tage næste trin nu.',
+        ovenWithFollowUp: 'Tag maden ud af ovnen indtil næste trin.',
         burner: 'Tjek, at maden er færdig, og tag den af varmen.',
-        burnerWithFollowUp: 'Tag maden af varmen, medmindre du kan tage næste trin nu.',
+        burnerWithFollowUp: 'Tag maden af varmen indtil næste trin.',
         none: 'Ventetiden er slut.',
       },
     },

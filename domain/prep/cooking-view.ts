@@ -1,8 +1,9 @@
+import minBy from 'lodash/minBy.js';
 import type { PrepSession } from '../schemas/prep-session';
 import { getPrepStep, listPrepSteps, type PrepStep } from './prep-steps';
 import { projectSession, type Projection } from './projection';
 import { listStepTimers, type StepTimer } from './session-timers';
-import { isTimerExpired } from './timer';
+import { getRemainingMs, isTimerExpired } from './timer';
 
 /** What the cook is doing. */
 export type CookingPhase =
@@ -18,18 +19,33 @@ export interface CookingView extends Projection {
   expiredTimers: StepTimer[];
 }
 
+/** Returns the timer that the next step waits for, or the first one when no step remains. */
+function findAwaitedTimer(
+  runningTimers: readonly StepTimer[],
+  nextStepAt: number | null,
+  nowMs: number,
+): StepTimer | null {
+  const waitMs = nextStepAt === null ? 0 : nextStepAt - nowMs;
+  const getDistanceMs = ({ timer }: StepTimer): number =>
+    Math.abs(getRemainingMs(timer, nowMs) - waitMs);
+  return minBy(runningTimers, getDistanceMs) ?? null;
+}
+
 function getPhase(
   session: PrepSession,
-  { upcomingSteps: [nextStep] }: Projection,
-  [stepTimer]: readonly StepTimer[],
+  { upcomingSteps }: Projection,
+  runningTimers: readonly StepTimer[],
+  nowMs: number,
 ): CookingPhase {
   if (session.state === 'paused') return { kind: 'paused' };
   if (session.currentStep) {
     const step = getPrepStep(listPrepSteps(session.dishes), session.currentStep.stepId);
     return { kind: 'step', step };
   }
-  if (!nextStep && !stepTimer) return { kind: 'all-cooked' };
-  return { kind: 'waiting', stepTimer: stepTimer ?? null, nextStepAt: nextStep?.startsAt ?? null };
+  const nextStepAt = upcomingSteps[0]?.startsAt ?? null;
+  const stepTimer = findAwaitedTimer(runningTimers, nextStepAt, nowMs);
+  if (nextStepAt === null && stepTimer === null) return { kind: 'all-cooked' };
+  return { kind: 'waiting', stepTimer, nextStepAt };
 }
 
 /** Derives what the cooking screen shows at `nowMs` from an active session. */
@@ -39,7 +55,7 @@ export function describeCooking(session: PrepSession, nowMs: number): CookingVie
   const runningTimers = stepTimers.filter(({ timer }) => !isTimerExpired(timer, nowMs));
   return {
     ...projection,
-    phase: getPhase(session, projection, runningTimers),
+    phase: getPhase(session, projection, runningTimers, nowMs),
     runningTimers,
     expiredTimers: stepTimers.filter(({ timer }) => isTimerExpired(timer, nowMs)),
   };

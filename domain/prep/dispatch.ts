@@ -6,22 +6,13 @@ import {
   performStep,
   type KitchenState,
 } from './kitchen';
-import type { StepNode } from './step-graph';
+import { STEP_RANKS, type StepNode } from './step-graph';
+
+const RANK_ORDER = Object.values(STEP_RANKS);
 
 export interface DispatchedStep {
   node: StepNode;
   startMin: number;
-}
-
-/** Returns the first step of the lowest rank among those that can start. */
-function selectStep(state: KitchenState, pendingNodes: readonly StepNode[]): StepNode | null {
-  const load = measureLoad(state);
-  let selectedNode: StepNode | null = null;
-  for (const node of pendingNodes) {
-    if (selectedNode && node.rank >= selectedNode.rank) continue;
-    if (canStart(state, load, node)) selectedNode = node;
-  }
-  return selectedNode;
 }
 
 /**
@@ -32,10 +23,13 @@ export function dispatchSteps(
   state: KitchenState,
   preferenceOrder: readonly StepNode[],
 ): DispatchedStep[] {
-  const pendingNodes = preferenceOrder.filter((node) => !isStarted(state, node));
+  const pendingNodes = RANK_ORDER.flatMap((rank) =>
+    preferenceOrder.filter((node) => node.rank === rank && !isStarted(state, node)),
+  );
   const dispatchedSteps: DispatchedStep[] = [];
   while (pendingNodes.length > 0) {
-    const node = selectStep(state, pendingNodes);
+    const load = measureLoad(state);
+    const node = pendingNodes.find((pendingNode) => canStart(state, load, pendingNode));
     if (node) {
       dispatchedSteps.push({ node, startMin: state.nowMin });
       performStep(state, node);
@@ -45,7 +39,7 @@ export function dispatchSteps(
     }
     if (state.nowMin === Infinity) {
       const stepIds = pendingNodes.map(({ step }) => step.id).join(', ');
-      throw new Error(`dependsOn contains a cycle (stepIds=${stepIds})`);
+      throw new Error(`no pending step can ever start (stepIds=${stepIds})`);
     }
   }
   return dispatchedSteps;

@@ -64,8 +64,23 @@ function getPreheatId(recipe: Recipe, step: Step): string | null {
   return `oven/${step.ovenTemperatureC}-${countTemperatureChanges(recipe, step)}`;
 }
 
+/** Requiring dependencies to be earlier steps rules out cycles. Returns the first violation. */
+export function findStepOrderError({ id: recipeId, steps }: Recipe): string | null {
+  const stepIds = steps.map(({ id }) => id);
+  const misplacedStep = steps.find(
+    ({ id, dependsOn }, index) =>
+      stepIds.indexOf(id) !== index ||
+      dependsOn.some((stepId) => !stepIds.slice(0, index).includes(stepId)),
+  );
+  if (!misplacedStep) return null;
+  const stepId = getPrepStepId(recipeId, misplacedStep.id);
+  return `stepId=${stepId} must be unique and depend on earlier steps only`;
+}
+
 function createRecipeSteps(batch: Batch): PrepStep[] {
   const { recipe } = batch;
+  const orderError = findStepOrderError(recipe);
+  if (orderError !== null) throw new Error(orderError);
   return recipe.steps.map((step) => ({
     id: getPrepStepId(recipe.id, step.id),
     source: { recipe, step },
@@ -121,4 +136,8 @@ export function usesBurner({ equipment }: Pick<Step, 'equipment'>): boolean {
 /** Returns true when the step ends with food on the heat and a timer. */
 export function isHeatedWait({ source, equipment, passiveMin }: PrepStep): boolean {
   return source !== null && equipment !== 'none' && passiveMin > 0;
+}
+
+export function isFinalStep({ source }: PrepStep): boolean {
+  return source !== null && source.step === source.recipe.steps.at(-1);
 }

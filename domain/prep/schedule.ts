@@ -1,5 +1,3 @@
-import max from 'lodash/max.js';
-import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
@@ -11,8 +9,10 @@ import { listPrepSteps, type Batch } from './prep-steps';
 import { createStepGraph, type StepNode } from './step-graph';
 
 const SEED = 1;
-const MOVES_PER_STEP = 30;
-const MAX_MOVE_COUNT = 900;
+
+/** A night of n steps has n² moves, and evaluating one takes about n² operations. */
+const TRIES_PER_MOVE = 4;
+const MAX_OPERATION_COUNT = 500_000;
 
 /** The search accepts a move that costs this much at first, and nothing at the end. */
 const INITIAL_THRESHOLD_MIN = 3;
@@ -52,20 +52,12 @@ function evaluateOrder(nodes: StepNode[], preferenceOrder: StepNode[]): Candidat
   return { dispatchedSteps, durationMin, cost };
 }
 
-/** Orders the steps by the longest chain of work and waiting that starts with each. */
-function sortByCriticalPath(nodes: StepNode[]): StepNode[] {
-  const getPathMin = memoize((node: StepNode): number => {
-    const successors = [...node.dependents, ...nodes.filter(({ preheat }) => preheat === node)];
-    return node.step.activeMin + node.step.passiveMin + (max(successors.map(getPathMin)) ?? 0);
-  });
-  return sortBy(nodes, (node) => -getPathMin(node));
-}
-
 /** Threshold accepting over the order of preference, bounded by moves so that it is repeatable. */
 function searchOrders(nodes: StepNode[]): Candidate {
   const random = xoroshiro128plus(SEED);
-  const moveCount = Math.min(MAX_MOVE_COUNT, MOVES_PER_STEP * nodes.length);
-  let currentOrder = sortByCriticalPath(nodes);
+  const pairCount = nodes.length ** 2;
+  const moveCount = Math.min(TRIES_PER_MOVE * pairCount, MAX_OPERATION_COUNT / pairCount);
+  let currentOrder = sortBy(nodes, (node) => -node.criticalPathMin);
   let current = evaluateOrder(nodes, currentOrder);
   let best = current;
 

@@ -1,5 +1,5 @@
 import type { PrepDish, PrepSession } from '../schemas/prep-session';
-import { listPrepSteps } from './prep-steps';
+import { findStepOrderError, listPrepSteps } from './prep-steps';
 
 /** Bounds the work of deriving a night's steps. The catalog's recipes have at most 9. */
 const MAX_RECIPE_STEP_COUNT = 12;
@@ -9,15 +9,7 @@ function findDishError({ recipe }: PrepDish): string | null {
   if (steps.length > MAX_RECIPE_STEP_COUNT) {
     return `recipeId=${id} must have at most ${MAX_RECIPE_STEP_COUNT} steps, received ${steps.length}`;
   }
-  const stepIds = steps.map((step) => step.id);
-  const misplacedStep = steps.find(
-    (step, index) =>
-      stepIds.indexOf(step.id) !== index ||
-      step.dependsOn.some((stepId) => !stepIds.slice(0, index).includes(stepId)),
-  );
-  return misplacedStep
-    ? `stepId=${misplacedStep.id} of recipeId=${id} must be unique and depend on earlier steps only`
-    : null;
+  return findStepOrderError(recipe);
 }
 
 /** Checks the references that the schema cannot. Returns a description of the first error. */

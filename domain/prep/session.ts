@@ -63,11 +63,11 @@ function completeStep(session: PrepSession, stepId: string, nowMs: number): Prep
   if (session.state !== 'running' || session.currentStep?.stepId !== stepId) return session;
   const { dependsOn, preheatId, passiveMin } = getPrepStep(listPrepSteps(session.dishes), stepId);
   // The cook has dealt with what this step waited for, so those alarms need no further tap.
-  const earlierSteps = session.completedSteps.map((earlier) =>
-    dependsOn.includes(earlier.stepId) || earlier.stepId === preheatId
-      ? { ...earlier, timer: null }
-      : earlier,
-  );
+  const earlierSteps = session.completedSteps.map((earlier) => {
+    const isAwaited = dependsOn.includes(earlier.stepId) || earlier.stepId === preheatId;
+    const isExpired = earlier.timer !== null && isTimerExpired(earlier.timer, nowMs);
+    return isAwaited && isExpired ? { ...earlier, timer: null } : earlier;
+  });
   const timer = passiveMin > 0 ? startTimer(passiveMin, nowMs) : null;
   const completedSteps = [...earlierSteps, { stepId, completedAt: nowMs, timer }];
   return { ...session, completedSteps, currentStep: null };

@@ -19,6 +19,8 @@ export interface StepNode {
   needsFreeBurner: boolean;
   isHeatedWait: boolean;
   rank: number;
+  /** The longest chain of work and waiting from the start of this step to the end of a dish. */
+  criticalPathMin: number;
 }
 
 /**
@@ -43,6 +45,15 @@ function getRank(node: StepNode): number {
   return isHandsOff ? STEP_RANKS.handsOff : STEP_RANKS.other;
 }
 
+function calculateCriticalPathMin(nodes: readonly StepNode[], node: StepNode): number {
+  const pathMins = node.dependents.map((next) => calculateCriticalPathMin(nodes, next));
+  // An oven step's hands-on work can overlap its preheating.
+  const ovenPathMins = nodes
+    .filter(({ preheat }) => preheat === node)
+    .map((next) => calculateCriticalPathMin(nodes, next) - next.step.activeMin);
+  return node.step.activeMin + node.step.passiveMin + Math.max(0, ...pathMins, ...ovenPathMins);
+}
+
 export function createStepGraph(steps: readonly PrepStep[]): StepNode[] {
   const nodes = steps.map((step, index): StepNode => ({
     index,
@@ -54,6 +65,7 @@ export function createStepGraph(steps: readonly PrepStep[]): StepNode[] {
     needsFreeBurner: usesBurner(step),
     isHeatedWait: isHeatedWait(step),
     rank: STEP_RANKS.other,
+    criticalPathMin: 0,
   }));
   for (const node of nodes) {
     const { id, dependsOn, preheatId } = node.step;
@@ -67,6 +79,9 @@ export function createStepGraph(steps: readonly PrepStep[]): StepNode[] {
       null;
     if (node.continuation) node.continuation.needsFreeBurner = false;
   }
-  for (const node of nodes) node.rank = getRank(node);
+  for (const node of nodes) {
+    node.rank = getRank(node);
+    node.criticalPathMin = calculateCriticalPathMin(nodes, node);
+  }
   return nodes;
 }

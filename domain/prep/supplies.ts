@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy.js';
 import max from 'lodash/max.js';
+import omit from 'lodash/omit.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { scaleRecipeIngredients } from '../kitchen-amount';
@@ -8,10 +9,14 @@ import type { PrepDish, TimelineEntry } from '../schemas/prep-session';
 import type { RecipeIngredient, Step } from '../schemas/recipe';
 import { getPrepStep, listPrepSteps } from './prep-steps';
 
-export interface NamedAmount extends RecipeIngredient {
+export interface NamedIngredient extends Pick<RecipeIngredient, 'ingredientId' | 'note'> {
   name: LocalizedText;
   isStaple: boolean;
 }
+
+type Amount = Pick<RecipeIngredient, 'qty' | 'unit'>;
+export type NamedAmount = NamedIngredient & Amount;
+export type NightIngredient = NamedIngredient & { amounts: Amount[] };
 
 export interface EquipmentNeeds {
   potCount: number;
@@ -20,7 +25,9 @@ export interface EquipmentNeeds {
   ovenTemperaturesC: number[];
 }
 
-function listDishAmounts({ recipe, portions, ingredients }: PrepDish): NamedAmount[] {
+type ScaledDish = Pick<PrepDish, 'recipe' | 'portions' | 'ingredients'>;
+
+function listDishAmounts({ recipe, portions, ingredients }: ScaledDish): NamedAmount[] {
   return scaleRecipeIngredients(recipe, portions).map((amount) => {
     const ingredient = ingredients.find(({ id }) => id === amount.ingredientId);
     if (!ingredient) throw new Error(`dish has no entry for ingredientId=${amount.ingredientId}`);
@@ -29,7 +36,7 @@ function listDishAmounts({ recipe, portions, ingredients }: PrepDish): NamedAmou
 }
 
 /** Returns what `step` takes into use, scaled to the dish's portions. */
-export function listStepAmounts(dish: PrepDish, step: Step): NamedAmount[] {
+export function listStepAmounts(dish: ScaledDish, step: Step): NamedAmount[] {
   return listDishAmounts(dish)
     .filter(({ ingredientId }) => step.ingredientIds.includes(ingredientId))
     .map((amount) => ({
@@ -38,15 +45,21 @@ export function listStepAmounts(dish: PrepDish, step: Step): NamedAmount[] {
     }));
 }
 
-export function getAmountKey({ ingredientId, unit, note }: RecipeIngredient): string {
-  return [ingredientId, unit, note?.en].join('/');
+/** Two varieties of an ingredient, such as red and green lentils, get different keys. */
+export function getIngredientKey({ ingredientId, note }: NamedIngredient): string {
+  return [ingredientId, note?.en].join('/');
 }
 
-/** Sums the dishes' ingredients. One that is measured in two units gets an entry for each. */
-export function listNightAmounts(dishes: readonly PrepDish[]): NamedAmount[] {
-  return Object.values(groupBy(dishes.flatMap(listDishAmounts), getAmountKey)).flatMap((amounts) =>
-    amounts.slice(0, 1).map((amount) => ({ ...amount, qty: sumBy(amounts, 'qty') })),
-  );
+/** Sums the dishes' ingredients. An entry has one amount for each unit that its recipes use. */
+export function listNightIngredients(dishes: readonly PrepDish[]): NightIngredient[] {
+  const groups = groupBy(dishes.flatMap(listDishAmounts), getIngredientKey);
+  return Object.values(groups).flatMap((uses) => {
+    const amounts = uniq(uses.map(({ unit }) => unit)).map((unit) => ({
+      unit,
+      qty: sumBy(uses, (use) => (use.unit === unit ? use.qty : 0)),
+    }));
+    return uses[0] ? [{ ...omit(uses[0], 'qty', 'unit'), amounts }] : [];
+  });
 }
 
 /** Counts the pots and pans that hold food at the same time: from their step until the next. */

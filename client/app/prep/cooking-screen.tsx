@@ -13,7 +13,7 @@ import { KeepScreenAwake } from '../../components/prep/keep-screen-awake';
 import { MAIN_BUTTON_CLASSES, PhaseButton } from '../../components/prep/phase-button';
 import { PhaseCard } from '../../components/prep/phase-card';
 import { SilentModeHint } from '../../components/prep/silent-mode-hint';
-import { TimerGrid } from '../../components/prep/timer-grid';
+import { TimerRow } from '../../components/prep/timer-row';
 import { TimerPermissionNotice } from '../../components/prep/timer-permission-notice';
 import { UpcomingSteps } from '../../components/prep/upcoming-steps';
 import { Button } from '../../components/ui/button';
@@ -130,7 +130,7 @@ export function CookingScreen({ session }: { session: PrepSession }): ReactEleme
           />
         ))}
         {runningTimers.length > 0 && (
-          <TimerGrid stepTimers={runningTimers} nowMs={nowMs} onChange={handleTimerChange} />
+          <TimerRow stepTimers={runningTimers} nowMs={nowMs} onChange={handleTimerChange} />
         )}
         {viewedStep ? (
           <EarlierStepCard

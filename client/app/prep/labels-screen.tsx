@@ -1,6 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDishFormat } from '../../components/dish/use-dish-format';
 import { DishLabels } from '../../components/prep/dish-labels';
 import {
   printLabelSheet,
@@ -22,10 +23,8 @@ export function LabelsScreen({ route }: ScreenProps<'PrepLabels'>): ReactElement
   const { t } = useTranslation('prep');
   const language = useLanguage();
   const session = usePrepSession(weekId, night);
-  const dishes = useMemo(
-    () => (session ? describeLabels(session, language) : []),
-    [language, session],
-  );
+  const { formatPortions } = useDishFormat();
+  const dishes = session ? describeLabels(session, { language, formatPortions }) : [];
   const showFailure = (): void => showInfoToast(t('label.failed'));
   const print = useAction(() => printLabelSheet(renderLabelSheet(dishes, language)), showFailure);
   const share = useAction(() => shareLabelSheet(renderLabelSheet(dishes, language)), showFailure);

@@ -1,12 +1,13 @@
+import { isHeatedWait } from '@sparegryde/domain/prep/prep-steps';
 import type { StepTimer } from '@sparegryde/domain/prep/session-timers';
 import type { TimerChange } from '@sparegryde/domain/prep/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../ui/card';
-import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { usePrepTexts } from './prep-texts';
+import { StepImage } from './step-image';
 import { TimerControls } from './timer-controls';
 
 interface AlarmCardProps {
@@ -26,18 +27,19 @@ export function AlarmCard({
 }: AlarmCardProps): ReactElement {
   const { t } = useTranslation('prep');
   const { getTimerName, getTimerAction, getStepText } = usePrepTexts();
-  const { timer, followUp } = stepTimer;
+  const { step, timer, followUp } = stepTimer;
+  const isFollowUpShown = isHeatedWait(step) && followUp !== null && followUp.id !== shownStepId;
   return (
     <Card className="gap-3 border-2 border-primary bg-primary-container">
-      <View accessible role="alert" className="gap-1">
-        <View className="flex-row items-center gap-2">
-          <Icon name="bell-ring" size={24} color="primary" />
+      <View accessible role="alert" className="gap-1.5">
+        <View className="flex-row items-center gap-3">
+          <StepImage step={step} size={36} />
           <Text variant="subheading" color="primary" className="flex-1">
             {t('timer.expiredTitle', { name: getTimerName(stepTimer) })}
           </Text>
         </View>
         <Text>{getTimerAction(stepTimer)}</Text>
-        {followUp && followUp.id !== shownStepId && (
+        {isFollowUpShown && (
           <Text variant="secondary">{t('timer.next', { text: getStepText(followUp) })}</Text>
         )}
       </View>

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalizedText } from '../../hooks/use-language';
 import { DishImage } from '../artwork/dish-image';
+import { useDishFormat } from '../dish/use-dish-format';
 import { MenuGroup } from '../ui/menu-group';
 import { MenuRow } from '../ui/menu-row';
-import { usePrepTexts } from './prep-texts';
 
 interface DishListProps {
   dishes: readonly PrepDish[];
@@ -18,7 +18,7 @@ export function DishList({ dishes, weekId }: DishListProps): ReactElement {
   const { t } = useTranslation(['prep', 'labels']);
   const navigation = useNavigation();
   const localize = useLocalizedText();
-  const { formatPortions } = usePrepTexts();
+  const { formatPortions } = useDishFormat();
   return (
     <MenuGroup title={t('overview.dishes')}>
       {dishes.map(({ recipe: { id, name, mealType }, portions }) => (

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { useDishFormat } from '../dish/use-dish-format';
 import { Badge } from '../ui/badge';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
-import { usePrepTexts } from './prep-texts';
 
 interface DurationBarProps {
   label: string;
@@ -17,7 +17,7 @@ interface DurationBarProps {
 }
 
 function DurationBar({ label, durationMin, maxMin, className }: DurationBarProps): ReactElement {
-  const { formatDuration } = usePrepTexts();
+  const { formatDuration } = useDishFormat();
   return (
     <View accessible className="gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -37,7 +37,7 @@ function DurationBar({ label, durationMin, maxMin, className }: DurationBarProps
 /** The evening's length, against cooking the dishes one by one. */
 export function DurationCard({ overview }: { overview: NightOverview }): ReactElement {
   const { t } = useTranslation('prep');
-  const { formatDuration } = usePrepTexts();
+  const { formatDuration } = useDishFormat();
   const { dishes, durationMin, sequentialMin } = overview;
   const savedMin = sequentialMin - durationMin;
   const boxCount = sumBy(dishes, ({ boxes }) => boxes.length);

@@ -36,7 +36,7 @@ export function EndNightButton({ session, onEnd }: EndNightButtonProps): ReactEl
             ? t('cooking.endWithLabels', { names: formatList(cookedNames) })
             : t('cooking.endWithoutLabels')
         }
-        confirmLabel={t('cooking.end')}
+        confirmLabel={t('cooking.endNow')}
         cancelLabel={t('cooking.keepCooking')}
         onConfirm={onEnd}
         onCancel={() => setIsConfirming(false)}

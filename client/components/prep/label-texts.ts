@@ -7,7 +7,6 @@ import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 import { createDateFormat } from '../../locales/date-format';
 import { i18n } from '../../locales/i18n';
-import { createPrepTexts } from './prep-texts';
 
 /** A label as it reads on the screen and on paper. */
 export interface LabelTexts {
@@ -29,11 +28,20 @@ export interface DishLabelTexts {
   labels: LabelTexts[];
 }
 
-function describeLabel(label: Label, weekId: string, language: Language): LabelTexts {
+interface LabelFormat {
+  language: Language;
+  formatPortions: (portions: number) => string;
+}
+
+function describeLabel(
+  label: Label,
+  weekId: string,
+  { language, formatPortions }: LabelFormat,
+): LabelTexts {
   const t = i18n.getFixedT(language, ['prep', 'labels']);
   const { formatWeekday, formatShortDate } = createDateFormat(language);
   const { day, meal, personName, storage } = label;
-  const portions = createPrepTexts(language).formatPortions(label.portions);
+  const portions = formatPortions(label.portions);
   return {
     label,
     meal:
@@ -48,7 +56,8 @@ function describeLabel(label: Label, weekId: string, language: Language): LabelT
 }
 
 /** Groups the labels by dish, with spare portions last. A dish that was not finished is left out. */
-export function describeLabels(session: PrepSession, language: Language): DishLabelTexts[] {
+export function describeLabels(session: PrepSession, format: LabelFormat): DishLabelTexts[] {
+  const { language } = format;
   const t = i18n.getFixedT(language, 'prep');
   const { formatDateWithYear } = createDateFormat(language);
   return session.dishes.flatMap(({ recipe }) => {
@@ -62,7 +71,7 @@ export function describeLabels(session: PrepSession, language: Language): DishLa
       name: recipe.name[language],
       cooked: t('label.cooked', { date: formatDateWithYear(labels[0].cookedDate) }),
       reheating: recipe.reheating[language],
-      labels: labels.map((label) => describeLabel(label, session.weekId, language)),
+      labels: labels.map((label) => describeLabel(label, session.weekId, format)),
     };
   });
 }

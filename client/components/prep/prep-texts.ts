@@ -1,18 +1,14 @@
-import { formatDecimal } from '@sparegryde/domain/kitchen-amount';
 import type { PrepStep } from '@sparegryde/domain/prep/prep-steps';
 import type { StepTimer } from '@sparegryde/domain/prep/session-timers';
-import type { NamedAmount } from '@sparegryde/domain/prep/supplies';
+import type { NamedIngredient } from '@sparegryde/domain/prep/supplies';
 import type { Language } from '@sparegryde/domain/schemas/common';
 import { useMemo } from 'react';
 import { useLanguage } from '../../hooks/use-language';
 import { i18n } from '../../locales/i18n';
 
 export interface PrepTexts {
-  /** `45 min`, `1 h 20 min` */
-  formatDuration(durationMin: number): string;
-  formatPortions(portions: number): string;
   /** `Lentils (red)` */
-  getAmountName(amount: NamedAmount): string;
+  getIngredientName(ingredient: NamedIngredient): string;
   getStepText(step: PrepStep): string;
   /** The dish's name, or "The oven" for preheating. */
   getDishName(step: PrepStep): string;
@@ -25,16 +21,7 @@ export interface PrepTexts {
 export function createPrepTexts(language: Language): PrepTexts {
   const t = i18n.getFixedT(language, 'prep');
   return {
-    formatDuration(durationMin) {
-      const hours = Math.floor(durationMin / 60);
-      const minutes = durationMin % 60;
-      if (hours === 0) return t('minutes', { minutes });
-      const hoursText = t('hours', { hours });
-      return minutes === 0 ? hoursText : `${hoursText} ${t('minutes', { minutes })}`;
-    },
-    formatPortions: (portions) =>
-      t('portions', { count: portions, amount: formatDecimal(portions, language) }),
-    getAmountName: ({ name, note }) =>
+    getIngredientName: ({ name, note }) =>
       note ? `${name[language]} (${note[language]})` : name[language],
     getStepText: ({ source, ovenTemperatureC }) =>
       source?.step.text[language] ?? t('oven.preheat', { temperature: String(ovenTemperatureC) }),

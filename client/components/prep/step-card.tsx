@@ -1,6 +1,6 @@
 import { formatKitchenAmount } from '@sparegryde/domain/kitchen-amount';
 import type { PrepStep } from '@sparegryde/domain/prep/prep-steps';
-import { getAmountKey, listStepAmounts } from '@sparegryde/domain/prep/supplies';
+import { getIngredientKey, listStepAmounts } from '@sparegryde/domain/prep/supplies';
 import type { PrepDish } from '@sparegryde/domain/schemas/prep-session';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { useLanguage } from '../../hooks/use-language';
+import { useDishFormat } from '../dish/use-dish-format';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { usePrepTexts } from './prep-texts';
@@ -27,10 +28,11 @@ export function StepCard({ step, dishes, children }: StepCardProps): ReactElemen
   const language = useLanguage();
   const isCompact = useIsCompact();
   const texts = usePrepTexts();
+  const { formatDuration } = useDishFormat();
   const stepText = texts.getStepText(step);
   const dish = dishes.find(({ recipe }) => recipe.id === step.source?.recipe.id);
   const amounts = dish && step.source ? listStepAmounts(dish, step.source.step) : [];
-  const handsOnText = t('cooking.handsOn', { duration: texts.formatDuration(step.activeMin) });
+  const handsOnText = t('cooking.handsOn', { duration: formatDuration(step.activeMin) });
   const isLarge = stepText.length <= MAX_LARGE_TEXT_LENGTH && !isCompact;
 
   return (
@@ -55,14 +57,14 @@ export function StepCard({ step, dishes, children }: StepCardProps): ReactElemen
         <View className="flex-row flex-wrap gap-1.5">
           {amounts.map((amount) => (
             <View
-              key={getAmountKey(amount)}
+              key={getIngredientKey(amount)}
               className="max-w-full rounded-lg bg-surface-muted px-2.5 py-1"
             >
               <Text>
                 <Text className="font-bold">
                   {formatKitchenAmount(amount.qty, amount.unit, language)}
                 </Text>
-                {` ${texts.getAmountName(amount).toLowerCase()}`}
+                {` ${texts.getIngredientName(amount).toLowerCase()}`}
               </Text>
             </View>
           ))}

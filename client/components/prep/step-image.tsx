@@ -8,11 +8,16 @@ import { EQUIPMENT_ICONS } from './equipment-icons';
 interface StepImageProps {
   step: PrepStep;
   size: number;
+  isRound?: boolean;
 }
 
 /** The picture of the step's dish, or an oven for preheating. */
-export function StepImage({ step: { source }, size }: StepImageProps): ReactElement {
-  const style = { width: size, height: size, borderRadius: size / 4 };
+export function StepImage({
+  step: { source },
+  size,
+  isRound = false,
+}: StepImageProps): ReactElement {
+  const style = { width: size, height: size, borderRadius: size / (isRound ? 2 : 4) };
   if (source) {
     return (
       <DishImage recipeId={source.recipe.id} mealType={source.recipe.mealType} style={style} />

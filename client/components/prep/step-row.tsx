@@ -1,6 +1,7 @@
 import type { PrepStep } from '@sparegryde/domain/prep/prep-steps';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDishFormat } from '../dish/use-dish-format';
 import { Badge } from '../ui/badge';
 import { Text } from '../ui/text';
 import { usePrepTexts } from './prep-texts';
@@ -15,7 +16,8 @@ interface StepRowProps {
 }
 
 export function StepRow({ step, time, maxLineCount }: StepRowProps): ReactElement {
-  const { getDishName, getStepText, getEquipmentName, formatDuration } = usePrepTexts();
+  const { formatDuration } = useDishFormat();
+  const { getDishName, getStepText, getEquipmentName } = usePrepTexts();
   const hasTimerBadge = step.passiveMin > 0 && maxLineCount === undefined;
   return (
     <View accessible className="flex-row gap-3 px-4 py-3">

@@ -14,10 +14,11 @@ import {
   useDishTimerStore,
   type DishTimer,
 } from '../../stores/dish-timer-store';
+import { useDishFormat } from '../dish/use-dish-format';
 import { Button } from '../ui/button';
+import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { EQUIPMENT_ICONS } from './equipment-icons';
-import { usePrepTexts } from './prep-texts';
 import { SilentModeHint } from './silent-mode-hint';
 import { TimerControls } from './timer-controls';
 import { TimerPermissionNotice } from './timer-permission-notice';
@@ -37,7 +38,9 @@ function RunningTimer({ dishTimer: { id, timer }, equipment }: RunningTimerProps
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="flex-row items-center gap-2 pr-1">
-          <TimerRing timer={timer} nowMs={nowMs} size={40} icon={EQUIPMENT_ICONS[equipment]} />
+          <TimerRing timer={timer} nowMs={nowMs} size={40}>
+            <Icon name={EQUIPMENT_ICONS[equipment]} size={16} color="text-muted" />
+          </TimerRing>
           <Text role="timer" variant="subheading" color="primary" isTabular>
             {remainingMs === 0 ? t('timer.expired') : formatCountdown(remainingMs)}
           </Text>
@@ -68,7 +71,7 @@ export function StepTimerButton({
 }: StepTimerButtonProps): ReactElement | null {
   const { t } = useTranslation('prep');
   const { clock } = useServices();
-  const { formatDuration } = usePrepTexts();
+  const { formatDuration } = useDishFormat();
   const requestTimerPermission = useTimerPermissionRequest();
   const dishTimer = useDishTimerStore(({ dishTimers }) =>
     dishTimers.find(({ id }) => id === getPrepStepId(recipe.id, step.id)),

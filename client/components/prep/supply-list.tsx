@@ -2,8 +2,8 @@ import { formatKitchenAmount } from '@sparegryde/domain/kitchen-amount';
 import type { NightOverview } from '@sparegryde/domain/prep/night-overview';
 import {
   calculateEquipmentNeeds,
-  getAmountKey,
-  listNightAmounts,
+  getIngredientKey,
+  listNightIngredients,
 } from '@sparegryde/domain/prep/supplies';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
@@ -24,12 +24,12 @@ import { usePrepTexts } from './prep-texts';
 export function SupplyList({ overview }: { overview: NightOverview }): ReactElement {
   const { t } = useTranslation('prep');
   const language = useLanguage();
-  const { getAmountName } = usePrepTexts();
+  const { getIngredientName } = usePrepTexts();
   const [isExpanded, setIsExpanded] = useState(false);
   const { dishes, timeline } = overview;
   const { potCount, panCount, ovenTemperaturesC } = calculateEquipmentNeeds(dishes, timeline);
   const boxCount = sumBy(dishes, ({ boxes }) => boxes.length);
-  const amounts = sortBy(listNightAmounts(dishes), ['isStaple', getAmountName]);
+  const ingredients = sortBy(listNightIngredients(dishes), ['isStaple', getIngredientName]);
 
   return (
     <MenuGroup title={t('overview.setOut')}>
@@ -60,18 +60,24 @@ export function SupplyList({ overview }: { overview: NightOverview }): ReactElem
       <MenuRow
         icon="basket-outline"
         title={t('overview.ingredients')}
-        subtitle={t('overview.ingredientCount', { count: amounts.length })}
+        subtitle={t('overview.ingredientCount', { count: ingredients.length })}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="text-muted" />}
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {isExpanded && (
         <View className="gap-3 p-4">
-          {amounts.map((amount) => (
-            <View key={getAmountKey(amount)} accessible className="flex-row items-center gap-3">
-              <IngredientIcon ingredientId={amount.ingredientId} size={24} />
-              <Text className="flex-1">{getAmountName(amount)}</Text>
-              <Text variant="bodyStrong" isTabular>
-                {formatKitchenAmount(amount.qty, amount.unit, language)}
+          {ingredients.map((ingredient) => (
+            <View
+              key={getIngredientKey(ingredient)}
+              accessible
+              className="flex-row items-center gap-3"
+            >
+              <IngredientIcon ingredientId={ingredient.ingredientId} size={24} />
+              <Text className="flex-1">{getIngredientName(ingredient)}</Text>
+              <Text variant="bodyStrong" isTabular className="max-w-[50%] text-right">
+                {ingredient.amounts
+                  .map(({ qty, unit }) => formatKitchenAmount(qty, unit, language))
+                  .join(' + ')}
               </Text>
             </View>
           ))}

@@ -1,23 +1,22 @@
 import { getRemainingMs } from '@sparegryde/domain/prep/timer';
 import type { Timer } from '@sparegryde/domain/schemas/prep-timer';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 import { useColors } from '../../hooks/use-theme';
-import { Icon, type IconName } from '../ui/icon';
+import { Icon } from '../ui/icon';
 
-interface TimerRingProps {
+interface TimerRingProps extends PropsWithChildren {
   timer: Timer;
   nowMs: number;
   size: number;
-  icon: IconName;
 }
 
-/** A ring that empties as the timer runs. */
-export function TimerRing({ timer, nowMs, size, icon }: TimerRingProps): ReactElement {
+/** A ring that empties as the timer runs, around `children`. */
+export function TimerRing({ timer, nowMs, size, children }: TimerRingProps): ReactElement {
   const colors = useColors();
   const isPaused = timer.pausedAt !== null;
-  const strokeWidth = Math.round(size / 9);
+  const strokeWidth = Math.round(size / 10);
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
@@ -38,7 +37,7 @@ export function TimerRing({ timer, nowMs, size, icon }: TimerRingProps): ReactEl
           </G>
         </Svg>
       </View>
-      <Icon name={isPaused ? 'pause' : icon} size={Math.round(size * 0.4)} color="text-muted" />
+      {isPaused ? <Icon name="pause" size={size / 2} color="text-muted" /> : children}
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { scheduleBatches } from '../prep/schedule';
-import { createSession } from '../prep/session';
-import type { PrepDish, PrepSession } from '../schemas/prep-session';
-import { stepSchema } from '../schemas/recipe';
-import { getPlanId } from '../schemas/week-plan';
-import { createTestRecipe } from './builders';
+import { scheduleBatches } from '@sparegryde/domain/prep/schedule';
+import { createSession } from '@sparegryde/domain/prep/session';
+import type { PrepDish, PrepSession } from '@sparegryde/domain/schemas/prep-session';
+import { stepSchema } from '@sparegryde/domain/schemas/recipe';
+import { getPlanId } from '@sparegryde/domain/schemas/week-plan';
+import { createTestRecipe } from '@sparegryde/domain/testing/builders';
 
 /** A week with no plan, so that the session neither replaces a real one nor marks a dish cooked. */
 const WEEK_ID = '2000-W01';

@@ -2,12 +2,12 @@ import type { StepTimer } from '@sparegryde/domain/prep/session-timers';
 import { formatCountdown, getRemainingMs, type TimerChange } from '@sparegryde/domain/prep/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Card } from '../ui/card';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
-import { EQUIPMENT_ICONS } from './equipment-icons';
 import { usePrepTexts } from './prep-texts';
+import { StepImage } from './step-image';
 import { TimerControls } from './timer-controls';
 import { TimerRing } from './timer-ring';
 
@@ -27,11 +27,13 @@ function TimerTile({ stepTimer, nowMs, onPress }: TimerTileProps): ReactElement 
     <Card
       aria-label={t('timer.label', { name, countdown })}
       onPress={onPress}
-      className="grow basis-[132px] flex-row items-center gap-2.5 p-3"
+      className="grow flex-row items-center gap-2.5 p-3"
     >
-      <TimerRing timer={timer} nowMs={nowMs} size={44} icon={EQUIPMENT_ICONS[step.equipment]} />
-      <View className="flex-1">
-        <Text variant="heading" isTabular numberOfLines={1} adjustsFontSizeToFit>
+      <TimerRing timer={timer} nowMs={nowMs} size={52}>
+        <StepImage step={step} size={36} isRound />
+      </TimerRing>
+      <View className="max-w-28">
+        <Text variant="heading" isTabular>
           {countdown}
         </Text>
         <Text variant="caption" color="text" numberOfLines={1}>
@@ -45,14 +47,14 @@ function TimerTile({ stepTimer, nowMs, onPress }: TimerTileProps): ReactElement 
   );
 }
 
-interface TimerGridProps {
+interface TimerRowProps {
   stepTimers: readonly StepTimer[];
   nowMs: number;
   onChange: (stepId: string, change: TimerChange) => void;
 }
 
-/** The running timers. A tap on one opens its step and its controls. */
-export function TimerGrid({ stepTimers, nowMs, onChange }: TimerGridProps): ReactElement {
+/** The running timers in one row, so that the step stays in view. A tap on one opens its step and its controls. */
+export function TimerRow({ stepTimers, nowMs, onChange }: TimerRowProps): ReactElement {
   const { getTimerName, getStepText, getEquipmentName } = usePrepTexts();
   const [openStepId, setOpenStepId] = useState<string | null>(null);
   const openTimer = stepTimers.find(({ step }) => step.id === openStepId);
@@ -60,15 +62,22 @@ export function TimerGrid({ stepTimers, nowMs, onChange }: TimerGridProps): Reac
   if (openStepId !== null && !openTimer) setOpenStepId(null);
 
   return (
-    <View className="flex-row flex-wrap gap-3">
-      {stepTimers.map((stepTimer) => (
-        <TimerTile
-          key={stepTimer.step.id}
-          stepTimer={stepTimer}
-          nowMs={nowMs}
-          onPress={() => setOpenStepId(stepTimer.step.id)}
-        />
-      ))}
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4 -my-1 grow-0"
+        contentContainerClassName="grow gap-3 px-4 py-1"
+      >
+        {stepTimers.map((stepTimer) => (
+          <TimerTile
+            key={stepTimer.step.id}
+            stepTimer={stepTimer}
+            nowMs={nowMs}
+            onPress={() => setOpenStepId(stepTimer.step.id)}
+          />
+        ))}
+      </ScrollView>
       {openTimer && (
         <Sheet
           isVisible
@@ -84,12 +93,9 @@ export function TimerGrid({ stepTimers, nowMs, onChange }: TimerGridProps): Reac
           }
         >
           <Card className="items-center gap-3">
-            <TimerRing
-              timer={openTimer.timer}
-              nowMs={nowMs}
-              size={88}
-              icon={EQUIPMENT_ICONS[openTimer.step.equipment]}
-            />
+            <TimerRing timer={openTimer.timer} nowMs={nowMs} size={120}>
+              <StepImage step={openTimer.step} size={84} isRound />
+            </TimerRing>
             <Text role="timer" variant="display" isTabular>
               {formatCountdown(getRemainingMs(openTimer.timer, nowMs))}
             </Text>
@@ -99,6 +105,6 @@ export function TimerGrid({ stepTimers, nowMs, onChange }: TimerGridProps): Reac
           </Card>
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
