@@ -32,6 +32,8 @@ export interface Resource<Data> {
   getIsLoading(key?: string): boolean;
   /** Stores the result of a mutation and discards the response of any pending request. */
   setData(data: Data, key?: string): void;
+  /** Deletes the data of every key and discards the responses of pending requests. */
+  clear(): void;
   /** Never rejects: a failure is reported by `useError`, and the cached data is kept. */
   refresh(api: ApiClient, key?: string): Promise<void>;
 }
@@ -83,6 +85,10 @@ export function createResource<Data>(options: ResourceOptions<Data>): Resource<D
     getData: (key = DEFAULT_KEY) => selectData(useCacheStore.getState(), key),
     getIsLoading: (key = DEFAULT_KEY) => getPendingRequest(key) !== null,
     setData,
+    clear() {
+      useCacheStore.setState({ entries: [] });
+      useRequestStore.setState({}, true);
+    },
     refresh,
   };
 }

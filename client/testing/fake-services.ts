@@ -26,6 +26,8 @@ export function createFakeAuth(initialUser: AuthUser | null): AuthService {
     signUp: jest.fn(() => setUser(TEST_USER)),
     signIn: jest.fn(() => setUser(TEST_USER)),
     signInWithCustomToken: jest.fn(() => setUser(TEST_USER)),
+    reauthenticate: jest.fn(async () => undefined),
+    updatePassword: jest.fn(async () => undefined),
     signOut: jest.fn(() => setUser(null)),
     getCurrentUser: () => currentUser,
     getIdToken: async () => 'test-id-token',

@@ -5,7 +5,8 @@ import { planningSettingsSchema } from '../schemas/planning-settings';
 import { billingPeriodSchema, tierSchema } from '../schemas/user';
 import { defineEndpoint } from './endpoint';
 
-export const displayNameSchema = z.string().trim().min(1).max(40);
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 
 export const profileSchema = z.object({
   userId: entityIdSchema,

@@ -2,19 +2,18 @@ import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@sparegryde/domain/schem
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LegalLinks } from '../../components/account/legal-links';
 import { CredentialsFields } from '../../components/auth/credentials-fields';
 import { useCredentialsForm } from '../../components/auth/use-credentials-form';
 import { BenefitList } from '../../components/ui/benefit-list';
-import { Button } from '../../components/ui/button';
 import { Card } from '../../components/ui/card';
 import { Screen } from '../../components/ui/screen';
 import { Text } from '../../components/ui/text';
-import { openUrl } from '../../services/open-url';
 import { useServices } from '../../services/services';
 
 export function SignUpScreen(): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
-  const { auth, legalUrls } = useServices();
+  const { t } = useTranslation('auth');
+  const { auth } = useServices();
   const credentialsForm = useCredentialsForm(newPasswordSchema, auth.signUp);
 
   return (
@@ -30,17 +29,7 @@ export function SignUpScreen(): ReactElement {
         <Text variant="caption" className="text-center">
           {t('signUp.consent')}
         </Text>
-        <View className="flex-row flex-wrap justify-center">
-          {(['terms', 'privacy'] as const).map((page) => (
-            <Button
-              key={page}
-              variant="text"
-              size="small"
-              label={t(`common:legal.${page}`)}
-              onPress={() => openUrl(legalUrls[page])}
-            />
-          ))}
-        </View>
+        <LegalLinks />
       </View>
       <Card>
         <BenefitList

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { Profile } from '@sparegryde/domain/api/profile';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { PasswordSheet } from '../../components/account/password-sheet';
 import { useResumeEffect } from '../../hooks/use-resume-effect';
 import { useServices } from '../../services/services';
 import { ProfileContext, profileResource } from '../../stores/profile-store';
@@ -81,6 +82,7 @@ export function RootNavigator(): ReactElement {
           <RootStack.Group navigationKey={stage}>{SCREENS_BY_STAGE[stage]}</RootStack.Group>
         </RootStack.Navigator>
       </NavigationContainer>
+      {profile !== null && <PasswordSheet />}
     </ProfileContext>
   );
 }

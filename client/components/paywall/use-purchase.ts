@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../hooks/use-action';
+import { useSubmission } from '../../hooks/use-submission';
 import { AppError, getErrorCode, isConnectionError } from '../../services/app-error';
 import type { BillingOffer, Entitlement } from '../../services/billing/billing';
 import { submitEntitlement } from '../../services/billing/submit-entitlement';
@@ -20,7 +20,6 @@ export interface Purchase {
 export function usePurchase(onPurchased: () => void): Purchase {
   const { t } = useTranslation(['paywall', 'labels']);
   const { api, billing } = useServices();
-  const [error, setError] = useState<unknown>(null);
   const [unconfirmedEntitlement, setUnconfirmedEntitlement] = useState<Entitlement | null>(null);
 
   async function confirmEntitlement(entitlement: Entitlement): Promise<void> {
@@ -37,12 +36,11 @@ export function usePurchase(onPurchased: () => void): Purchase {
     onPurchased();
   }
 
-  const { run, isPending } = useAction(async ({ tierId, period }: BillingOffer) => {
-    setError(null);
+  const { run, isPending, error } = useSubmission(async ({ tierId, period }: BillingOffer) => {
     if (!getIsOnline())
       throw new AppError('offline', `A purchase needs a connection (tierId=${tierId})`);
     await confirmEntitlement(unconfirmedEntitlement ?? (await billing.purchase(tierId, period)));
-  }, setError);
+  });
 
   return { purchase: run, isPending, error, isUnconfirmed: unconfirmedEntitlement !== null };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PaidTier } from '@sparegryde/domain/schemas/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,10 +15,18 @@ interface LockedStateProps {
   title: string;
   message?: string;
   benefits: readonly string[];
+  /** The tier that the paywall selects, for a feature that only one tier has. */
+  tierId?: PaidTier;
 }
 
 /** Shows what a paid feature gives, and opens the paywall. */
-export function LockedState({ icon, title, message, benefits }: LockedStateProps): ReactElement {
+export function LockedState({
+  icon,
+  title,
+  message,
+  benefits,
+  tierId,
+}: LockedStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -36,7 +45,10 @@ export function LockedState({ icon, title, message, benefits }: LockedStateProps
           {message !== undefined && <Text color="text-muted">{message}</Text>}
         </View>
         <BenefitList benefits={benefits} />
-        <Button label={t('locked.action')} onPress={() => navigation.navigate('Paywall')} />
+        <Button
+          label={t('locked.action')}
+          onPress={() => navigation.navigate('Paywall', tierId && { tierId })}
+        />
       </View>
     </Card>
   );

@@ -11,6 +11,7 @@ import type { AuthService } from '../auth/auth-service';
 
 /** Allows for a cold start of a function followed by a planner run. */
 const REQUEST_TIMEOUT_MS = 25_000;
+const UNAUTHENTICATED_STATUS = 401;
 
 export interface ApiClient {
   /** Resolves with the validated response, or rejects with an `AppError`. */
@@ -19,7 +20,7 @@ export interface ApiClient {
 
 interface ApiClientOptions {
   baseUrl: string;
-  auth: Pick<AuthService, 'getIdToken' | 'getCurrentUser'>;
+  auth: Pick<AuthService, 'getIdToken' | 'getCurrentUser' | 'signOut'>;
   getIsOnline: () => boolean;
   adapter?: AxiosAdapter;
 }
@@ -72,18 +73,32 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
+  async function sendUserRequest(
+    endpoint: Endpoint,
+    input: unknown,
+    { forceRefresh }: { forceRefresh: boolean },
+  ): Promise<AxiosResponse<unknown>> {
+    const idToken = await auth.getIdToken(forceRefresh);
+    const userId = auth.getCurrentUser()?.id;
+    const response = await sendRequest(endpoint, input, idToken);
+    // One user's response must not reach the stores of the next user of this device.
+    if (auth.getCurrentUser()?.id !== userId) {
+      throw new AppError('unauthenticated', `The user signed out in mid-request (id=${userId})`);
+    }
+    return response;
+  }
+
   return {
     async call(endpoint, input) {
       if (!getIsOnline()) throw new AppError('offline', 'The device has no network connection');
       if (endpoint.access === 'public') {
         return parseResponse(endpoint, await sendRequest(endpoint, input));
       }
-      const idToken = await auth.getIdToken();
-      const userId = auth.getCurrentUser()?.id;
-      const response = await sendRequest(endpoint, input, idToken);
-      // One user's response must not reach the stores of the next user of this device.
-      if (auth.getCurrentUser()?.id !== userId) {
-        throw new AppError('unauthenticated', `The user signed out in mid-request (id=${userId})`);
+      let response = await sendUserRequest(endpoint, input, { forceRefresh: false });
+      if (response.status === UNAUTHENTICATED_STATUS) {
+        response = await sendUserRequest(endpoint, input, { forceRefresh: true });
+        // A new token that is refused as well belongs to a session that the server has revoked.
+        if (response.status === UNAUTHENTICATED_STATUS) await auth.signOut();
       }
       return parseResponse(endpoint, response);
     },

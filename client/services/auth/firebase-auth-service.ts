@@ -1,10 +1,13 @@
 import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
   type Auth,
   type User,
 } from 'firebase/auth';
@@ -38,6 +41,12 @@ function convertUser(user: User | null): AuthUser | null {
 }
 
 export function createFirebaseAuthService(auth: Auth): AuthService {
+  async function requireUser(): Promise<User> {
+    await auth.authStateReady();
+    if (auth.currentUser === null) throw new AppError('unauthenticated', 'No user is signed in');
+    return auth.currentUser;
+  }
+
   return {
     async signUp(email, password) {
       await createUserWithEmailAndPassword(auth, email, password).catch(throwAppError);
@@ -48,12 +57,19 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
     async signInWithCustomToken(token) {
       await signInWithCustomToken(auth, token).catch(throwAppError);
     },
+    async reauthenticate(password) {
+      const user = await requireUser();
+      const credential = EmailAuthProvider.credential(user.email ?? '', password);
+      await reauthenticateWithCredential(user, credential).catch(throwAppError);
+    },
+    async updatePassword(password) {
+      await updatePassword(await requireUser(), password).catch(throwAppError);
+    },
     signOut: () => signOut(auth).catch(throwAppError),
     getCurrentUser: () => convertUser(auth.currentUser),
-    async getIdToken() {
-      await auth.authStateReady();
-      if (auth.currentUser === null) throw new AppError('unauthenticated', 'No user is signed in');
-      return auth.currentUser.getIdToken().catch(throwAppError);
+    async getIdToken(forceRefresh) {
+      const user = await requireUser();
+      return user.getIdToken(forceRefresh).catch(throwAppError);
     },
     subscribeToUser: (listener) => onAuthStateChanged(auth, (user) => listener(convertUser(user))),
   };

@@ -12,8 +12,7 @@ export async function submitEntitlement(
   { receipt }: Entitlement,
 ): Promise<Profile> {
   const profile = await api.call(submitReceiptEndpoint, { receipt });
-  // The user may have signed out while the request was pending.
-  if (profileResource.getData()?.userId === profile.userId) profileResource.setData(profile);
+  profileResource.setData(profile);
   return profile;
 }
 
