@@ -6,6 +6,7 @@ import type { Services } from '@sparegryde/client/services/services';
 import { getIsOnline } from '@sparegryde/client/stores/network-store';
 import { registerRootComponent } from 'expo';
 import { adjustableClock, synchronizeClockOffset } from './client/adjustable-clock';
+import { DevMenu } from './client/dev-menu/dev-menu';
 import { createEmulatorAuthService } from './client/emulator-auth-service';
 import { FUNCTIONS_BASE_URL } from './client/emulator-urls';
 import { createFakeBilling } from './client/fake-billing';
@@ -24,4 +25,8 @@ const services: Services = {
 
 synchronizeClockOffset();
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <App services={services}>
+    <DevMenu />
+  </App>
+));
