@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
+import { getPortionStorage } from './planner/food-safety';
 import { WEEK_TEMPLATES } from './planner/week-structure';
 import { getPortionFactor } from './portions';
 import { getRecipe, listCookingSessions, type CookingSession } from './pricing/needs';
@@ -83,6 +84,14 @@ export function listPlanDays(plan: WeekPlan): PlanDay[] {
 /** Returns the portions to cook at once; one meal for the household when nothing is planned. */
 export function getCookingPortions({ persons }: WeekPlan, { session }: PlanMeal): number {
   return session?.portions ?? sumBy(persons, getPortionFactor);
+}
+
+/** Returns the days of the meal's cooking session whose portions would outlast the fridge life. */
+export function listDaysToFreeze({ session, dish }: PlanMeal): number[] {
+  if (session === null) return [];
+  return session.slots
+    .map(({ day }) => day)
+    .filter((day) => getPortionStorage(day - session.day, dish.fridgeLifeDays) === 'freezer');
 }
 
 /** Returns today's index, or that of the last day with a meal when no meal is left. 0 in other weeks. */

@@ -1,6 +1,11 @@
 import type { Recipe } from './schemas/recipe';
 
-/** Returns the elapsed time for one cook who starts the steps in order and works during waits. */
+const ROUNDING_STEP_MIN = 5;
+
+/**
+ * Returns the elapsed time for one cook who starts the steps in order and works during waits,
+ * rounded up to `ROUNDING_STEP_MIN`.
+ */
 export function calculateRecipeDurationMin({ steps }: Pick<Recipe, 'steps'>): number {
   const endMinByStepId = new Map<string, number>();
   let cookAvailableMin = 0;
@@ -9,5 +14,5 @@ export function calculateRecipeDurationMin({ steps }: Pick<Recipe, 'steps'>): nu
     cookAvailableMin = Math.max(cookAvailableMin, ...dependencyEndMins) + activeMin;
     endMinByStepId.set(id, cookAvailableMin + passiveMin);
   }
-  return Math.max(...endMinByStepId.values());
+  return Math.ceil(Math.max(...endMinByStepId.values()) / ROUNDING_STEP_MIN) * ROUNDING_STEP_MIN;
 }

@@ -3,6 +3,7 @@ import { defineTranslations } from './define-translations';
 export const plan = defineTranslations({
   en: {
     title: { active: 'This week', ready: 'Next week', archived: 'Your last plan' },
+    storeCount: '{{count}}\u00a0stores',
     weekSelector: 'Week',
     streak_one: '{{count}} week',
     streak_other: '{{count}} weeks',
@@ -10,9 +11,11 @@ export const plan = defineTranslations({
     offline: 'Your plan and its recipes still work.',
     stale: "We couldn't update your plan, so this is the saved one.",
     summary: {
-      savings: 'Deals save about {{amount}}',
-      perPortion: 'per portion',
-      freeScope: 'for 3 dinners',
+      savings: 'Saves about {{amount}}',
+      perPortion: '/portion',
+      freeScope: 'Three dinners',
+      shortcut: 'Week: {{total}}',
+      showLabel: 'Show the week’s total of {{total}}',
       withinBudget: '{{amount}} left of your {{budget}} budget',
       overBudget: '{{amount}} over your {{budget}} budget',
       withinCap: '{{total}} in all · within your {{budget}} cap',
@@ -98,9 +101,9 @@ export const plan = defineTranslations({
     },
     swap: {
       title: 'Swap dish',
-      subtitle: 'Instead of {{name}}. The amounts show the change to the week’s total.',
+      subtitle: 'Instead of {{name}}',
       freezer: 'In your freezer',
-      suggestions: 'Best matches first',
+      suggestions: 'Best first, with the change to the week’s total',
       perPortion: '{{price}}/portion',
       deals_one: '{{count}} deal',
       deals_other: '{{count}} deals',
@@ -113,7 +116,7 @@ export const plan = defineTranslations({
     noOffers: { message: 'New flyers arrive early on Sunday.', stores: 'Choose other stores' },
     infeasible: {
       title: 'No plan fits all your goals',
-      message: 'Too few dishes are left. Loosening one of these helps the most:',
+      message: 'Too few dishes are left. These rule out the most, so see if one can be loosened:',
       generalMessage: 'Too few dishes are left. Loosen some goals or excluded ingredients.',
       goal: 'Goal',
       allergen: 'Allergy',
@@ -125,6 +128,7 @@ export const plan = defineTranslations({
   },
   da: {
     title: { active: 'Denne uge', ready: 'Næste uge', archived: 'Seneste madplan' },
+    storeCount: '{{count}}\u00a0butikker',
     weekSelector: 'Uge',
     streak_one: '{{count}} uge',
     streak_other: '{{count}} uger',
@@ -132,9 +136,11 @@ export const plan = defineTranslations({
     offline: 'Madplanen og opskrifterne virker stadig.',
     stale: 'Vi kunne ikke opdatere madplanen, så du ser den gemte.',
     summary: {
-      savings: 'Du sparer ca. {{amount}}',
-      perPortion: 'pr. portion',
-      freeScope: 'for 3 retter',
+      savings: 'Spar ca. {{amount}}',
+      perPortion: '/portion',
+      freeScope: 'Tre retter',
+      shortcut: 'Ugen: {{total}}',
+      showLabel: 'Vis ugens pris på {{total}}',
       withinBudget: '{{amount}} tilbage af dit budget på {{budget}}',
       overBudget: '{{amount}} over dit budget på {{budget}}',
       withinCap: '{{total}} i alt · under dit loft på {{budget}}',
@@ -221,9 +227,9 @@ export const plan = defineTranslations({
     },
     swap: {
       title: 'Byt ret',
-      subtitle: 'I stedet for {{name}}. Beløbet viser, hvordan ugens pris ændrer sig.',
+      subtitle: 'I stedet for {{name}}',
       freezer: 'I din fryser',
-      suggestions: 'De bedste bud først',
+      suggestions: 'De bedste først, med ændringen i ugens pris',
       perPortion: '{{price}}/portion',
       deals_one: '{{count}} tilbud',
       deals_other: '{{count}} tilbud',
@@ -236,7 +242,8 @@ export const plan = defineTranslations({
     noOffers: { message: 'De nye aviser kommer tidligt søndag.', stores: 'Vælg andre butikker' },
     infeasible: {
       title: 'Ingen madplan passer til alle dine mål',
-      message: 'Der er for få retter tilbage. Det hjælper mest at fjerne en af disse:',
+      message:
+        'Der er for få retter tilbage. Disse udelukker flest, så se, om du kan undvære en af dem:',
       generalMessage: 'Der er for få retter tilbage. Fjern nogle mål eller fravalgte råvarer.',
       goal: 'Mål',
       allergen: 'Allergi',

@@ -1,5 +1,6 @@
 import type { PlanWeek } from '@sparegryde/domain/api/plan';
 import { getPlanStatus } from '@sparegryde/domain/planner/plan-status';
+import type { StoreId } from '@sparegryde/domain/schemas/store';
 import { getLocalDate, getWeekId } from '@sparegryde/domain/week';
 import compact from 'lodash/compact';
 import { useState, type ReactElement } from 'react';
@@ -16,6 +17,7 @@ import { OfflineBanner } from '../../components/ui/offline-banner';
 import { Screen } from '../../components/ui/screen';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { useDateFormat } from '../../hooks/use-date-format';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { usePlanWeeksResource } from '../../hooks/use-plan-weeks-resource';
 import { useResource } from '../../hooks/use-resource';
 import { useServices } from '../../services/services';
@@ -31,6 +33,7 @@ function selectVisibleWeeks(weeks: PlanWeek[], currentWeekId: string): PlanWeek[
 export function PlanScreen(): ReactElement {
   const { t } = useTranslation(['plan', 'common']);
   const { formatWeekRange } = useDateFormat();
+  const isCompact = useIsCompact();
   const isOnline = useIsOnline();
   const nowMs = useServices().clock.now();
   const { data, error, isRefreshing, refresh } = usePlanWeeksResource();
@@ -44,7 +47,12 @@ export function PlanScreen(): ReactElement {
 
   if (week === undefined) {
     return (
-      <Screen title={t('title.active')} subtitle={formatWeekRange(getWeekId(todayDate))}>
+      <Screen
+        title={t('title.active')}
+        subtitle={formatWeekRange(getWeekId(todayDate))}
+        onRefresh={refresh}
+        isRefreshing={isRefreshing}
+      >
         {error === null ? <PlanSkeleton /> : <ErrorState error={error} onRetry={refresh} />}
       </Screen>
     );
@@ -53,6 +61,13 @@ export function PlanScreen(): ReactElement {
   function getWeekTitle(planWeek: PlanWeek): string {
     const status = getPlanStatus(planWeek, nowMs);
     return t(`title.${status === 'generating' ? 'active' : status}`);
+  }
+
+  function describeStores(storeIds: StoreId[]): string {
+    const maxNamedStoreCount = isCompact ? 1 : 2;
+    return storeIds.length > maxNamedStoreCount
+      ? t('storeCount', { count: storeIds.length })
+      : formatStoreNames(storeIds);
   }
 
   const { weekId, plan } = week;
@@ -79,7 +94,7 @@ export function PlanScreen(): ReactElement {
   return (
     <Screen
       title={getWeekTitle(week)}
-      subtitle={compact([formatWeekRange(weekId), plan && formatStoreNames(plan.storeIds)]).join(
+      subtitle={compact([formatWeekRange(weekId), plan && describeStores(plan.storeIds)]).join(
         ' · ',
       )}
       actions={<StreakBadge />}

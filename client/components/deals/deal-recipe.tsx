@@ -1,4 +1,4 @@
-import { ingredientMap } from '@sparegryde/catalog/ingredients';
+import { ingredientMap, ingredients } from '@sparegryde/catalog/ingredients';
 import type { getDealRecipeEndpoint } from '@sparegryde/domain/api/deals';
 import type { EndpointResponse } from '@sparegryde/domain/api/endpoint';
 import { formatKitchenAmount, scaleRecipeIngredients } from '@sparegryde/domain/kitchen-amount';
@@ -12,11 +12,11 @@ import { useLanguage } from '../../hooks/use-language';
 import { useProfile } from '../../stores/profile-store';
 import { HeroScreen } from '../dish/hero-screen';
 import { IngredientRow } from '../dish/ingredient-row';
+import { RecipeSteps } from '../dish/recipe-steps';
 import { useDishFormat } from '../dish/use-dish-format';
-import { Badge } from '../ui/badge';
 import { MenuGroup } from '../ui/menu-group';
 import { MenuRow } from '../ui/menu-row';
-import { Notice } from '../ui/notice';
+import { Section } from '../ui/section';
 import { Stepper } from '../ui/stepper';
 import { Text } from '../ui/text';
 
@@ -33,7 +33,6 @@ export function DealRecipe(props: EndpointResponse<typeof getDealRecipeEndpoint>
   const allergenText = allergenNames
     ? t('recipe.allergens', { allergens: allergenNames })
     : t('recipe.noAllergens');
-  const temperature = recipe.steps.find((step) => step.ovenTemperatureC)?.ovenTemperatureC;
 
   return (
     <HeroScreen
@@ -85,17 +84,9 @@ export function DealRecipe(props: EndpointResponse<typeof getDealRecipeEndpoint>
           />
         ))}
       </MenuGroup>
-      {temperature !== undefined && (
-        <Notice tone="warning" icon="stove" message={t('dish:steps.preheat', { temperature })} />
-      )}
-      <MenuGroup title={t('recipe.steps')}>
-        {recipe.steps.map(({ id, text }, stepIndex) => (
-          <View key={id} className="flex-row gap-3 p-4">
-            <Badge label={String(stepIndex + 1)} tone="primary" size="large" />
-            <Text className="flex-1">{text[language]}</Text>
-          </View>
-        ))}
-      </MenuGroup>
+      <Section title={t('recipe.steps')}>
+        <RecipeSteps recipe={recipe} portions={portions} ingredients={ingredients} />
+      </Section>
     </HeroScreen>
   );
 }

@@ -1,5 +1,6 @@
-import { listPlanMeals, type PlanMeal } from '@sparegryde/domain/plan-days';
+import { listDaysToFreeze, listPlanMeals, type PlanMeal } from '@sparegryde/domain/plan-days';
 import type { WeekPlan } from '@sparegryde/domain/schemas/week-plan';
+import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,10 +28,13 @@ export function DishSchedule({ plan, meal }: MealProps): ReactElement | null {
     if (recipe.preparation === 'assemble' && session.slots.length === 1) {
       return t('schedule.make', { day: formatDays(eatenDays) });
     }
-    const cookText = t('schedule.cook', { day: getDayName(session.day) });
     const laterDays = session.slots.map(({ day }) => day).filter((day) => day > session.day);
-    if (laterDays.length === 0) return cookText;
-    return `${cookText} · ${t('schedule.again', { days: formatDays(laterDays) })}`;
+    const daysToFreeze = listDaysToFreeze(meal);
+    return compact([
+      t('schedule.cook', { day: getDayName(session.day) }),
+      laterDays.length > 0 && t('schedule.again', { days: formatDays(laterDays) }),
+      daysToFreeze.length > 0 && t('schedule.freeze', { days: formatDays(daysToFreeze) }),
+    ]).join(' · ');
   }
 
   if (eatenDays.length === 0) return null;

@@ -22,6 +22,7 @@ export function BudgetMeter({ plan }: { plan: WeekPlan }): ReactElement {
         className="h-1.5"
       />
       <Text variant="caption" color={isOver ? 'warning' : 'text-muted'} isTabular>
+        {plan.scope === 'free' && `${t('summary.freeScope')} · `}
         {t(settings.isStudent ? capKey : budgetKey, {
           total: formatWholePrice(totalOre),
           budget: formatWholePrice(settings.weeklyBudgetOre),

@@ -27,7 +27,7 @@ export function CompactMealCard({
   const name = useLocalizedText()(recipe.name);
 
   return (
-    <Card className="p-0" testID="meal-card">
+    <Card className="p-0" testID={`${slot.meal}-card`}>
       <View className="flex-row">
         <Pressable
           role="button"

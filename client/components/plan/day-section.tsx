@@ -35,6 +35,8 @@ interface DaySectionProps extends PropsWithChildren {
   planDay: PlanDay;
   isToday?: boolean;
   onOpenOptions?: () => void;
+  /** Shown at the end of the heading. */
+  headerAction?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -43,6 +45,7 @@ export function DaySection({
   planDay,
   isToday = false,
   onOpenOptions,
+  headerAction,
   footer,
   children,
 }: DaySectionProps): ReactElement {
@@ -55,9 +58,9 @@ export function DaySection({
     capitalize(formatList(meals.map((meal) => t(`labels:meals.${meal}`))));
 
   return (
-    <View testID={`day-${day}`} className="pb-2">
+    <View className="pb-2">
       <View className="min-h-11 flex-row items-center pl-1">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <Text role="heading" variant="subheading" maxFontSizeMultiplier={1.6}>
             {getDayLabel(day)}
           </Text>
@@ -70,6 +73,7 @@ export function DaySection({
               className="self-center"
             />
           )}
+          {headerAction}
         </View>
         {onOpenOptions && (
           <IconButton

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useDayNames } from '../../hooks/use-day-names';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useLocalizedText } from '../../hooks/use-language';
 import { DishImage } from '../artwork/dish-image';
 import { useDishFormat } from '../dish/use-dish-format';
@@ -33,6 +34,8 @@ export function DinnerCard({
 }: MealCardProps): ReactElement {
   const { t } = useTranslation('plan');
   const localize = useLocalizedText();
+  // A compact card has its price on the picture, which leaves the full width for the name.
+  const isCompact = useIsCompact();
   const { getDayName } = useDayNames();
   const { formatDuration } = useDishFormat();
   const { slot, dish, recipe, session } = meal;
@@ -51,10 +54,24 @@ export function DinnerCard({
   return (
     <Card className="p-0" testID="dinner-card">
       <Pressable role="button" onPress={() => onPress()} className="active:opacity-80">
-        <DishImage recipeId={recipe.id} mealType={recipe.mealType} style={IMAGE_STYLE} />
-        <View className="flex-row items-start gap-3 px-4 pb-3 pt-3">
+        <View>
+          <DishImage recipeId={recipe.id} mealType={recipe.mealType} style={IMAGE_STYLE} />
+          {isCompact && (
+            <View className="absolute -bottom-2 right-4">
+              <PriceTag amountOre={dish.pricePerPortionOre} />
+            </View>
+          )}
+        </View>
+        <View className="flex-row items-start gap-3 px-4 py-3">
           <View className="flex-1 gap-0.5">
-            <MealLabel meal={slot.meal} />
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              <MealLabel meal={slot.meal} />
+              {isCompact && (
+                <Text variant="caption" maxFontSizeMultiplier={1.5}>
+                  {t('card.perPortion')}
+                </Text>
+              )}
+            </View>
             <Text
               testID="dish-name"
               variant="subheading"
@@ -66,7 +83,9 @@ export function DinnerCard({
             </Text>
             <Text variant="secondary">{details.join(' · ')}</Text>
           </View>
-          <PriceTag amountOre={dish.pricePerPortionOre} caption={t('card.perPortion')} />
+          {!isCompact && (
+            <PriceTag amountOre={dish.pricePerPortionOre} caption={t('card.perPortion')} />
+          )}
         </View>
         <View className="absolute inset-x-3 top-3 flex-row flex-wrap justify-between gap-1">
           <RoleBadge meal={meal} preparedStorage={preparedStorage} />

@@ -4,13 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/use-action';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { usePlanChangeGuard } from '../../hooks/use-plan-change-guard';
 import { usePlanChanges } from '../../hooks/use-plan-changes';
 import { useProfile } from '../../stores/profile-store';
 import { Button } from '../ui/button';
 import { ConfirmSheet } from '../ui/confirm-sheet';
 
-const LINK_PROPS = { variant: 'text', size: 'small', className: 'grow gap-1.5 px-1' } as const;
+const LINK_PROPS = { variant: 'text', size: 'small', className: 'grow gap-1.5 px-2' } as const;
 
 /** The actions on the week as a whole: its reasons, a new plan, and undo when there is one. */
 export function PlanLinks({ plan }: { plan: WeekPlan }): ReactElement {
@@ -22,26 +23,29 @@ export function PlanLinks({ plan }: { plan: WeekPlan }): ReactElement {
   const regenerate = useAction(regeneratePlan);
   const undo = useAction(() => undoChange(plan.revision));
   const [isConfirming, setIsConfirming] = useState(false);
+  const isCompact = useIsCompact();
+  const canUndo = plan.undoState !== null && isHouseholdOwner;
+  const hasIcons = !(isCompact && canUndo);
 
   return (
     <View className="flex-row flex-wrap border-t border-surface-muted px-2">
       <Button
         {...LINK_PROPS}
-        icon="lightbulb-outline"
+        icon={hasIcons ? 'lightbulb-outline' : undefined}
         label={t('summary.reasons')}
         onPress={() => navigation.navigate('PlanReasons', { weekId: plan.weekId })}
       />
       <Button
         {...LINK_PROPS}
-        icon="refresh"
+        icon={hasIcons ? 'refresh' : undefined}
         label={t('regenerate.action')}
         isLoading={regenerate.isPending}
         onPress={() => guardChange(() => setIsConfirming(true))}
       />
-      {plan.undoState !== null && isHouseholdOwner && (
+      {canUndo && (
         <Button
           {...LINK_PROPS}
-          icon="undo-variant"
+          icon={hasIcons ? 'undo-variant' : undefined}
           label={t('common:undo')}
           accessibilityLabel={t('summary.undoLabel')}
           isLoading={undo.isPending}

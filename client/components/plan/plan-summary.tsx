@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/use-action';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { usePlanChangeGuard } from '../../hooks/use-plan-change-guard';
 import { usePlanChanges } from '../../hooks/use-plan-changes';
 import { Badge } from '../ui/badge';
@@ -22,24 +23,21 @@ export function PlanSummary({ plan }: { plan: WeekPlan }): ReactElement {
   const { guardPaidChange } = usePlanChangeGuard();
   const cheapestWeek = useAction(usePlanChanges(plan.weekId).findCheapestWeek);
   const { isStudent } = plan.settings;
-  const isFree = plan.scope === 'free';
+  const isCompact = useIsCompact();
+  const cheapestIcon = plan.scope === 'free' ? 'lock-outline' : 'piggy-bank-outline';
   const savingsOre = plan.baselineOre - plan.totalOre;
 
   return (
     <Card className="p-0">
       <View className="gap-2.5 px-4 pb-2.5 pt-3">
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <View className="max-w-full gap-0.5">
+        {/* The button grows only when it has wrapped onto a row of its own. */}
+        <View className="flex-row flex-wrap items-center gap-2">
+          <View className="max-w-full grow-[99] gap-0.5">
             <Text variant="title" isTabular testID="plan-headline-price">
               {isStudent
                 ? formatPrice(calculateAveragePortionPriceOre(plan))
                 : formatWholePrice(plan.totalOre)}
-              {(isStudent || isFree) && (
-                <Text variant="caption">
-                  {' '}
-                  {t(isStudent ? 'summary.perPortion' : 'summary.freeScope')}
-                </Text>
-              )}
+              {isStudent && <Text variant="caption">{t('summary.perPortion')}</Text>}
             </Text>
             {savingsOre >= MIN_VISIBLE_SAVINGS_ORE && (
               <Badge
@@ -51,10 +49,11 @@ export function PlanSummary({ plan }: { plan: WeekPlan }): ReactElement {
           <Button
             variant="tonal"
             size="small"
-            icon={isFree ? 'lock-outline' : 'piggy-bank-outline'}
+            icon={isCompact ? undefined : cheapestIcon}
             label={t('cheapest.action')}
             isLoading={cheapestWeek.isPending}
             onPress={() => guardPaidChange(cheapestWeek.run)}
+            className="grow"
           />
         </View>
         <BudgetMeter plan={plan} />

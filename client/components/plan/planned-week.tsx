@@ -1,7 +1,8 @@
 import { getOpeningDay, listPlanDays, type PlanMeal } from '@sparegryde/domain/plan-days';
 import type { WeekPlan } from '@sparegryde/domain/schemas/week-plan';
 import { SUNDAY_INDEX } from '@sparegryde/domain/week';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 import { usePlanChangeGuard } from '../../hooks/use-plan-change-guard';
 import { usePreparedSlots } from '../../hooks/use-prepared-slots';
 import { RefreshControl } from '../ui/refresh-control';
@@ -12,6 +13,7 @@ import { NoticeSummary } from './notice-summary';
 import { PaywallTeaser } from './paywall-teaser';
 import { PlanSummary } from './plan-summary';
 import { SwapSheet } from './swap-sheet';
+import { TotalShortcut } from './total-shortcut';
 import { WeekScrollView } from './week-scroll-view';
 
 interface PlannedWeekProps {
@@ -32,6 +34,8 @@ export function PlannedWeek({
   const [swapMeal, setSwapMeal] = useState<PlanMeal | null>(null);
   const [optionsDay, setOptionsDay] = useState<number | null>(null);
   const days = useMemo(() => listPlanDays(plan), [plan]);
+  const openingDay = getOpeningDay(days, todayDate);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
 
   const sections = days.map((planDay) => {
     const { day, date, meals } = planDay;
@@ -42,6 +46,10 @@ export function PlannedWeek({
         planDay={planDay}
         isToday={date === todayDate}
         onOpenOptions={hasOptions ? () => guardChange(() => setOptionsDay(day)) : undefined}
+        headerAction={
+          day === openingDay &&
+          day > 0 && <TotalShortcut totalOre={plan.totalOre} scrollViewRef={scrollViewRef} />
+        }
         footer={plan.scope === 'free' && day === SUNDAY_INDEX && <PaywallTeaser />}
       >
         {meals.map((meal) => (
@@ -60,9 +68,12 @@ export function PlannedWeek({
   return (
     <>
       <WeekScrollView
+        // A new start day changes the height of the days above, so the list opens again.
+        key={plan.adjustments.startDay ?? 0}
+        scrollViewRef={scrollViewRef}
         days={days}
         todayDate={todayDate}
-        initialDay={getOpeningDay(days, todayDate)}
+        initialDay={openingDay}
         header={
           <>
             <PlanSummary plan={plan} />

@@ -1,5 +1,4 @@
-import type { PlanMeal } from '@sparegryde/domain/plan-days';
-import { getPortionStorage } from '@sparegryde/domain/planner/food-safety';
+import { listDaysToFreeze, type PlanMeal } from '@sparegryde/domain/plan-days';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/badge';
@@ -25,14 +24,11 @@ interface RoleBadgeProps {
 }
 
 function getBadgeKind({ meal, preparedStorage }: RoleBadgeProps): keyof typeof BADGES | null {
-  const { slot, dish, recipe, session } = meal;
+  const { slot, recipe } = meal;
   const isDinnerRecipe = recipe.mealType === 'dinner';
   if (preparedStorage === 'fridge') return isDinnerRecipe ? 'reheatFridge' : 'preparedFridge';
   if (preparedStorage === 'freezer') return isDinnerRecipe ? 'reheatFreezer' : 'preparedFreezer';
-  const ageDays = slot.day - (session?.day ?? slot.day);
-  if (slot.isFromFreezer || getPortionStorage(ageDays, dish.fridgeLifeDays) === 'freezer') {
-    return 'freezer';
-  }
+  if (slot.isFromFreezer || listDaysToFreeze(meal).includes(slot.day)) return 'freezer';
   if (slot.role === 'cook') return isDinnerRecipe ? 'cook' : null;
   if (slot.role === 'lunch') return 'lunch';
   return isDinnerRecipe ? 'leftover' : 'madeAhead';

@@ -1,34 +1,34 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { twMerge } from 'tailwind-merge';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { TONES } from '../ui/tones';
 import type { MealAction } from './use-meal-actions';
 
-interface SwipeActionsProps extends PropsWithChildren {
-  leftActions: MealAction[];
-  rightActions: MealAction[];
+interface SwipePanelProps {
+  actions: MealAction[];
+  /** 0 when the panel is closed and 1 when it is open. */
+  progress: SharedValue<number>;
+  swipeable: SwipeableMethods;
+  className: string;
 }
 
-/** Screen readers skip the panels, because every action also has a button on the card. */
-export function SwipeActions({
-  leftActions,
-  rightActions,
-  children,
-}: SwipeActionsProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null);
-
-  function renderPanel(actions: MealAction[], className: string): ReactElement {
-    return (
-      <View aria-hidden className={twMerge('flex-row gap-2', className)}>
+function SwipePanel({ actions, progress, swipeable, className }: SwipePanelProps): ReactElement {
+  // A closed panel is transparent, because it would show at the card's rounded corners.
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  return (
+    <Animated.View aria-hidden style={fadeStyle}>
+      <View className={twMerge('grow flex-row gap-2', className)}>
         {actions.map(({ label, icon, tone, onPress }) => (
           <Pressable
             key={tone}
             testID={`swipe-action-${label}`}
+            focusable={false}
             onPress={() => {
-              swipeableRef.current?.close();
+              swipeable.close();
               onPress();
             }}
             className={twMerge(
@@ -43,16 +43,41 @@ export function SwipeActions({
           </Pressable>
         ))}
       </View>
-    );
-  }
+    </Animated.View>
+  );
+}
 
+interface SwipeActionsProps extends PropsWithChildren {
+  leftActions: MealAction[];
+  rightActions: MealAction[];
+}
+
+/** Screen readers skip the panels, because every action also has a button on the card. */
+export function SwipeActions({
+  leftActions,
+  rightActions,
+  children,
+}: SwipeActionsProps): ReactElement {
   return (
     <Swipeable
-      ref={swipeableRef}
       overshootLeft={false}
       overshootRight={false}
-      renderLeftActions={() => renderPanel(leftActions, 'pr-2')}
-      renderRightActions={() => renderPanel(rightActions, 'pl-2')}
+      renderLeftActions={(progress, _translation, swipeable) => (
+        <SwipePanel
+          actions={leftActions}
+          progress={progress}
+          swipeable={swipeable}
+          className="pr-2"
+        />
+      )}
+      renderRightActions={(progress, _translation, swipeable) => (
+        <SwipePanel
+          actions={rightActions}
+          progress={progress}
+          swipeable={swipeable}
+          className="pl-2"
+        />
+      )}
     >
       {children}
     </Swipeable>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ingredientMap } from '@sparegryde/catalog/ingredients';
 import type { PlanWeek } from '@sparegryde/domain/api/plan';
 import type { Restriction } from '@sparegryde/domain/schemas/plan-notice';
+import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalizedText } from '../../hooks/use-language';
@@ -11,6 +12,8 @@ import { EmptyState } from '../ui/empty-state';
 import { MenuGroup } from '../ui/menu-group';
 import { MenuRow } from '../ui/menu-row';
 import type { RowContentProps } from '../ui/row-content';
+
+const MAX_RESTRICTION_COUNT = 3;
 
 function RestrictionRow({ restriction }: { restriction: Restriction }): ReactElement {
   const { t } = useTranslation(['plan', 'labels']);
@@ -84,7 +87,12 @@ export function UnplannedWeek({ week, isRefreshing, onRefresh }: UnplannedWeekPr
       </EmptyState>
     );
   }
-  const hasRestrictions = week.blockingRestrictions.length > 0;
+  // An allergy is rarely a choice, so the other restrictions are suggested first.
+  const restrictions = sortBy(week.blockingRestrictions, ({ kind }) => kind === 'allergen').slice(
+    0,
+    MAX_RESTRICTION_COUNT,
+  );
+  const hasRestrictions = restrictions.length > 0;
   return (
     <EmptyState
       icon="tune-variant"
@@ -98,7 +106,7 @@ export function UnplannedWeek({ week, isRefreshing, onRefresh }: UnplannedWeekPr
     >
       {hasRestrictions && (
         <MenuGroup className="-mx-4 mt-3 self-stretch">
-          {week.blockingRestrictions.map((restriction) => (
+          {restrictions.map((restriction) => (
             <RestrictionRow key={JSON.stringify(restriction)} restriction={restriction} />
           ))}
         </MenuGroup>

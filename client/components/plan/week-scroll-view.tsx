@@ -3,7 +3,14 @@ import type { PlanDay } from '@sparegryde/domain/plan-days';
 import { SUNDAY_INDEX } from '@sparegryde/domain/week';
 import findLast from 'lodash/findLast';
 import sum from 'lodash/sum';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   ScrollView,
   View,
@@ -22,6 +29,7 @@ type BlockName = 'viewport' | 'header' | 'strip' | number;
 type BlockHeights = Partial<Record<BlockName, number>>;
 
 interface WeekScrollViewProps extends Pick<ScrollViewProps, 'refreshControl'> {
+  scrollViewRef: RefObject<ScrollViewInstance | null>;
   days: PlanDay[];
   todayDate: string;
   initialDay: number;
@@ -39,6 +47,7 @@ function getDayOffset(heights: BlockHeights, day: number): number {
 
 /** One scrolling list of the week, with a sticky day strip that jumps to and follows the days. */
 export function WeekScrollView({
+  scrollViewRef,
   days,
   todayDate,
   initialDay,
@@ -46,7 +55,6 @@ export function WeekScrollView({
   sections,
   refreshControl,
 }: WeekScrollViewProps): ReactElement {
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const hasOpenedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   const [heights, setHeights] = useState<BlockHeights>({});
@@ -59,7 +67,7 @@ export function WeekScrollView({
     if (!isMeasured || hasOpenedRef.current) return;
     hasOpenedRef.current = true;
     scrollViewRef.current?.scrollTo({ y: getDayOffset(heights, initialDay), animated: false });
-  }, [heights, initialDay, isMeasured]);
+  }, [heights, initialDay, isMeasured, scrollViewRef]);
 
   function createMeasurer(name: BlockName): (event: LayoutChangeEvent) => void {
     return ({ nativeEvent: { layout } }) => {
@@ -93,15 +101,16 @@ export function WeekScrollView({
       onScroll={({ nativeEvent }) => followScroll(nativeEvent.contentOffset.y)}
       onLayout={createMeasurer('viewport')}
     >
-      <View onLayout={createMeasurer('header')} className="gap-2 px-4 pb-3">
+      <View testID="week-header" onLayout={createMeasurer('header')} className="gap-2 px-4 pb-3">
         {header}
       </View>
-      <View onLayout={createMeasurer('strip')}>
+      <View testID="day-strip" onLayout={createMeasurer('strip')}>
         <DayStrip days={days} activeDay={activeDay} todayDate={todayDate} onSelect={jumpToDay} />
       </View>
       {days.map(({ day }) => (
         <View
           key={day}
+          testID={`day-${day}`}
           onLayout={createMeasurer(day)}
           className="px-4"
           style={day === SUNDAY_INDEX ? lastDayStyle : undefined}

@@ -1,0 +1,52 @@
+import { TEST_PASSWORD } from '@sparegryde/dev/test-users';
+import type { Page } from 'playwright-core';
+import { expect, test } from 'vitest';
+import { createUniqueEmail } from '../support/auth-emulator';
+import { getDinnerCards, openDish, readDishName, waitForPlan } from '../support/plan-page';
+import { openScopedApp } from '../support/scoped-app';
+import { startScopedBackend } from '../support/scoped-backend';
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function signUp(page: Page): Promise<void> {
+  await pressButton(page, 'Create a free account');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(createUniqueEmail());
+  await page.locator('input[autocomplete="new-password"]').fill(TEST_PASSWORD);
+  await pressButton(page, 'Create account');
+}
+
+async function completeOnboarding(page: Page): Promise<void> {
+  await page.getByRole('checkbox', { name: 'Netto' }).click();
+  await pressButton(page, 'Next');
+  await page.getByRole('textbox', { name: 'Postcode' }).fill('8000');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Add yourself');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Ida');
+  await page.getByRole('textbox', { name: 'Age' }).fill('34');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Make my plan');
+}
+
+test('a new user signs up, completes onboarding and opens a priced dish of the plan', async () => {
+  const backend = await startScopedBackend();
+  await backend.importFlyers();
+  const page = await openScopedApp({ backend });
+
+  await signUp(page);
+  await completeOnboarding(page);
+  await waitForPlan(page);
+  expect(await getDinnerCards(page).count()).toBe(3);
+
+  const card = getDinnerCards(page).first();
+  const dishName = await readDishName(card);
+  await openDish(card);
+  await page.getByRole('heading', { name: dishName }).waitFor();
+  expect(await page.getByRole('heading', { name: 'For 1 portion' }).isVisible()).toBe(true);
+
+  await page.getByRole('radio', { name: 'Price' }).click();
+  await page.getByRole('heading', { name: 'On offer, per portion' }).waitFor();
+  expect(await page.getByText(/^Netto −\d+%$/).count()).toBeGreaterThan(0);
+});
