@@ -86,10 +86,10 @@ export const shop = defineTranslations({
     },
     sync: {
       offline: 'ticks are saved',
-      unreachable: 'Can’t sync right now',
+      unreachable: 'No connection',
       pending_one: '{{count}} change waiting',
       pending_other: '{{count}} changes waiting',
-      syncing: 'Syncing…',
+      syncing: 'Syncing',
     },
     refused: {
       title_one: 'A change could not be saved',
@@ -205,10 +205,10 @@ export const shop = defineTranslations({
     },
     sync: {
       offline: 'flueben gemmes',
-      unreachable: 'Kan ikke synkronisere lige nu',
+      unreachable: 'Ingen forbindelse',
       pending_one: '{{count}} ændring venter',
       pending_other: '{{count}} ændringer venter',
-      syncing: 'Synkroniserer…',
+      syncing: 'Synkroniserer',
     },
     refused: {
       title_one: 'En ændring kunne ikke gemmes',

@@ -1,6 +1,7 @@
+import type { ListAddress, ShoppingList } from '@sparegryde/domain/schemas/shopping-list';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
-import type { SyncContext } from '../services/shopping/sync-context';
+import { findCachedList, overlayQueue, type SyncContext } from '../services/shopping/sync-context';
 import {
   changeQueueSchema,
   INITIAL_CHANGE_QUEUE,
@@ -33,6 +34,12 @@ export function restartDevice(device: SyncContext): SyncContext {
     ),
     statusStore: createStore(() => INITIAL_SYNC_STATUS),
   };
+}
+
+export function getVisibleList(device: SyncContext, address: ListAddress): ShoppingList {
+  const list = findCachedList(device, address);
+  if (!list) throw new Error(`device has no cached list (userId=${device.userId})`);
+  return overlayQueue(device, list);
 }
 
 /** Resolves once every promise that can settle has done so. */

@@ -1,3 +1,4 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   changeShoppingListEndpoint,
   POLL_INTERVAL_MS,
@@ -8,15 +9,27 @@ import { listTickedIngredientIds } from '@sparegryde/domain/shopping/entries';
 import { tickIngredient } from '@sparegryde/domain/testing/sample-list';
 import { getTimestamp } from '@sparegryde/domain/week';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import type { ReactElement } from 'react';
+import { AppState, View } from 'react-native';
 import { useNetworkStore } from '../../stores/network-store';
 import { useChangeQueueStore, useListCacheStore } from '../../stores/shopping-stores';
 import { deleteUserStores, loadUserStores, unloadUserStores } from '../../stores/user-store';
 import { buildProfile, TEST_USER } from '../../testing/profile-builder';
-import { setIsOnline } from '../../testing/render-screen';
+import { renderScreen, setIsOnline } from '../../testing/render-screen';
 import { renderShop, seedListCache, SHOP_LIST, type RenderedShop } from '../../testing/render-shop';
+import { ShopScreen } from './shop-screen';
 
+const Tabs = createBottomTabNavigator();
 const SUNDAY_MS = getTimestamp('2027-01-17', 10);
+
+function TwoTabs(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Shop" component={ShopScreen} />
+      <Tabs.Screen name="Other">{() => <View />}</Tabs.Screen>
+    </Tabs.Navigator>
+  );
+}
 
 function startOffline(): void {
   seedListCache(SHOP_LIST);
@@ -90,7 +103,7 @@ test('the next user gets neither the list nor the queued ticks after a sign-out'
 test('the banner shows a pending change when the request times out', async () => {
   await renderShop({ prepare: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'timeout') });
   await tickRice();
-  expect(await screen.findByText('Can’t sync right now · 1 change waiting')).toBeOnTheScreen();
+  expect(await screen.findByText('No connection · 1 change waiting')).toBeOnTheScreen();
 });
 
 test('a change that is refused for good is reported by name', async () => {
@@ -133,7 +146,15 @@ describe('with fake timers', () => {
 
   test('no poll is sent while the app is in the background', async () => {
     const { services } = await renderShop();
+    const pollCount = services.api.getRequests(pollShoppingListEndpoint).length;
     AppState.currentState = 'background';
+    await advanceTime(3 * POLL_INTERVAL_MS);
+    expect(services.api.getRequests(pollShoppingListEndpoint)).toHaveLength(pollCount);
+  });
+
+  test('no poll is sent while another tab is focused', async () => {
+    const { services } = await renderScreen(TwoTabs, { profile: buildProfile({ tier: 'pro' }) });
+    await fireEvent.press(screen.getByText('Other'));
     await advanceTime(3 * POLL_INTERVAL_MS);
     expect(services.api.getRequests(pollShoppingListEndpoint)).toHaveLength(1);
   });
@@ -145,7 +166,7 @@ describe('with fake timers', () => {
     });
     await tickRice();
     await advanceTime(1000);
-    expect(screen.getByText('Syncing… · 1 change waiting')).toBeOnTheScreen();
+    expect(screen.getByText('Syncing · 1 change waiting')).toBeOnTheScreen();
   });
 
   test('a change whose request failed is sent again with no user action', async () => {

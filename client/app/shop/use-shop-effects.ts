@@ -6,7 +6,7 @@ import { useSyncContext } from '../../hooks/use-list-sync';
 import { useResumeEffect } from '../../hooks/use-resume-effect';
 import { getErrorCode, type AppErrorCode } from '../../services/app-error';
 import { sendQueuedChanges } from '../../services/shopping/change-queue';
-import { pollList } from '../../services/shopping/poll-list';
+import { reloadList } from '../../services/shopping/poll-list';
 import { estimateServerTime } from '../../services/shopping/sync-context';
 import type { SyncStatus } from '../../services/shopping/sync-state';
 import { usePlanWeeks } from '../../stores/plan-store';
@@ -32,7 +32,7 @@ export function useShopEffects(): void {
     if (!isPaid) return;
     void sendQueuedChanges(sync);
     for (const weekId of listShoppingWeekIds(estimateServerTime(sync))) {
-      void pollList(sync, { householdId, weekId });
+      void reloadList(sync, { householdId, weekId });
     }
   }, [householdId, isPaid, sync]);
 

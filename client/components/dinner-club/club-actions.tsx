@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSyncContext } from '../../hooks/use-list-sync';
 import { playSuccessHaptic } from '../../services/haptics';
+import { pollList } from '../../services/shopping/poll-list';
 import { useIsPaid } from '../../stores/profile-store';
 import { useOpenList } from '../shop/list-context';
 import { RefusalNotice } from '../shop/refusal-notice';
@@ -24,7 +26,13 @@ export function ClubActions({
   const { t } = useTranslation('shop');
   const navigation = useNavigation();
   const isPaid = useIsPaid();
-  const { editList } = useOpenList();
+  const sync = useSyncContext();
+  const { address, editList } = useOpenList();
+
+  // Another member may have added the dinner club since the list was cached.
+  useEffect(() => {
+    if (isPaid) void pollList(sync, address);
+  }, [address, isPaid, sync]);
 
   if (!isPaid) {
     return (

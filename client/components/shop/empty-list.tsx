@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSyncContext } from '../../hooks/use-list-sync';
 import { usePlanWeeksResource } from '../../hooks/use-plan-weeks-resource';
-import { pollList } from '../../services/shopping/poll-list';
+import { reloadList } from '../../services/shopping/poll-list';
 import { EmptyState } from '../ui/empty-state';
 import { ErrorState } from '../ui/error-state';
 import { ListSkeleton } from '../ui/list-skeleton';
@@ -20,7 +20,7 @@ function MissingPlan(): ReactElement {
   const state = weeks?.find(({ weekId }) => weekId === address.weekId)?.state;
 
   useEffect(() => {
-    if (state === 'planned') void pollList(sync, address);
+    if (state === 'planned') void reloadList(sync, address);
   }, [address, state, sync]);
 
   if (error !== null) return <ErrorState error={error} onRetry={refresh} />;

@@ -24,13 +24,12 @@ export function RefusalNotice(): ReactElement | null {
 
   const reasons = uniq(refusedEdits.map(({ reason }) => t(`refused.${reason}`)));
   const names = uniq(compact(refusedEdits.map((refused) => findItemName(refused, language))));
+  const quotedNames = names.slice(0, MAX_NAMED_ITEM_COUNT).map((name) => `“${name}”`);
   return (
     <Notice
       tone="error"
       title={t('refused.title', { count: refusedEdits.length })}
-      message={compact([reasons.join(' '), names.slice(0, MAX_NAMED_ITEM_COUNT).join(', ')]).join(
-        '\n',
-      )}
+      message={compact([reasons.join(' '), quotedNames.join(', ')]).join('\n')}
       action={{
         label: t('refused.dismiss'),
         onPress: () => useChangeQueueStore.setState({ refusedEdits: [] }),

@@ -4,7 +4,6 @@ import {
   pollShoppingListEndpoint,
 } from '@sparegryde/domain/api/shopping';
 import type { ListEdit } from '@sparegryde/domain/schemas/shopping-change';
-import type { ShoppingList } from '@sparegryde/domain/schemas/shopping-list';
 import { listOwnItems, listTickedIngredientIds } from '@sparegryde/domain/shopping/entries';
 import {
   applyEdits,
@@ -15,11 +14,16 @@ import {
 import times from 'lodash/times';
 import { createFakeApi, type FakeApi } from '../../testing/fake-api';
 import { createListServer, type ListServer } from '../../testing/list-server';
-import { createDevice, flushPromises, restartDevice } from '../../testing/sync-device';
+import {
+  createDevice,
+  flushPromises,
+  getVisibleList,
+  restartDevice,
+} from '../../testing/sync-device';
 import { AppError } from '../app-error';
 import { sendQueuedChanges, submitEdits } from './change-queue';
-import { pollList } from './poll-list';
-import { findCachedList, overlayQueue, type SyncContext } from './sync-context';
+import { pollList, reloadList } from './poll-list';
+import type { SyncContext } from './sync-context';
 
 const HOUR_MS = 3_600_000;
 const LIST = createSampleList();
@@ -59,12 +63,6 @@ async function editList(phone: SyncContext, ...edits: ListEdit[]): Promise<void>
   await flushPromises();
 }
 
-function getVisibleList(phone: SyncContext): ShoppingList {
-  const list = findCachedList(phone, ADDRESS);
-  if (!list) throw new Error(`phone has no cached list (userId=${phone.userId})`);
-  return overlayQueue(phone, list);
-}
-
 function createGate(): { opened: Promise<void>; open: () => void } {
   const gate = { opened: Promise.resolve(), open: (): void => undefined };
   gate.opened = new Promise((resolve) => (gate.open = resolve));
@@ -85,7 +83,11 @@ test('three ticks stay ticked when the reply to an earlier poll arrives after th
     await editList(phone, createTick(ingredientId));
   gate.open();
   await poll;
-  expect(listTickedIngredientIds(getVisibleList(phone))).toEqual(['rice', 'oats', 'onion']);
+  expect(listTickedIngredientIds(getVisibleList(phone, ADDRESS))).toEqual([
+    'rice',
+    'oats',
+    'onion',
+  ]);
 });
 
 test('pollList sends no request while one is in flight', async () => {
@@ -96,11 +98,19 @@ test('pollList sends no request while one is in flight', async () => {
   ]);
 });
 
+test('reloadList gets a change that was made after the poll in flight was answered', async () => {
+  const phone = await createPhone();
+  void pollList(phone, ADDRESS);
+  server.list = applyEdits(server.list, ITEM_EDIT);
+  await reloadList(phone, ADDRESS);
+  expect(listOwnItems(getVisibleList(phone, ADDRESS))).toHaveLength(1);
+});
+
 test('pollList keeps the cached list when the request times out', async () => {
   const phone = await createPhone();
   phone.api.setFailure(pollShoppingListEndpoint, 'timeout');
   await pollList(phone, ADDRESS);
-  expect(getVisibleList(phone).basis).toEqual(LIST.basis);
+  expect(getVisibleList(phone, ADDRESS).basis).toEqual(LIST.basis);
 });
 
 test('a pending tick stays on top of a newer list from a poll', async () => {
@@ -109,7 +119,7 @@ test('a pending tick stays on top of a newer list from a poll', async () => {
   await editList(phone, createTick('rice'));
   await editList(await createPhone('bo'), createTick('oats'));
   await pollList(phone, ADDRESS);
-  expect(listTickedIngredientIds(getVisibleList(phone))).toEqual(['oats', 'rice']);
+  expect(listTickedIngredientIds(getVisibleList(phone, ADDRESS))).toEqual(['oats', 'rice']);
 });
 
 test('an offline untick outlasts a restart and syncs as unticked', async () => {
@@ -119,7 +129,7 @@ test('an offline untick outlasts a restart and syncs as unticked', async () => {
   await editList(phone, createUntick('rice'));
 
   const restartedPhone = restartDevice(phone);
-  expect(listTickedIngredientIds(getVisibleList(restartedPhone))).toEqual([]);
+  expect(listTickedIngredientIds(getVisibleList(restartedPhone, ADDRESS))).toEqual([]);
   server.connect(phone.api, phone.userId);
   await sendQueuedChanges(restartedPhone);
   expect(listTickedIngredientIds(server.list)).toEqual([]);
@@ -152,7 +162,9 @@ test('an item whose request is retried after a restart is one row on both phones
   await sendQueuedChanges(restartedPhone);
   await pollList(otherPhone, ADDRESS);
   expect(
-    [restartedPhone, otherPhone].map((device) => listOwnItems(getVisibleList(device)).length),
+    [restartedPhone, otherPhone].map(
+      (device) => listOwnItems(getVisibleList(device, ADDRESS)).length,
+    ),
   ).toEqual([1, 1]);
 });
 

@@ -7,11 +7,15 @@ import keyBy from 'lodash/keyBy';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { createListServer } from '../../testing/list-server';
-import { createDevice, flushPromises, restartDevice } from '../../testing/sync-device';
+import {
+  createDevice,
+  flushPromises,
+  getVisibleList,
+  restartDevice,
+} from '../../testing/sync-device';
 import { createUnreliableNetwork } from '../../testing/unreliable-network';
 import { sendQueuedChanges, submitEdits } from './change-queue';
 import { pollList } from './poll-list';
-import { findCachedList, overlayQueue, type SyncContext } from './sync-context';
 
 const OPERATION_COUNT = 1000;
 const HOUR_MS = 3_600_000;
@@ -33,12 +37,6 @@ interface SimulationResult {
   appliedChangeIds: string[];
   serverList: ShoppingList;
   deviceLists: ShoppingList[];
-}
-
-function getVisibleList(device: SyncContext): ShoppingList {
-  const list = findCachedList(device, ADDRESS);
-  if (!list) throw new Error(`device has no cached list (userId=${device.userId})`);
-  return overlayQueue(device, list);
 }
 
 function mapLastEdits(edits: ListEdit[]): Record<string, ListEdit> {
@@ -118,7 +116,7 @@ async function runSimulation(seed: number, hasClockJumps: boolean): Promise<Simu
   while (edits.length < OPERATION_COUNT) {
     nowMs += 1 + drawIndex(5000);
     const phone = drawElement(phones);
-    const edit = drawEdit(getVisibleList(phone.device));
+    const edit = drawEdit(getVisibleList(phone.device, ADDRESS));
     edits.push(edit);
     submitEdits(phone.device, ADDRESS, [edit]);
 
@@ -138,7 +136,7 @@ async function runSimulation(seed: number, hasClockJumps: boolean): Promise<Simu
   await synchronizeReliably();
 
   const { appliedChangeIds } = server.list;
-  const deviceLists = phones.map(({ device }) => getVisibleList(device));
+  const deviceLists = phones.map(({ device }) => getVisibleList(device, ADDRESS));
   return { edits, changeIds, appliedChangeIds, serverList: server.list, deviceLists };
 }
 

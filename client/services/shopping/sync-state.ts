@@ -31,7 +31,8 @@ export type ChangeQueue = z.infer<typeof changeQueueSchema>;
 
 export interface SyncStatus {
   isSending: boolean;
-  pollingListIds: string[];
+  /** By list id. */
+  pendingPolls: Record<string, Promise<void>>;
   /** The failure of the latest request of each kind, or null. */
   sendError: unknown;
   pollErrors: Record<string, unknown>;
@@ -45,7 +46,7 @@ export const INITIAL_CHANGE_QUEUE: ChangeQueue = {
 };
 export const INITIAL_SYNC_STATUS: SyncStatus = {
   isSending: false,
-  pollingListIds: [],
+  pendingPolls: {},
   sendError: null,
   pollErrors: {},
 };
