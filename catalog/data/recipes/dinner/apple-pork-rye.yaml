@@ -36,8 +36,8 @@ steps:
     ingredientShares: { salt: 0.75 }
   - id: soften-apples
     text:
-      da: Hæld halvdelen af fedtet fra, og steg løgene i resten i 4 minutter. Tilsæt æbler, timian og peber, og damp under låg i 12 minutter.
-      en: Pour off half of the fat and fry the onions in the rest for 4 minutes. Add the apples, thyme and pepper, cover and cook for 12 minutes.
+      da: Hæld halvdelen af fedtet fra, og steg løgene i resten i 4 minutter. Tilsæt æbler, timian og peber, og damp under låg ved svag varme i 12 minutter.
+      en: Pour off half of the fat and fry the onions in the rest for 4 minutes. Add the apples, thyme and pepper, cover and cook gently for 12 minutes.
     activeMin: 5
     passiveMin: 12
     equipment: pan
@@ -45,8 +45,8 @@ steps:
     ingredientIds: [dried-thyme, black-pepper]
   - id: massage-kale
     text:
-      da: Rib grønkålen, snit den fint, og kram den blød med eddiken og resten af saltet.
-      en: Strip and finely shred the kale, then scrunch it with the vinegar and remaining salt until soft.
+      da: Skyl og rib grønkålen, snit den fint, og kram den blød med eddiken og resten af saltet.
+      en: Rinse, strip and finely shred the kale, then scrunch it with the vinegar and remaining salt until soft.
     activeMin: 4
     ingredientIds: [kale, vinegar, salt]
     ingredientShares: { salt: 0.25 }

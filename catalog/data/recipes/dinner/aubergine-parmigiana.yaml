@@ -23,8 +23,8 @@ ingredients:
 steps:
   - id: roast-aubergines
     text:
-      da: Skær auberginerne i 1 cm tykke skiver, pensl med olie, og drys med salt. Bag dem på bagepapir i 25 minutter, til de er bløde.
-      en: Cut the aubergines into 1 cm slices, brush with oil and sprinkle with salt. Roast on baking paper for 25 minutes, until soft.
+      da: Skær auberginerne i 1 cm tykke skiver, pensl med olie, og drys med salt. Bag dem i ét lag på bagepapir i 25 minutter, til de er bløde.
+      en: Cut the aubergines into 1 cm slices, brush with oil and sprinkle with salt. Roast in one layer on baking paper for 25 minutes, until soft.
     activeMin: 8
     passiveMin: 25
     equipment: oven

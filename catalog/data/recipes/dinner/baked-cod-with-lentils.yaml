@@ -52,7 +52,7 @@ steps:
     ingredientShares: { olive-oil: 0.25 }
   - id: dress-lentils
     text:
-      da: Rør olie, balsamico og lidt citronsaft i linserne, og fordel dem med torsken ovenpå.
+      da: Rør olie, balsamico og lidt citronsaft i linserne, og anret dem med torsken ovenpå.
       en: Stir oil, the balsamic vinegar and a little lemon juice into the lentils and portion out with the cod on top.
     activeMin: 3
     dependsOn: [simmer-lentils, bake-cod]

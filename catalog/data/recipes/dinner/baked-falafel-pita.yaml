@@ -25,12 +25,12 @@ ingredients:
   - { ingredientId: cucumber, qty: 1, unit: pcs }
   - { ingredientId: plain-yoghurt, qty: 250, unit: g }
   - { ingredientId: lemon, qty: 1, unit: pcs }
-  - { ingredientId: pita, qty: 5, unit: pcs }
+  - { ingredientId: pita, qty: 6, unit: pcs }
 steps:
   - id: blend-mixture
     text:
-      da: Skyl kikærterne, og dup dem tørre. Kør dem groft i en foodprocessor med løg, hvidløg, persille, mel, spidskommen, bagepulver, salt og peber.
-      en: Rinse and dry the chickpeas. Pulse coarsely in a food processor with the onion, garlic, parsley, flour, cumin, baking powder, salt and pepper.
+      da: Skyl kikærterne, og dup dem tørre. Hak dem groft i en foodprocessor med løg i kvarte, hvidløg, persille, mel, spidskommen, bagepulver, salt og peber.
+      en: Rinse and dry the chickpeas. Pulse coarsely in a food processor with the quartered onion, garlic, parsley, flour, cumin, baking powder, salt and pepper.
     activeMin: 8
     ingredientIds:
       [chickpeas, onion, garlic, parsley, wheat-flour, cumin, baking-powder, salt, black-pepper]

@@ -53,13 +53,21 @@ steps:
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [make-sauce]
+  - id: heat-water
+    text:
+      da: Sæt en gryde letsaltet vand over til bønnerne, og bring det i kog under låg.
+      en: Bring a pan of lightly salted water to the boil for the beans, with the lid on.
+    activeMin: 1
+    passiveMin: 5
+    equipment: pot
   - id: boil-beans
     text:
-      da: Bring en gryde vand i kog, nip bønnerne, og kog dem i 6 minutter.
-      en: Bring a pan of water to the boil, trim the beans and cook them for 6 minutes.
-    activeMin: 5
+      da: Nip bønnerne, hvis de er friske, og kog dem møre i ca. 6 minutter.
+      en: Trim the beans if they are fresh, then boil for about 6 minutes, until tender.
+    activeMin: 3
     passiveMin: 6
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [green-beans]
   - id: drain-beans
     text:
@@ -69,7 +77,7 @@ steps:
     dependsOn: [boil-beans]
   - id: portion-meal
     text:
-      da: Vend bønnerne i den varme sovs i fadet, og fordel dem med koteletterne.
+      da: Vend bønnerne i den varme sovs i fadet, og anret dem med koteletterne.
       en: Turn the beans in the hot sauce and portion them out with the chops.
     activeMin: 2
     dependsOn: [bake-chops, drain-beans]

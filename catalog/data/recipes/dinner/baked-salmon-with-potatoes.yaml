@@ -56,7 +56,7 @@ steps:
     ingredientIds: [creme-fraiche, dill]
   - id: portion-salmon
     text:
-      da: Pres resten af citronen over laksen, og fordel fisk og grøntsager med dildcremen for sig.
+      da: Pres resten af citronen over laksen, og anret fisk og grøntsager med dildcremen for sig.
       en: Squeeze the rest of the lemon over the salmon and portion out the fish and vegetables, with the sauce on the side.
     activeMin: 2
     dependsOn: [bake-salmon, mix-sauce]

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - id: cook-rice
     text:
-      da: Skyl risene, bring dem i kog med halvanden gang så meget vand, og lad dem koge færdige under låg ved svag varme.
+      da: Skyl risene, bring dem i kog med halvanden gang så meget vand, målt i rumfang, og lad dem koge færdige under låg ved svag varme.
       en: Rinse the rice, bring it to the boil in one and a half times its volume of water, then cover and cook on a low heat until tender.
     activeMin: 2
     passiveMin: 18
@@ -54,8 +54,8 @@ steps:
     ingredientIds: [soy-sauce, water]
   - id: add-basil
     text:
-      da: Tag panden af varmen, og vend basilikumbladene i, så de lige falder sammen. Fordel kyllingen over risene.
-      en: Off the heat, fold in the basil leaves until they just wilt. Spoon the chicken over the rice.
+      da: Tag panden af varmen, og vend basilikumbladene i, så de lige falder sammen. Fordel kyllingen over risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Off the heat, fold in the basil leaves until they just wilt. Spoon the chicken over the rice. Cool leftovers quickly.
     activeMin: 2
     dependsOn: [cook-rice, steam-beans]
     ingredientIds: [basil]

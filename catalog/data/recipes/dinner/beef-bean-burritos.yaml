@@ -49,8 +49,8 @@ steps:
     ingredientIds: [black-beans, sweetcorn, canned-tomatoes, salt]
   - id: roll-burritos
     text:
-      da: Fordel fyldet på tortillaerne, fold enderne ind, og rul stramt. Læg dem i et fad med samlingen nedad, og drys osten over.
-      en: Divide the filling between the tortillas, fold in the ends and roll tightly. Lay them seam down in a baking dish and scatter over the cheese.
+      da: Fordel fyldet på tortillaerne, fold enderne ind, og rul stramt. Læg dem i et fad med samlingen nedad, fordel overskydende fyld omkring dem, og drys osten over.
+      en: Divide the filling between the tortillas, fold in the ends and roll tightly. Lay them seam down in a baking dish, spoon any spare filling around them and scatter over the cheese.
     activeMin: 5
     dependsOn: [simmer-filling]
     ingredientIds: [tortilla, grated-cheese]

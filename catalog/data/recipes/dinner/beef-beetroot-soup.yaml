@@ -37,7 +37,7 @@ steps:
     text:
       da: Tilsæt vand, bouillonterninger, laurbær og tomatpuré. Bring det i kog, og lad det simre under låg i 45 minutter.
       en: Add the water, stock cubes, bay and tomato purée. Bring to the boil, cover and simmer for 45 minutes.
-    activeMin: 4
+    activeMin: 8
     passiveMin: 45
     equipment: pot
     dependsOn: [brown-beef]
@@ -59,11 +59,11 @@ steps:
     ingredientIds: [vinegar]
   - id: finish-soup
     text:
-      da: Fjern laurbærbladene, og smag til med salt og peber. Server med creme fraiche og rugbrød ved siden af.
+      da: Fjern laurbærbladene, og smag til med salt og peber. Server med cremefraiche og rugbrød ved siden af.
       en: Remove the bay and season with the salt and pepper. Serve with the crème fraîche and rye bread on the side.
     activeMin: 2
     dependsOn: [simmer-vegetables]
     ingredientIds: [salt, black-pepper, creme-fraiche, rye-bread]
 reheating:
-  da: Varm suppen, til den koger og er rygende varm. Frys den uden creme fraiche, og gem rugbrødet for sig.
+  da: Varm suppen, til den koger og er rygende varm. Frys den uden cremefraiche, og gem rugbrødet for sig.
   en: Bring the soup to the boil and heat until piping hot. Freeze it without the crème fraîche and store the bread separately.

@@ -36,9 +36,9 @@ steps:
     ingredientShares: { salt: 0.5 }
   - id: cut-vegetables
     text:
-      da: Skær løgene i både og gulerødderne i tykke skiver.
-      en: Cut the onions into wedges and the carrots into thick slices.
-    activeMin: 5
+      da: Skær løgene i både. Skræl gulerødderne, og skær dem i tykke skiver.
+      en: Cut the onions into wedges. Peel and thickly slice the carrots.
+    activeMin: 6
     ingredientIds: [onion, carrot]
   - id: simmer-goulash
     text:

@@ -57,7 +57,7 @@ steps:
     ingredientIds: [tahini, lemon, water]
   - id: portion-meal
     text:
-      da: Tjek, at kødet er 75 °C i midten, og fordel det med grøntsagerne. Server tahinsovsen ved siden af.
+      da: Tjek, at kødet er 75 °C i midten, og anret det med grøntsagerne. Server tahinsovsen ved siden af.
       en: Check that the kofta are 75 °C in the centre and portion them out with the vegetables and the sauce on the side.
     activeMin: 2
     dependsOn: [bake-kofta, stir-sauce]

@@ -28,9 +28,9 @@ ingredients:
 steps:
   - id: grate-vegetables
     text:
-      da: Hak løgene fint, og riv gulerødder og squash groft.
-      en: Finely chop the onions and coarsely grate the carrots and courgette.
-    activeMin: 7
+      da: Hak løgene fint. Skræl gulerødderne, og riv dem groft sammen med squashen.
+      en: Finely chop the onions. Peel the carrots and grate them coarsely with the courgette.
+    activeMin: 9
     ingredientIds: [onion, carrot, courgette]
   - id: brown-beef
     text:

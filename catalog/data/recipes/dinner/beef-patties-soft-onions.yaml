@@ -24,16 +24,16 @@ ingredients:
 steps:
   - id: boil-potatoes
     text:
-      da: Skræl kartoflerne, halvér de store, dæk dem med vand, og sæt dem over. Lad dem koge næsten møre, ca. 20 minutter i alt.
-      en: Peel the potatoes, halve any large ones, cover with water and boil until almost tender, about 20 minutes in all.
-    activeMin: 5
+      da: Skræl kartoflerne, halvér de store, dæk dem med letsaltet vand, og sæt dem over. Lad dem koge næsten møre, ca. 20 minutter i alt.
+      en: Peel the potatoes, halve any large ones, cover with lightly salted water and boil until almost tender, about 20 minutes in all.
+    activeMin: 8
     passiveMin: 20
     equipment: pot
     ingredientIds: [potato]
   - id: boil-beans
     text:
-      da: Nip bønnerne, og kog dem med kartoflerne i 6 minutter.
-      en: Trim the beans and boil them with the potatoes for 6 minutes.
+      da: Nip bønnerne, hvis de er friske, og kog dem med kartoflerne i 6 minutter.
+      en: Trim the beans if they are fresh and boil them with the potatoes for 6 minutes.
     activeMin: 2
     passiveMin: 6
     equipment: pot
@@ -47,9 +47,9 @@ steps:
     dependsOn: [boil-beans]
   - id: soften-onions
     text:
-      da: Skær løgene i tynde skiver, og steg dem bløde og gyldne i halvdelen af olien med et nip af saltet. Tag dem af panden.
-      en: Thinly slice the onions and fry in half of the oil with a pinch of the salt until soft and golden. Lift them out.
-    activeMin: 12
+      da: Skær løgene i tynde skiver, og steg dem langsomt bløde og gyldne i halvdelen af olien med en fjerdedel af saltet. Tag dem af panden.
+      en: Thinly slice the onions and fry slowly in half of the oil with a quarter of the salt until soft and golden. Lift them out.
+    activeMin: 20
     equipment: pan
     ingredientIds: [onion, rapeseed-oil, salt]
     ingredientShares: { rapeseed-oil: 0.5, salt: 0.25 }
@@ -64,7 +64,7 @@ steps:
     ingredientShares: { rapeseed-oil: 0.5, salt: 0.75 }
   - id: make-gravy
     text:
-      da: Tag bøfferne op. Rør majsstivelsen ud i det kolde vand, og kog det op på panden med bouillonterningen. Fordel bøffer, løg og sovs med kartofler og bønner.
+      da: Tag bøfferne op. Rør majsstivelsen ud i det kolde vand, og kog det op på panden med bouillonterningen. Anret bøffer, løg og sovs med kartofler og bønner.
       en: Lift out the patties. Stir the cornflour into the cold water and boil it in the pan with the stock cube. Portion out patties, onions and gravy with the vegetables.
     activeMin: 4
     equipment: pan

@@ -34,8 +34,8 @@ steps:
     ingredientIds: [beetroot, onion, kidney-beans]
   - id: mix-patties
     text:
-      da: Ælt grøntsager og bønner med havregryn, æg, røget paprika, timian, salt og peber. Lad farsen hvile på køl.
-      en: Knead the vegetables and beans with the oats, eggs, smoked paprika, thyme, salt and pepper. Rest the mixture in the fridge.
+      da: Ælt grøntsager og bønner med havregryn, æg, røget paprika, timian, salt og peber. Lad farsen hvile på køl i 15 minutter.
+      en: Knead the vegetables and beans with the oats, eggs, smoked paprika, thyme, salt and pepper. Rest the mixture in the fridge for 15 minutes.
     activeMin: 3
     passiveMin: 15
     dependsOn: [prepare-vegetables]

@@ -2,7 +2,7 @@ name:
   da: Andegryde med linser
   en: Braised duck with lentils
 description:
-  da: Fransk simremad, hvor andelårene giver smag til en hel gryde linser og rødder.
+  da: Fransk simremad, hvor lidt and giver smag til en hel gryde linser og rodfrugter.
   en: French country cooking, where a little duck flavours a whole pot of lentils and roots.
 servingsBase: 4
 preparation: batch
@@ -33,7 +33,7 @@ steps:
     text:
       da: Hak løgene, og svits dem i andefedtet. Tilsæt vand, laurbær og timian, og lad lårene simre under låg i 40 minutter.
       en: Chop the onions and soften them in the duck fat. Add the water, bay and thyme, cover and simmer the duck for 40 minutes.
-    activeMin: 4
+    activeMin: 8
     passiveMin: 40
     equipment: pot
     dependsOn: [brown-duck]
@@ -55,8 +55,8 @@ steps:
     ingredientIds: [lentils]
   - id: shred-duck
     text:
-      da: Tjek, at anden er mindst 75 °C. Pluk kødet fra benene, og vend det i linserne. Fjern laurbærbladene, og smag til med balsamico og peber.
-      en: Check that the duck is at least 75 °C. Pull the meat from the bones and stir it back in. Remove the bay and season with the balsamic and pepper.
+      da: Tjek, at anden er mindst 75 °C. Pluk kødet fra skind og ben, og vend det i linserne. Fjern laurbærbladene, og smag til med balsamico og peber.
+      en: Check that the duck is at least 75 °C. Pull the meat from the skin and bones and stir it back in. Remove the bay and season with the balsamic and pepper.
     activeMin: 5
     dependsOn: [simmer-lentils]
     ingredientIds: [balsamic-vinegar, black-pepper]

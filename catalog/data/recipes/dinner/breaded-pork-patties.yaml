@@ -26,17 +26,17 @@ ingredients:
 steps:
   - id: boil-potatoes
     text:
-      da: Skrub kartoflerne, dæk dem med vand, bring dem i kog, og kog dem møre. Det tager ca. 25 minutter i alt.
-      en: Scrub the potatoes, cover with water, bring to the boil and cook until tender, about 25 minutes in all.
+      da: Skrub kartoflerne, dæk dem med letsaltet vand, bring dem i kog, og kog dem møre. Det tager ca. 25 minutter i alt.
+      en: Scrub the potatoes, cover with lightly salted water, bring to the boil and cook until tender, about 25 minutes in all.
     activeMin: 4
     passiveMin: 25
     equipment: pot
     ingredientIds: [potato]
   - id: simmer-carrots
     text:
-      da: Skær gulerødderne i små tern, og kog dem under låg i vandet med en tredjedel af saltet i 8 minutter.
-      en: Finely dice the carrots and simmer them, covered, in the water with a third of the salt for 8 minutes.
-    activeMin: 5
+      da: Skræl gulerødderne, skær dem i små tern, og kog dem under låg i vandet med en tredjedel af saltet i 8 minutter.
+      en: Peel and finely dice the carrots and simmer them, covered, in the water with a third of the salt for 8 minutes.
+    activeMin: 7
     passiveMin: 8
     equipment: pot
     ingredientIds: [carrot, water, salt]
@@ -72,7 +72,7 @@ steps:
     dependsOn: [boil-potatoes]
   - id: portion-meal
     text:
-      da: Fordel kartoflerne med karbonader og grønærter.
+      da: Anret kartoflerne med karbonader og grønærter.
       en: Portion out the potatoes with the patties and creamed peas.
     activeMin: 2
     dependsOn: [cream-peas, fry-patties, drain-potatoes]

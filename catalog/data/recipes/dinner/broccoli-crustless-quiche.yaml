@@ -63,7 +63,7 @@ steps:
     ingredientShares: { rapeseed-oil: 0.67 }
   - id: slice-quiche
     text:
-      da: Lad tærten sætte sig et øjeblik, skær den ud, og fordel den med råkosten ved siden af.
+      da: Lad tærten sætte sig et øjeblik, skær den ud, og anret den med råkosten ved siden af.
       en: Let the quiche settle for a moment, then slice it and portion it out with the salad on the side.
     activeMin: 2
     dependsOn: [bake-quiche, make-salad]

@@ -21,27 +21,35 @@ ingredients:
   - { ingredientId: salt, qty: 0.5, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
 steps:
-  - id: start-pasta
-    text:
-      da: Bring en stor gryde saltet vand i kog, og kog pastaen i 4 minutter.
-      en: Bring a large pan of salted water to the boil and cook the pasta for 4 minutes.
-    activeMin: 2
-    passiveMin: 12
-    equipment: pot
-    ingredientIds: [pasta]
   - id: cut-broccoli
     text:
       da: Del broccolien i små buketter, og skær den skrællede stok i tern.
       en: Cut the broccoli into small florets and dice the peeled stalk.
     activeMin: 4
     ingredientIds: [broccoli]
+  - id: heat-water
+    text:
+      da: Sæt en stor gryde letsaltet vand over til pastaen, og bring det i kog under låg.
+      en: Bring a large pan of lightly salted water to the boil for the pasta, with the lid on.
+    activeMin: 1
+    passiveMin: 8
+    equipment: pot
+  - id: start-pasta
+    text:
+      da: Kom pastaen i det kogende vand, rør rundt, og kog den i 4 minutter.
+      en: Add the pasta to the boiling water, stir and cook for 4 minutes.
+    activeMin: 1
+    passiveMin: 4
+    equipment: pot
+    dependsOn: [heat-water, cut-broccoli]
+    ingredientIds: [pasta]
   - id: add-broccoli
     text:
       da: Kog broccolien med pastaen i 2 minutter, og hæld så vandet fra.
       en: Boil the broccoli with the pasta for 2 minutes, then drain.
     activeMin: 4
     equipment: pot
-    dependsOn: [start-pasta, cut-broccoli]
+    dependsOn: [start-pasta]
   - id: make-sauce
     text:
       da: Smelt smørret, rør melet i, og pisk mælken i lidt ad gangen. Kog i 4 minutter, og rør det meste af osten i sammen med muskat, salt og peber.

@@ -30,16 +30,16 @@ steps:
     ingredientIds: [white-cabbage, carrot]
   - id: mix-batter
     text:
-      da: Pisk først nogle af æggene glat med melet og derefter resten i. Krydr med salt og peber, og vend kål og gulerod i.
+      da: Pisk melet klumpfrit med nogle af æggene, og pisk så resten i. Krydr med salt og peber, og vend kål og gulerod i.
       en: Whisk some of the eggs with the flour until smooth, then whisk in the rest. Season with salt and pepper and fold in the cabbage and carrot.
     activeMin: 4
     dependsOn: [shred-vegetables]
     ingredientIds: [egg, wheat-flour, salt, black-pepper]
   - id: fry-pancakes
     text:
-      da: Steg 2 cm tykke pandekager i olien under låg ved middel varme, ca. 4 minutter på hver side, til de er faste i midten.
-      en: Fry pancakes 2 cm thick in the oil, covered, over a medium heat for about 4 minutes a side, until firm in the centre.
-    activeMin: 18
+      da: Steg 2 cm tykke pandekager i olien under låg ved middel varme, ca. 5 minutter på hver side, til de er faste i midten, og kålen er mør.
+      en: Fry pancakes 2 cm thick in the oil, covered, over a medium heat for about 5 minutes a side, until firm in the centre and the cabbage is tender.
+    activeMin: 25
     equipment: pan
     dependsOn: [mix-batter]
     ingredientIds: [rapeseed-oil]
@@ -51,7 +51,7 @@ steps:
     ingredientIds: [mayonnaise, soy-sauce, vinegar]
   - id: portion-pancakes
     text:
-      da: Fordel pandekagerne, og dryp først sovsen over ved servering.
+      da: Anret pandekagerne, og dryp først sovsen over ved servering.
       en: Portion out the pancakes and drizzle over the sauce only when serving.
     activeMin: 1
     dependsOn: [fry-pancakes, mix-sauce]

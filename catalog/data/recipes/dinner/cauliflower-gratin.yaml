@@ -24,14 +24,28 @@ ingredients:
   - { ingredientId: carrot, qty: 300, unit: g }
   - { ingredientId: vinegar, qty: 1, unit: tbsp }
 steps:
+  - id: heat-water
+    text:
+      da: Sæt en gryde letsaltet vand over til blomkålen, og bring det i kog under låg.
+      en: Bring a pan of lightly salted water to the boil for the cauliflower, with the lid on.
+    activeMin: 1
+    passiveMin: 7
+    equipment: pot
   - id: boil-cauliflower
     text:
-      da: Del blomkålen i små buketter. Bring saltet vand i kog, og kog buketterne i 3 minutter.
-      en: Cut the cauliflower into small florets. Bring salted water to the boil and cook the florets for 3 minutes.
+      da: Del blomkålen i små buketter, og kog dem i 3 minutter.
+      en: Cut the cauliflower into small florets and boil them for 3 minutes.
     activeMin: 5
-    passiveMin: 10
+    passiveMin: 3
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [cauliflower]
+  - id: drain-cauliflower
+    text:
+      da: Hæld blomkålen i et dørslag, og lad den dampe helt tør.
+      en: Drain the cauliflower in a colander and let it steam completely dry.
+    activeMin: 1
+    dependsOn: [boil-cauliflower]
   - id: make-sauce
     text:
       da: Smelt smørret, rør melet i, og pisk mælken i lidt ad gangen. Kog sovsen tyk, tag den af varmen, og rør ost, muskat, salt og peber i. Lad den køle lidt af.
@@ -49,13 +63,13 @@ steps:
     ingredientIds: [egg]
   - id: bake-gratin
     text:
-      da: Dræn blomkålen godt, og læg den i et højt fad med bagepapir. Hæld dejen over, drys med rasp, og bag i 45 minutter uden at åbne ovnen.
-      en: Drain the cauliflower well and put it in a deep, lined dish. Pour over the mixture, scatter with breadcrumbs and bake for 45 minutes without opening the oven.
+      da: Læg blomkålen i et højt fad med bagepapir. Hæld dejen over, drys med rasp, og bag i 45 minutter uden at åbne ovnen.
+      en: Put the cauliflower in a deep, lined dish. Pour over the mixture, scatter with breadcrumbs and bake for 45 minutes without opening the oven.
     activeMin: 3
     passiveMin: 45
     equipment: oven
     ovenTemperatureC: 180
-    dependsOn: [boil-cauliflower, fold-eggs]
+    dependsOn: [drain-cauliflower, fold-eggs]
     ingredientIds: [breadcrumbs]
   - id: make-salad
     text:
@@ -65,7 +79,7 @@ steps:
     ingredientIds: [carrot, vinegar]
   - id: portion-gratin
     text:
-      da: Tjek, at gratinen er fast i midten, og fordel den med råkosten ved siden af.
+      da: Tjek, at gratinen er fast i midten, og anret den med råkosten ved siden af.
       en: Check that the gratin is set in the centre and portion it out with the carrots on the side.
     activeMin: 2
     dependsOn: [bake-gratin, make-salad]

@@ -37,7 +37,7 @@ steps:
     text:
       da: Tilsæt tomater, vand og bouillonterninger, og bring det i kog. Læg de hele fileter i, og lad dem simre under låg i 20 minutter.
       en: Add the tomatoes, water and stock cubes and bring to the boil. Add the whole chicken breasts, cover and simmer for 20 minutes.
-    activeMin: 4
+    activeMin: 8
     passiveMin: 20
     equipment: pot
     dependsOn: [soften-vegetables]

@@ -30,20 +30,19 @@ ingredients:
 steps:
   - id: boil-pasta
     text:
-      da: Bring en stor gryde vand i kog, og kog pastaen i 5 minutter. Den bliver færdig i ovnen.
-      en: Bring a large pan of water to the boil and cook the pasta for 5 minutes. It will finish in the oven.
-    activeMin: 6
+      da: Bring en stor gryde letsaltet vand i kog. Del imens broccolien i små buketter, og skær stokken i tern. Kog så pastaen alene i 5 minutter.
+      en: Bring a large pan of lightly salted water to the boil. Meanwhile cut the broccoli into small florets and dice the stalk. Then boil the pasta on its own for 5 minutes.
+    activeMin: 9
     passiveMin: 5
     equipment: pot
-    ingredientIds: [pasta]
+    ingredientIds: [pasta, broccoli]
   - id: blanch-broccoli
     text:
-      da: Skær broccolien i små buketter og stokken i tern. Kog den med pastaen i 2 minutter, og hæld vandet fra.
-      en: Cut the broccoli into small florets and dice the stalk. Boil it with the pasta for 2 minutes, then drain.
-    activeMin: 5
+      da: Kog broccolien med pastaen i 2 minutter, og hæld vandet fra. Begge dele bliver færdige i ovnen.
+      en: Boil the broccoli with the pasta for 2 minutes, then drain. Both will finish cooking in the oven.
+    activeMin: 3
     equipment: pot
     dependsOn: [boil-pasta]
-    ingredientIds: [broccoli]
   - id: brown-chicken
     text:
       da: Hak hvidløget, og skær kyllingen i tern. Brun kyllingen i olien, og steg hvidløget med det sidste minut.

@@ -12,7 +12,7 @@ fish: false
 ingredients:
   - { ingredientId: chicken-thigh, qty: 750, unit: g }
   - { ingredientId: onion, qty: 2, unit: pcs }
-  - { ingredientId: pumpkin, qty: 800, unit: g, note: { da: hokkaido, en: Hokkaido } }
+  - { ingredientId: pumpkin, qty: 800, unit: g, note: { da: hokkaido, en: red kuri } }
   - { ingredientId: dried-apricots, qty: 60, unit: g }
   - { ingredientId: canned-tomatoes, qty: 400, unit: g }
   - { ingredientId: chickpeas, qty: 800, unit: g }
@@ -27,8 +27,8 @@ ingredients:
 steps:
   - id: cut-vegetables
     text:
-      da: Skær løgene i både, og halvér abrikoserne. Fjern græskarkernerne, og skær græskarret i tern på 3 cm med skræl.
-      en: Cut the onions into wedges and halve the apricots. Deseed the squash and cut it into 3 cm chunks, skin on.
+      da: Skær løgene i både, og halvér abrikoserne. Skrub græskarret, fjern kernerne, og skær det i tern på 3 cm med skræl.
+      en: Cut the onions into wedges and halve the apricots. Scrub and deseed the squash and cut it into 3 cm chunks, skin on.
     activeMin: 8
     ingredientIds: [onion, pumpkin, dried-apricots]
   - id: brown-chicken

@@ -43,12 +43,12 @@ steps:
     ingredientShares: { salt: 0.33 }
   - id: shape-meatballs
     text:
-      da: Rør kyllingen med revet squash, æg, mel, spidskommen og resten af saltet. Form boller på størrelse med valnødder med våde hænder.
-      en: Mix the chicken with the grated courgette, egg, flour, cumin and remaining salt. With wet hands, shape into walnut-sized balls.
+      da: Rør kyllingen med revet squash, æg, mel, spidskommen og halvdelen af saltet. Form boller på størrelse med valnødder med våde hænder.
+      en: Mix the chicken with the grated courgette, egg, flour, cumin and half of the salt. With wet hands, shape into walnut-sized balls.
     activeMin: 7
     dependsOn: [grate-vegetables]
     ingredientIds: [minced-chicken, egg, wheat-flour, cumin, salt]
-    ingredientShares: { salt: 0.67 }
+    ingredientShares: { salt: 0.5 }
   - id: poach-meatballs
     text:
       da: Læg bollerne i sovsen, og lad dem simre under låg i 15 minutter uden at røre, til de er 75 °C i midten.
@@ -59,14 +59,15 @@ steps:
     dependsOn: [simmer-sauce, shape-meatballs]
   - id: soak-couscous
     text:
-      da: Kog vandet, hæld det over couscousen, og lad den trække tildækket i 5 minutter.
-      en: Boil the water, pour it over the couscous, cover and leave for 5 minutes.
+      da: Kog vandet op med resten af saltet, hæld det over couscousen, og lad den trække tildækket i 5 minutter.
+      en: Boil the water with the remaining salt, pour it over the couscous, cover and leave for 5 minutes.
     activeMin: 3
     passiveMin: 5
-    ingredientIds: [couscous, water]
+    ingredientIds: [couscous, water, salt]
+    ingredientShares: { salt: 0.17 }
   - id: portion-meal
     text:
-      da: Løsn couscousen med en gaffel, og fordel den med kødboller og sovs.
+      da: Løsn couscousen med en gaffel, og anret den med kødboller og sovs.
       en: Fluff the couscous with a fork and portion it out with the meatballs and sauce.
     activeMin: 2
     dependsOn: [poach-meatballs, soak-couscous]

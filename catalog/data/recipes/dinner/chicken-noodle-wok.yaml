@@ -23,15 +23,15 @@ ingredients:
 steps:
   - id: slice-ingredients
     text:
-      da: Snit kålen, skær gulerødderne i tynde stave, og riv ingefæren. Skær til sidst kyllingen i strimler.
-      en: Shred the cabbage, cut the carrots into matchsticks and grate the ginger. Last, slice the chicken into strips.
+      da: Snit kålen, skær de skrællede gulerødder i tynde stave, og riv ingefæren. Skær til sidst kyllingen i strimler.
+      en: Shred the cabbage, cut the peeled carrots into matchsticks and grate the ginger. Last, slice the chicken into strips.
     activeMin: 10
     ingredientIds: [pointed-cabbage, carrot, ginger, chicken-breast]
   - id: boil-noodles
     text:
       da: Bring vand i kog, og kog nudlerne i ca. 4 minutter. Skyl dem i koldt vand, og vend dem med sesamolien.
       en: Bring a pan of water to the boil and cook the noodles for about 4 minutes. Rinse in cold water and toss with the sesame oil.
-    activeMin: 9
+    activeMin: 12
     equipment: pot
     ingredientIds: [noodles, sesame-oil]
   - id: fry-chicken

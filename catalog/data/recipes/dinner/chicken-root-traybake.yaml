@@ -56,7 +56,7 @@ steps:
     dependsOn: [season-chicken]
   - id: dress-roots
     text:
-      da: Tjek, at lårene er mindst 75 °C ved benet. Vend rodfrugterne i stegeskyen med eddiken, og fordel det hele.
+      da: Tjek, at lårene er mindst 75 °C ved benet. Vend rodfrugterne i stegeskyen med eddiken, og anret det hele.
       en: Check that the chicken is at least 75 °C at the bone. Toss the roots in the pan juices with the vinegar and portion out.
     activeMin: 2
     dependsOn: [roast-chicken]

@@ -27,9 +27,9 @@ ingredients:
 steps:
   - id: chop-vegetables
     text:
-      da: Hak løg og hvidløg, og skær peberfrugter og gulerødder i små tern.
-      en: Chop the onions and garlic and finely dice the peppers and carrots.
-    activeMin: 7
+      da: Hak løg og hvidløg. Skræl gulerødderne, og skær dem og peberfrugterne i små tern.
+      en: Chop the onions and garlic. Peel the carrots and finely dice them and the peppers.
+    activeMin: 9
     ingredientIds: [onion, garlic, bell-pepper, carrot]
   - id: brown-beef
     text:
@@ -48,8 +48,8 @@ steps:
     ingredientIds: [cumin, smoked-paprika, chili-flakes, cinnamon]
   - id: simmer-chili
     text:
-      da: Skyl bønnerne, og rør dem i med tomater og salt. Lad chilien simre under låg i 30 minutter.
-      en: Rinse the beans and stir them in with the tomatoes and salt. Cover and simmer for 30 minutes.
+      da: Skyl bønnerne, og rør dem i med tomater og salt. Lad chilien simre under låg ved svag varme i 30 minutter.
+      en: Rinse the beans and stir them in with the tomatoes and salt. Cover and simmer gently for 30 minutes.
     activeMin: 3
     passiveMin: 30
     equipment: pot

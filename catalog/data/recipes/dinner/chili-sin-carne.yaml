@@ -52,16 +52,16 @@ steps:
     ingredientIds: [kidney-beans, canned-tomatoes, water, vegetable-stock-cube]
   - id: cook-rice
     text:
-      da: Skyl risene, og kog dem møre i letsaltet vand efter tiden på pakken.
-      en: Rinse the rice and cook it in lightly salted water for the time on the packet.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
     ingredientIds: [rice]
   - id: finish-chili
     text:
-      da: Mos nogle af bønnerne mod grydens side, så sovsen tykner. Smag til med eddike, salt og peber, og fordel chilien med risene.
-      en: Crush some of the beans against the pan to thicken the sauce. Season with the vinegar, salt and pepper and portion out with the rice.
+      da: Mos nogle af bønnerne mod grydens side, så sovsen tykner. Smag til med eddike, salt og peber, og anret chilien med risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Crush some of the beans against the pan to thicken the sauce. Season with the vinegar, salt and pepper and portion out with the rice. Cool leftovers quickly.
     activeMin: 3
     dependsOn: [simmer-chili, cook-rice]
     ingredientIds: [vinegar, salt, black-pepper]

@@ -27,8 +27,8 @@ ingredients:
 steps:
   - id: cook-rice
     text:
-      da: Skyl risene, og kog dem møre i letsaltet vand efter tiden på pakken.
-      en: Rinse the rice and cook it in lightly salted water for the time on the packet.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
@@ -42,8 +42,8 @@ steps:
     ingredientIds: [onion, ginger, rapeseed-oil, curry-powder, turmeric]
   - id: simmer-sauce
     text:
-      da: Tilsæt kokosmælk, tomater og nippede, halverede bønner. Lad det simre, til bønnerne er møre.
-      en: Add the coconut milk, tomatoes and trimmed, halved beans. Simmer until the beans are tender.
+      da: Nip bønnerne, hvis de er friske, og halvér dem. Tilsæt dem med kokosmælk og tomater, og lad det simre under låg i ca. 12 minutter, til de er møre.
+      en: Trim the beans if they are fresh and halve them. Add with the coconut milk and tomatoes, cover and simmer for about 12 minutes, until tender.
     activeMin: 3
     passiveMin: 12
     equipment: pan
@@ -60,8 +60,8 @@ steps:
     ingredientIds: [white-fish, salt, black-pepper]
   - id: finish-curry
     text:
-      da: Smag karryen til med limesaft, og fordel den med risene.
-      en: Sharpen the curry with lime juice and portion it out with the rice.
+      da: Smag karryen til med limesaft, og anret den med risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Sharpen the curry with lime juice and portion it out with the rice. Cool leftovers quickly.
     activeMin: 2
     dependsOn: [cook-rice, poach-fish]
     ingredientIds: [lime]

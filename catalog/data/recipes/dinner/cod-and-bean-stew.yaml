@@ -47,25 +47,27 @@ steps:
     ingredientShares: { olive-oil: 0.67 }
   - id: simmer-beans
     text:
-      da: Tilsæt skyllede bønner, tomater, vand og laurbær, og lad det simre under låg, til kartoflerne er møre.
-      en: Add the rinsed beans, tomatoes, water and bay, cover and simmer until the potatoes are tender.
+      da: Tilsæt skyllede bønner, tomater, vand, laurbær og halvdelen af saltet, og lad det simre under låg, til kartoflerne er møre.
+      en: Add the rinsed beans, tomatoes, water, bay and half of the salt, cover and simmer until the potatoes are tender.
     activeMin: 2
-    passiveMin: 20
+    passiveMin: 25
     equipment: pot
     dependsOn: [soften-vegetables]
-    ingredientIds: [white-beans, canned-tomatoes, water, bay-leaf]
+    ingredientIds: [white-beans, canned-tomatoes, water, bay-leaf, salt]
+    ingredientShares: { salt: 0.5 }
   - id: steam-cod
     text:
-      da: Del fisken i store stykker, krydr med salt og peber, og læg den ovenpå. Damp under låg i ca. 8 minutter, til den er hvid og deler sig i flager.
-      en: Cut the fish into large pieces, season with salt and pepper and lay on top. Cover and steam for about 8 minutes, until opaque and flaking.
+      da: Del fisken i store stykker, krydr med peber og resten af saltet, og læg den ovenpå. Damp under låg i ca. 8 minutter, til den er hvid og deler sig i flager.
+      en: Cut the fish into large pieces, season with the pepper and remaining salt and lay on top. Cover and steam for about 8 minutes, until opaque and flaking.
     activeMin: 3
     passiveMin: 8
     equipment: pot
     dependsOn: [simmer-beans]
     ingredientIds: [white-fish, salt, black-pepper]
+    ingredientShares: { salt: 0.5 }
   - id: finish-stew
     text:
-      da: Fjern laurbærret, dryp med eddike og resten af olien, og øs forsigtigt retten op.
+      da: Fjern laurbærbladene, dryp med eddike og resten af olien, og øs forsigtigt retten op.
       en: Remove the bay, sprinkle with the vinegar and remaining oil and ladle out carefully.
     activeMin: 2
     dependsOn: [steam-cod]

@@ -40,18 +40,38 @@ steps:
     passiveMin: 24
     equipment: pot
     ingredientIds: [potato]
+  - id: drain-potatoes
+    text:
+      da: Hæld vandet fra kartoflerne, og lad dem dampe af.
+      en: Drain the potatoes and let them steam dry.
+    activeMin: 1
+    dependsOn: [boil-potatoes]
+  - id: heat-water
+    text:
+      da: Sæt en gryde vand over til æggene, og bring det i kog under låg.
+      en: Bring a pan of water to the boil for the eggs, with the lid on.
+    activeMin: 1
+    passiveMin: 5
+    equipment: pot
   - id: boil-eggs
     text:
-      da: Bring vand i kog, og kog æggene i 9 minutter.
-      en: Bring water to the boil and cook the eggs for 9 minutes.
+      da: Sænk æggene ned i det kogende vand, og kog dem i 9 minutter.
+      en: Lower the eggs into the boiling water and cook for 9 minutes.
     activeMin: 1
-    passiveMin: 14
+    passiveMin: 9
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [egg]
+  - id: peel-eggs
+    text:
+      da: Køl æggene i koldt vand, pil dem, og hak dem groft.
+      en: Cool the eggs in cold water, then peel and roughly chop them.
+    activeMin: 4
+    dependsOn: [boil-eggs]
   - id: bake-cod
     text:
-      da: Læg torsken i et lille fad, og krydr med salt og peber. Bag den ved siden af rødbederne i ca. 13 minutter, til den er hvid og deler sig i flager.
-      en: Put the cod in a small dish and season with salt and pepper. Bake beside the beetroot for about 13 minutes, until opaque and flaking.
+      da: Læg torsken i et lille fad, og krydr med salt og peber. Lad rødbederne blive i ovnen, og bag torsken ved siden af i ca. 13 minutter, til den er hvid og deler sig i flager.
+      en: Put the cod in a small dish and season with salt and pepper. Leave the beetroot in the oven and bake the cod beside it for about 13 minutes, until opaque and flaking.
     activeMin: 2
     passiveMin: 13
     equipment: oven
@@ -60,17 +80,17 @@ steps:
     ingredientIds: [white-fish, salt, black-pepper]
   - id: make-sauce
     text:
-      da: Smelt smørret, rør melet i, og pisk mælken i lidt ad gangen. Kog i 4 minutter, og rør sennep i uden for varmen.
+      da: Smelt smørret, rør melet i, og pisk mælken i lidt ad gangen. Kog i 4 minutter, tag gryden af varmen, og rør sennep i.
       en: Melt the butter, stir in the flour and gradually whisk in the milk. Simmer for 4 minutes, then stir in the mustard off the heat.
     activeMin: 7
     equipment: pot
     ingredientIds: [butter, wheat-flour, milk, mustard]
   - id: portion-meal
     text:
-      da: Køl, pil og hak æggene. Hæld vandet fra kartoflerne, og fordel dem med torsk, sovs, æg og rødbeder.
-      en: Cool, peel and chop the eggs. Drain the potatoes and portion them out with the cod, sauce, egg and beetroot.
-    activeMin: 5
-    dependsOn: [boil-potatoes, boil-eggs, bake-cod, make-sauce]
+      da: Anret torsken med kartofler, sennepssovs, hakket æg og rødbeder.
+      en: Portion out the cod with the potatoes, mustard sauce, chopped egg and beetroot.
+    activeMin: 2
+    dependsOn: [drain-potatoes, peel-eggs, bake-cod, make-sauce]
 reheating:
   da: Varm fisk og kartofler nænsomt i sovsen under låg, til alt er rygende varmt. Rødbeder og æg kan spises kolde.
   en: Reheat the fish and potatoes gently in the sauce, covered, until piping hot. The beetroot and egg can be eaten cold.

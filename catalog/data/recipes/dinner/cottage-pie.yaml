@@ -35,8 +35,8 @@ steps:
     ingredientIds: [potato]
   - id: brown-beef
     text:
-      da: Skær løg og gulerødder i små tern. Brun kødet i en tredjedel af olien, til intet er rødt, og steg grøntsagerne med i 3 minutter.
-      en: Finely dice the onions and carrots. Brown the beef in a third of the oil until no pink is left, then fry the vegetables with it for 3 minutes.
+      da: Skær løg og skrællede gulerødder i små tern. Brun kødet i en tredjedel af olien, til intet er rødt, og steg grøntsagerne med i 3 minutter.
+      en: Finely dice the onions and peeled carrots. Brown the beef in a third of the oil until no pink is left, then fry the vegetables with it for 3 minutes.
     activeMin: 11
     equipment: pot
     ingredientIds: [minced-beef, onion, carrot, olive-oil]

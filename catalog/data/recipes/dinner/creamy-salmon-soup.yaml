@@ -57,7 +57,7 @@ steps:
     ingredientIds: [cream]
   - id: season-soup
     text:
-      da: Fjern laurbærret, rør hakket dild i, og smag til med citronsaft, salt og peber.
+      da: Fjern laurbærbladene, rør hakket dild i, og smag til med citronsaft, salt og peber.
       en: Remove the bay, stir in the chopped dill and season with lemon juice, salt and pepper.
     activeMin: 3
     dependsOn: [poach-salmon]

@@ -41,8 +41,8 @@ steps:
     dependsOn: [roast-pork]
   - id: boil-vegetables
     text:
-      da: Skrub kartoflerne, og skær gulerødderne i store stykker. Dæk dem med vand, bring i kog, og kog dem møre, ca. 25 minutter i alt.
-      en: Scrub the potatoes and cut the carrots into large pieces. Cover with water, bring to the boil and cook until tender, about 25 minutes in all.
+      da: Skrub kartoflerne, og skær de skrællede gulerødder i store stykker. Dæk dem med letsaltet vand, bring i kog, og kog dem møre, ca. 25 minutter i alt.
+      en: Scrub the potatoes and cut the peeled carrots into large pieces. Cover with lightly salted water, bring to the boil and cook until tender, about 25 minutes in all.
     activeMin: 7
     passiveMin: 25
     equipment: pot
@@ -63,7 +63,7 @@ steps:
     dependsOn: [boil-vegetables]
   - id: portion-meal
     text:
-      da: Lad flæsket dryppe af på køkkenrulle. Fordel det med grøntsagerne, og server sovsen ved siden af.
+      da: Lad flæsket dryppe af på køkkenrulle. Anret det med grøntsagerne, og server sovsen ved siden af.
       en: Drain the pork on kitchen paper. Portion it out with the vegetables, with the sauce on the side.
     activeMin: 2
     dependsOn: [turn-pork, make-sauce, drain-potatoes]

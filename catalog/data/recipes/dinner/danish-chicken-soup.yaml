@@ -26,18 +26,18 @@ ingredients:
 steps:
   - id: simmer-chicken
     text:
-      da: Bring kyllingen i kog i ni tiendedele af vandet, og skum af. Tilsæt laurbær, timian og salt, og lad den simre under låg i 55 minutter.
-      en: Bring the chicken to the boil in nine tenths of the water and skim. Add the bay, thyme and salt, cover and simmer for 55 minutes.
-    activeMin: 12
+      da: Læg kyllingen med brystet nedad i en gryde, og hæld ni tiendedele af vandet ved. Bring i kog, og skum af. Tilsæt laurbær, timian og salt, og lad den simre under låg i 55 minutter.
+      en: Put the chicken in a pan, breast down, with nine tenths of the water. Bring to the boil and skim. Add the bay, thyme and salt, cover and simmer for 55 minutes.
+    activeMin: 15
     passiveMin: 55
     equipment: pot
     ingredientIds: [whole-chicken, water, bay-leaf, dried-thyme, salt]
     ingredientShares: { water: 0.9 }
   - id: cut-vegetables
     text:
-      da: Skær gulerødder og pastinakker i små tern. Skær porrerne i ringe, og skyl dem.
-      en: Finely dice the carrots and parsnips. Slice and rinse the leeks.
-    activeMin: 7
+      da: Skræl gulerødder og pastinakker, og skær dem i små tern. Skær porrerne i ringe, og skyl dem.
+      en: Peel and finely dice the carrots and parsnips. Slice and rinse the leeks.
+    activeMin: 9
     ingredientIds: [carrot, parsnip, leek]
   - id: make-dough
     text:
@@ -50,8 +50,8 @@ steps:
     ingredientShares: { water: 0.1 }
   - id: poach-dumplings
     text:
-      da: Rør æggene i dejen ét ad gangen. Sæt små boller i en gryde næsten kogende vand med en teske, og lad dem trække i 6 minutter uden at koge.
-      en: Beat the eggs into the dough one at a time. Drop teaspoonfuls into a pan of barely simmering water and poach for 6 minutes without boiling.
+      da: Varm en gryde letsaltet vand op til lige under kogepunktet. Rør imens æggene i dejen ét ad gangen. Sæt små boller i vandet med en teske, og lad dem trække i 6 minutter uden at koge.
+      en: Heat a pan of lightly salted water to just below the boil. Meanwhile beat the eggs into the dough one at a time. Drop in teaspoonfuls and poach for 6 minutes without boiling.
     activeMin: 9
     passiveMin: 6
     equipment: pot

@@ -52,7 +52,7 @@ steps:
     dependsOn: [start-egg-cake]
   - id: add-topping
     text:
-      da: Skær tomaterne i både, og klip purløget. Del æggekagen, og fordel den med tomat, purløg og rugbrød.
+      da: Skær tomaterne i både, og klip purløget. Del æggekagen, og anret den med tomat, purløg og rugbrød.
       en: Cut the tomatoes into wedges and snip the chives. Slice the egg cake and portion it out with the tomato, chives and rye bread.
     activeMin: 4
     dependsOn: [set-egg-cake]

@@ -23,7 +23,7 @@ ingredients:
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
   - { ingredientId: onion, qty: 1, unit: pcs }
   - { ingredientId: egg, qty: 2, unit: pcs }
-  - { ingredientId: wheat-flour, qty: 3, unit: tbsp }
+  - { ingredientId: wheat-flour, qty: 4, unit: tbsp }
   - { ingredientId: milk, qty: 100, unit: ml }
   - { ingredientId: carrot, qty: 400, unit: g }
   - { ingredientId: vinegar, qty: 1, unit: tbsp }
@@ -43,8 +43,8 @@ steps:
     ingredientShares: { rapeseed-oil: 0.33, salt: 0.33 }
   - id: blend-fish
     text:
-      da: Dup fisken tør, fjern ben, og kør den groft med salt i en foodprocessor. Rør revet løg, æg, mel, mælk og peber i, og stil farsen på køl.
-      en: Pat the fish dry, remove any bones and pulse it coarsely with salt in a food processor. Mix in the grated onion, eggs, flour, milk and pepper, and chill.
+      da: Dup fisken tør, fjern ben, og hak den groft med salt i en foodprocessor. Riv løget, pres væden fra, og rør det i med æg, mel, mælk og peber. Stil farsen på køl i 10 minutter.
+      en: Pat the fish dry, remove any bones and pulse it coarsely with salt in a food processor. Grate and squeeze the onion and mix it in with the eggs, flour, milk and pepper. Chill for 10 minutes.
     activeMin: 7
     passiveMin: 10
     ingredientIds: [white-fish, salt, black-pepper, onion, egg, wheat-flour, milk]
@@ -57,16 +57,16 @@ steps:
     ingredientIds: [carrot, vinegar, plain-yoghurt, mayonnaise, curry-powder]
   - id: fry-fish-cakes
     text:
-      da: Form frikadeller med en ske, og steg dem i olie ved middel varme i 4–5 minutter på hver side, til de er faste og hvide helt igennem.
+      da: Form frikadeller med en ske, og steg dem i olie ved middel varme i 4-5 minutter på hver side, til de er faste og hvide helt igennem.
       en: Shape the fish cakes with a spoon and fry in oil over a medium heat for 4–5 minutes a side, until firm and opaque throughout.
-    activeMin: 12
+    activeMin: 18
     equipment: pan
     dependsOn: [blend-fish]
     ingredientIds: [rapeseed-oil]
     ingredientShares: { rapeseed-oil: 0.67 }
   - id: portion-meal
     text:
-      da: Fordel frikadeller og kartofler, og hold råkost og dressing for sig.
+      da: Anret frikadeller og kartofler, og hold råkost og dressing for sig.
       en: Portion out the fish cakes and potatoes, keeping the carrots and dressing separate.
     activeMin: 2
     dependsOn: [roast-potatoes, make-sides, fry-fish-cakes]

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - id: roast-potatoes
     text:
-      da: Skær kartofler og gulerødder i tern på 1,5 cm. Vend dem med halvdelen af olien og saltet på en bageplade, og bag dem sprøde i 35 minutter.
-      en: Cut the potatoes and carrots into 1.5 cm dice. Toss with half of the oil and salt on a baking tray and roast for 35 minutes until crisp.
+      da: Skrub kartofler og gulerødder, og skær dem i tern på 1,5 cm. Vend dem med halvdelen af olien og halvdelen af saltet på en bageplade, og bag dem sprøde i 35 minutter.
+      en: Scrub the potatoes and carrots and cut into 1.5 cm dice. Toss with half of the oil and half of the salt on a baking tray and roast for 35 minutes until crisp.
     activeMin: 10
     passiveMin: 35
     equipment: oven
@@ -58,7 +58,7 @@ steps:
     ingredientShares: { rapeseed-oil: 0.25 }
   - id: portion-meal
     text:
-      da: Fordel biksemaden, læg spejlæggene ovenpå, og server rødbederne ved siden af.
+      da: Anret biksemaden, læg spejlæggene ovenpå, og server rødbederne ved siden af.
       en: Portion out the hash, top with the eggs and serve the beetroot on the side.
     activeMin: 1
     dependsOn: [fry-eggs]

@@ -34,8 +34,8 @@ steps:
     ingredientShares: { salt: 0.67, milk: 0.2 }
   - id: boil-potatoes
     text:
-      da: Skrub kartoflerne, dæk dem med vand, bring dem i kog, og kog dem møre. Det tager ca. 25 minutter i alt.
-      en: Scrub the potatoes, cover with water, bring to the boil and cook until tender, about 25 minutes in all.
+      da: Skrub kartoflerne, dæk dem med letsaltet vand, bring dem i kog, og kog dem møre. Det tager ca. 25 minutter i alt.
+      en: Scrub the potatoes, cover with lightly salted water, bring to the boil and cook until tender, about 25 minutes in all.
     activeMin: 5
     passiveMin: 25
     equipment: pot
@@ -73,10 +73,10 @@ steps:
     dependsOn: [boil-potatoes]
   - id: portion-meal
     text:
-      da: Fordel kartoflerne med frikadeller og stuvet kål.
-      en: Portion out the potatoes with the meatballs and creamed cabbage.
+      da: Anret kartoflerne med frikadeller og stuvet kål. Skal en portion fryses, så mos kartoflerne groft ind i kålen, for hele kartofler bliver melede i fryseren.
+      en: Portion out the potatoes with the meatballs and creamed cabbage. In portions for the freezer, crush the potatoes into the cabbage, as whole ones turn grainy.
     activeMin: 2
     dependsOn: [cream-cabbage, fry-meatballs, drain-potatoes]
 reheating:
-  da: Varm frikadeller og kartofler på panden under låg og kålen i en gryde med en sjat vand, til alt er rygende varmt. Til fryseren moses kartoflerne groft ind i kålen.
-  en: Reheat the meatballs and potatoes in a covered frying pan, and the cabbage in a saucepan with a splash of water, until piping hot. For the freezer, crush the potatoes into the cabbage.
+  da: Varm frikadeller og kartofler på panden under låg og kålen i en gryde med en sjat vand, til alt er rygende varmt.
+  en: Reheat the meatballs and potatoes in a covered frying pan, and the cabbage in a saucepan with a splash of water, until piping hot.

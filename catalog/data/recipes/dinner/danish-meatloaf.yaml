@@ -19,7 +19,7 @@ ingredients:
   - { ingredientId: potato, qty: 800, unit: g }
   - { ingredientId: brussels-sprouts, qty: 500, unit: g }
   - { ingredientId: rapeseed-oil, qty: 2, unit: tbsp }
-  - { ingredientId: wheat-flour, qty: 2, unit: tbsp }
+  - { ingredientId: wheat-flour, qty: 3, unit: tbsp }
   - { ingredientId: water, qty: 150, unit: ml }
   - { ingredientId: vegetable-stock-cube, qty: 0.5, unit: pcs }
   - { ingredientId: smoked-paprika, qty: 2, unit: tsp }
@@ -44,8 +44,8 @@ steps:
     ingredientShares: { rapeseed-oil: 0.5 }
   - id: cut-vegetables
     text:
-      da: Skær kartoflerne i både, og rens rosenkålen. Vend begge dele med resten af olien og saltet, og bred kartoflerne ud på en bageplade.
-      en: Cut the potatoes into wedges and trim the sprouts. Toss both in the remaining oil and salt, and spread the potatoes on a baking tray.
+      da: Skrub kartoflerne, skær dem i både, og rens rosenkålen. Vend dem hver for sig med resten af olien og saltet. Bred kartoflerne ud på en bageplade, og vent med rosenkålen.
+      en: Scrub the potatoes, cut into wedges and trim the sprouts. Toss them separately in the remaining oil and salt. Spread the potatoes on a baking tray and set the sprouts aside.
     activeMin: 8
     ingredientIds: [potato, brussels-sprouts, rapeseed-oil, salt]
     ingredientShares: { rapeseed-oil: 0.5, salt: 0.33 }
@@ -70,7 +70,7 @@ steps:
     ingredientIds: [water]
   - id: make-gravy
     text:
-      da: Pisk melet ud i resten af mælken, og kog det i 5 minutter med skyen fra fadet, bouillon og balsamico. Skær kødet i skiver, og fordel det hele.
+      da: Pisk melet ud i resten af mælken, og kog det i 5 minutter med skyen fra fadet, bouillon og balsamico. Skær kødet i skiver, og anret det hele.
       en: Whisk the flour into the remaining milk and simmer for 5 minutes with the meat juices, stock cube and balsamic. Slice the loaf and portion everything out.
     activeMin: 7
     equipment: pot

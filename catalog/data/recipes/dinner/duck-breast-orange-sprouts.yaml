@@ -22,9 +22,9 @@ ingredients:
 steps:
   - id: roast-vegetables
     text:
-      da: Halvér rosenkålen, og skær pastinakkerne i stave. Vend dem med olien og en tredjedel af saltet, og bag dem i 28 minutter.
-      en: Halve the sprouts and cut the parsnips into batons. Toss with the oil and a third of the salt and roast for 28 minutes.
-    activeMin: 9
+      da: Rens og halvér rosenkålen, og skær de skrællede pastinakker i stave. Vend dem med olien og en tredjedel af saltet, og bag dem i 28 minutter.
+      en: Trim and halve the sprouts and cut the peeled parsnips into batons. Toss with the oil and a third of the salt and roast for 28 minutes.
+    activeMin: 11
     passiveMin: 28
     equipment: oven
     ovenTemperatureC: 200
@@ -32,8 +32,8 @@ steps:
     ingredientShares: { salt: 0.33 }
   - id: sear-duck
     text:
-      da: Rids skindet, og krydr med peber og resten af saltet. Læg brysterne på en kold pande, og steg 8 minutter på skindsiden og 1 minut på kødsiden.
-      en: Score the skin and season with the pepper and remaining salt. Starting in a cold pan, fry for 8 minutes skin down and 1 minute on the other side.
+      da: Rids skindet på andebrysterne, og krydr med peber og resten af saltet. Læg dem på en kold pande, og steg 8 minutter på skindsiden og 1 minut på kødsiden.
+      en: Score the duck skin and season with the pepper and remaining salt. Starting in a cold pan, fry for 8 minutes skin down and 1 minute on the other side.
     activeMin: 11
     equipment: pan
     ingredientIds: [duck-breast, salt, black-pepper]

@@ -24,14 +24,14 @@ ingredients:
 steps:
   - id: roast-duck
     text:
-      da: Prik skindet på lårene, og gnid dem med peber og tre fjerdedele af saltet. Steg dem i en bradepande med skindet opad i 45 minutter.
-      en: Prick the duck skin and rub with the pepper and three quarters of the salt. Roast skin side up in a tin for 45 minutes.
+      da: Prik skindet på lårene, og gnid dem med peber og halvdelen af saltet. Steg dem i en bradepande med skindet opad i 45 minutter.
+      en: Prick the duck skin and rub with the pepper and half of the salt. Roast skin side up in a tin for 45 minutes.
     activeMin: 4
     passiveMin: 45
     equipment: oven
     ovenTemperatureC: 180
     ingredientIds: [duck-leg, salt, black-pepper]
-    ingredientShares: { salt: 0.75 }
+    ingredientShares: { salt: 0.5 }
   - id: shred-cabbage
     text:
       da: Snit rødkålen fint, riv æblet groft, halvér sveskerne, og pres appelsinerne.
@@ -40,8 +40,8 @@ steps:
     ingredientIds: [red-cabbage, apple, orange, prunes]
   - id: braise-cabbage
     text:
-      da: Kog kål, æble, svesker og appelsinsaft op med eddike, vand, allehånde og resten af saltet. Lad det simre under låg i 50 minutter.
-      en: Bring the cabbage, apple, prunes and orange juice to the boil with the vinegar, water, allspice and remaining salt. Cover and simmer for 50 minutes.
+      da: Kog kål, æble, svesker og appelsinsaft op med eddike, vand, allehånde og en fjerdedel af saltet. Lad det simre under låg i 50 minutter.
+      en: Bring the cabbage, apple, prunes and orange juice to the boil with the vinegar, water, allspice and a quarter of the salt. Cover and simmer for 50 minutes.
     activeMin: 3
     passiveMin: 50
     equipment: pot
@@ -56,16 +56,18 @@ steps:
     ingredientIds: [potato]
   - id: roast-potatoes
     text:
-      da: Hæld det meste af fedtet fra bradepanden, og vend kartoflerne i resten. Steg dem med lårene i 45 minutter.
-      en: Pour most of the fat out of the tin and turn the potatoes in what is left. Roast with the duck for 45 minutes.
+      da: Hæld det meste af fedtet fra bradepanden, og vend kartoflerne i det, der er tilbage, med resten af saltet. Steg dem med lårene i 45 minutter.
+      en: Pour most of the fat out of the tin and turn the potatoes in what is left, with the remaining salt. Roast with the duck for 45 minutes.
     activeMin: 3
     passiveMin: 45
     equipment: oven
     ovenTemperatureC: 180
     dependsOn: [roast-duck, cut-potatoes]
+    ingredientIds: [salt]
+    ingredientShares: { salt: 0.25 }
   - id: portion-meal
     text:
-      da: Tjek, at lårene er mindst 75 °C, og at kødet løsner sig fra benet. Fordel dem med kartofler og rødkål.
+      da: Tjek, at lårene er mindst 75 °C, og at kødet løsner sig fra benet. Anret dem med kartofler og rødkål.
       en: Check that the duck is at least 75 °C and pulls from the bone. Portion it out with the potatoes and cabbage.
     activeMin: 2
     dependsOn: [braise-cabbage, roast-potatoes]

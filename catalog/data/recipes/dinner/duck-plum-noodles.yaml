@@ -30,7 +30,7 @@ steps:
     text:
       da: Bring vand i kog, og kog nudlerne i ca. 4 minutter. Skyl dem i koldt vand, og lad dem dryppe af.
       en: Bring a pan of water to the boil and cook the noodles for about 4 minutes. Rinse in cold water and drain.
-    activeMin: 9
+    activeMin: 12
     equipment: pot
     ingredientIds: [noodles]
   - id: fry-duck

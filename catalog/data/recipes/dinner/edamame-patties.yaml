@@ -23,13 +23,21 @@ ingredients:
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
   - { ingredientId: rapeseed-oil, qty: 3, unit: tbsp }
 steps:
+  - id: heat-water
+    text:
+      da: Sæt en gryde vand over til edamamebønnerne, og bring det i kog under låg.
+      en: Bring a pan of water to the boil for the edamame, with the lid on.
+    activeMin: 1
+    passiveMin: 6
+    equipment: pot
   - id: boil-edamame
     text:
-      da: Bring en gryde vand i kog, og kog edamamebønnerne i 5 minutter.
-      en: Bring a pan of water to the boil and cook the edamame for 5 minutes.
-    activeMin: 1
-    passiveMin: 12
+      da: Kom edamamebønnerne i gryden, lad vandet koge op igen, og kog dem i 5 minutter.
+      en: Add the edamame to the pan, return to the boil and cook for 5 minutes.
+    activeMin: 3
+    passiveMin: 5
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [edamame]
   - id: make-slaw
     text:
@@ -40,8 +48,8 @@ steps:
     ingredientShares: { salt: 0.33 }
   - id: blend-mixture
     text:
-      da: Skyl bønnerne kolde, dræn dem godt, og hak dem fint i en foodprocessor med ingefær og forårsløg. Rør æg, majsstivelse, sesam, salt og peber i, og lad farsen hvile.
-      en: Cool the beans under the tap, drain well and chop finely in a food processor with the ginger and spring onions. Mix in the eggs, cornflour, sesame, salt and pepper, and rest.
+      da: Skyl bønnerne kolde, dræn dem godt, og hak dem fint i en foodprocessor med ingefær og forårsløg. Rør æg, majsstivelse, sesam, salt og peber i, og lad farsen hvile i 10 minutter.
+      en: Cool the beans under the tap, drain well and chop finely in a food processor with the ginger and spring onions. Mix in the eggs, cornflour, sesame, salt and pepper, and rest for 10 minutes.
     activeMin: 7
     passiveMin: 10
     dependsOn: [boil-edamame]
@@ -49,15 +57,15 @@ steps:
     ingredientShares: { salt: 0.67 }
   - id: fry-patties
     text:
-      da: Sæt farsen på panden i olien med en ske, og tryk dellerne flade. Steg dem ved middel varme i 4 minutter på hver side, til de er faste.
+      da: Varm olien på en pande, sæt farsen på med en ske, og tryk dellerne flade. Steg dem ved middel varme i 4 minutter på hver side, til de er faste.
       en: Spoon the mixture into the oil in a frying pan and flatten into patties. Fry over a medium heat for 4 minutes a side, until firm.
-    activeMin: 13
+    activeMin: 18
     equipment: pan
     dependsOn: [blend-mixture]
     ingredientIds: [rapeseed-oil]
   - id: portion-patties
     text:
-      da: Fordel dellerne med rødkålssalaten ved siden af.
+      da: Anret dellerne med rødkålssalaten ved siden af.
       en: Portion out the patties with the slaw on the side.
     activeMin: 1
     dependsOn: [make-slaw, fry-patties]

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - id: cook-rice
     text:
-      da: Skyl risene grundigt, og kog dem, til de lige akkurat er møre.
-      en: Rinse the rice well and cook it until only just tender.
+      da: Skyl risene grundigt, og bring dem i kog med halvanden gang så meget vand, målt i rumfang. Kog dem under låg ved svag varme, til de lige er møre.
+      en: Rinse the rice well and bring it to the boil in one and a half times its volume of water. Cover and cook on a low heat until only just tender.
     activeMin: 2
     passiveMin: 17
     equipment: pot
@@ -43,7 +43,7 @@ steps:
     ingredientIds: [carrot, onion]
   - id: scramble-eggs
     text:
-      da: Pisk æggene, rør dem faste i olie på en stor pande, og tag dem op.
+      da: Pisk æggene, steg dem til fast røræg i olie på en stor pande, og tag dem op.
       en: Beat the eggs, scramble them in oil in a large frying pan until set and lift them out.
     activeMin: 3
     equipment: pan
@@ -60,8 +60,8 @@ steps:
     ingredientShares: { rapeseed-oil: 0.5 }
   - id: fry-rice
     text:
-      da: Tilsæt risene, og steg, til de er rygende varme. Vend æg, soja og sesamolie i.
-      en: Add the rice and fry until piping hot. Toss in the egg, soy sauce and sesame oil.
+      da: Tilsæt risene, og steg, til de er rygende varme. Vend æg, soja og sesamolie i. Køl det, der skal gemmes, hurtigt ned.
+      en: Add the rice and fry until piping hot. Toss in the egg, soy sauce and sesame oil. Cool leftovers quickly.
     activeMin: 4
     equipment: pan
     dependsOn: [dry-rice, fry-vegetables]

@@ -25,18 +25,26 @@ ingredients:
   - { ingredientId: salt, qty: 0.5, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
 steps:
+  - id: heat-water
+    text:
+      da: Sæt en gryde vand over til æggene, og bring det i kog under låg.
+      en: Bring a pan of water to the boil for the eggs, with the lid on.
+    activeMin: 1
+    passiveMin: 5
+    equipment: pot
   - id: boil-eggs
     text:
-      da: Bring vand i kog, sænk æggene ned, og kog dem i 9 minutter.
-      en: Bring water to the boil, lower in the eggs and cook for 9 minutes.
+      da: Sænk æggene ned i det kogende vand, og kog dem i 9 minutter.
+      en: Lower the eggs into the boiling water and cook for 9 minutes.
     activeMin: 1
-    passiveMin: 14
+    passiveMin: 9
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [egg]
   - id: cook-rice
     text:
-      da: Skyl risene, og kog dem møre i letsaltet vand efter tiden på pakken.
-      en: Rinse the rice and cook it in lightly salted water for the time on the packet.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
@@ -65,8 +73,8 @@ steps:
     ingredientIds: [wheat-flour, milk, water, vegetable-stock-cube, peas]
   - id: finish-dish
     text:
-      da: Smag sovsen til med salt og peber, læg æggene i, og fordel retten med risene.
-      en: Season the sauce with salt and pepper, add the eggs and portion out with the rice.
+      da: Smag sovsen til med salt og peber, læg æggene i, og anret med risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Season the sauce with salt and pepper, add the eggs and portion out with the rice. Cool leftovers quickly.
     activeMin: 2
     dependsOn: [cook-rice, peel-eggs, simmer-sauce]
     ingredientIds: [salt, black-pepper]

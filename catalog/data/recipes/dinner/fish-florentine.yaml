@@ -61,7 +61,7 @@ steps:
     ingredientShares: { salt: 0.67 }
   - id: check-fish
     text:
-      da: Tjek, at fisken er hvid og deler sig i flager på det tykkeste sted, og fordel retten.
+      da: Tjek, at fisken er hvid og deler sig i flager på det tykkeste sted, og fordel retten i portioner.
       en: Check that the fish is opaque and flakes at its thickest point, then portion out.
     activeMin: 2
     dependsOn: [bake-fish]

@@ -46,7 +46,7 @@ steps:
     ingredientShares: { salt: 0.5 }
   - id: fry-fish
     text:
-      da: Steg fisken i olien i 2–3 minutter på hver side, til den er sprød udenpå og hvid helt igennem.
+      da: Steg fisken i olien i 2-3 minutter på hver side, til den er sprød udenpå og hvid helt igennem.
       en: Fry the fish in the oil for 2–3 minutes a side, until crisp outside and opaque throughout.
     activeMin: 7
     equipment: pan

@@ -38,6 +38,12 @@ steps:
     passiveMin: 24
     equipment: pot
     ingredientIds: [potato, carrot]
+  - id: drain-potatoes
+    text:
+      da: Hæld vandet fra kartofler og gulerødder, og lad dem dampe af.
+      en: Drain the potatoes and carrots and let them steam dry.
+    activeMin: 1
+    dependsOn: [boil-vegetables]
   - id: crumb-fish
     text:
       da: Dup fileterne tørre, og krydr med salt og peber. Vend dem først i sammenpisket æg og så i rasp.
@@ -57,17 +63,17 @@ steps:
     text:
       da: Steg fileterne i olie og smør i ca. 2 minutter på hver side, til de er gyldne og kødet er hvidt og deler sig i flager.
       en: Fry the fillets in the oil and butter for about 2 minutes a side, until golden, with opaque flesh that flakes.
-    activeMin: 9
+    activeMin: 12
     equipment: pan
     dependsOn: [crumb-fish]
     ingredientIds: [rapeseed-oil, butter]
     ingredientShares: { butter: 0.37 }
   - id: portion-meal
     text:
-      da: Hæld vandet fra grøntsagerne, og fordel dem med fisk og citronbåde. Hold sovsen for sig.
-      en: Drain the vegetables and portion them out with the fish and lemon wedges. Keep the sauce separate.
+      da: Anret grøntsagerne med fisk og citronbåde. Hold sovsen for sig.
+      en: Portion out the vegetables with the fish and lemon wedges. Keep the sauce separate.
     activeMin: 2
-    dependsOn: [boil-vegetables, make-sauce, fry-fish]
+    dependsOn: [drain-potatoes, make-sauce, fry-fish]
     ingredientIds: [lemon]
 reheating:
   da: Varm fisken ved 200 °C i ca. 8 minutter og grøntsagerne i sovsen i en gryde, til alt er rygende varmt.

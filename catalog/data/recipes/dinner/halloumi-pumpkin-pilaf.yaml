@@ -35,8 +35,8 @@ steps:
     ingredientShares: { olive-oil: 0.5 }
   - id: simmer-bulgur
     text:
-      da: Hak løgene, og steg dem gyldne i olie med spidskommen. Tilsæt bulgur, vand og bouillon, og lad det simre under låg ved svag varme.
-      en: Chop the onions and fry golden in oil with the cumin. Add the bulgur, water and stock cube, cover and simmer gently.
+      da: Hak løgene, og steg dem gyldne i olie med spidskommen. Tilsæt bulgur, vand og bouillon, og lad det simre under låg ved svag varme i 12 minutter.
+      en: Chop the onions and fry golden in oil with the cumin. Add the bulgur, water and stock cube, cover and simmer gently for 12 minutes.
     activeMin: 7
     passiveMin: 12
     equipment: pot
@@ -44,8 +44,8 @@ steps:
     ingredientShares: { olive-oil: 0.5 }
   - id: steam-kale
     text:
-      da: Rib og hak grønkålen, rør den i bulguren, og lad den dampe med under låg i 5 minutter.
-      en: Strip and chop the kale, stir it into the bulgur, cover and steam for 5 minutes.
+      da: Skyl, rib og hak grønkålen, rør den i bulguren, og lad den dampe med under låg i 5 minutter.
+      en: Rinse, strip and chop the kale, stir it into the bulgur, cover and steam for 5 minutes.
     activeMin: 3
     passiveMin: 5
     equipment: pot

@@ -18,7 +18,7 @@ ingredients:
   - { ingredientId: dried-oregano, qty: 1, unit: tbsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
   - { ingredientId: halloumi, qty: 450, unit: g }
-  - { ingredientId: tomato, qty: 250, unit: g, note: { da: små, en: cherry } }
+  - { ingredientId: tomato, qty: 250, unit: g, note: { da: cherrytomater, en: cherry } }
   - { ingredientId: lemon, qty: 1, unit: pcs }
 steps:
   - id: cut-vegetables

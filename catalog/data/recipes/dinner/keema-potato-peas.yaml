@@ -6,7 +6,7 @@ description:
   en: An everyday Indian mince curry with warm spices and plenty of peas.
 servingsBase: 4
 preparation: batch
-freezable: true
+freezable: false
 vegetarian: false
 fish: false
 ingredients:

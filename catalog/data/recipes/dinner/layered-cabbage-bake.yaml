@@ -54,13 +54,19 @@ steps:
     ingredientIds: [canned-tomatoes, dried-thyme]
   - id: bake-dish
     text:
-      da: Bag retten i 45 minutter, til kålen har brune spidser, og farsen er 75 °C i midten. Skær den i firkanter, og øs skyen over.
-      en: Bake for 45 minutes, until the cabbage tips are brown and the mince is 75 °C in the centre. Cut into squares and spoon over the juices.
+      da: Bag retten i 45 minutter, til kålen har brune spidser, og farsen er 75 °C i midten.
+      en: Bake for 45 minutes, until the cabbage tips are brown and the mince is 75 °C in the centre.
     activeMin: 1
     passiveMin: 45
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [layer-dish]
+  - id: portion-bake
+    text:
+      da: Tag fadet ud, skær retten i firkanter, og øs skyen over.
+      en: Take out the dish, cut the bake into squares and spoon over the juices.
+    activeMin: 2
+    dependsOn: [bake-dish]
 reheating:
   da: Varm retten tildækket ved 180 °C i ca. 20 minutter eller i mikroovnen, til den er rygende varm i midten.
   en: Reheat, covered, at 180 °C for about 20 minutes or in the microwave, until piping hot in the centre.

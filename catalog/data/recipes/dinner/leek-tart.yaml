@@ -63,7 +63,7 @@ steps:
     ingredientShares: { salt: 0.5 }
   - id: slice-tart
     text:
-      da: Skær tomaterne i både, og dryp dem med balsamico. Skær tærten ud, og fordel den med tomaterne ved siden af.
+      da: Skær tomaterne i både, og dryp dem med balsamico. Skær tærten ud, og anret den med tomaterne ved siden af.
       en: Cut the tomatoes into wedges and sprinkle with the balsamic vinegar. Slice the tart and portion it out with the tomatoes on the side.
     activeMin: 3
     dependsOn: [bake-tart]

@@ -48,20 +48,34 @@ steps:
     equipment: pot
     dependsOn: [fry-vegetables]
     ingredientIds: [lentils, canned-tomatoes, water, vegetable-stock-cube]
+  - id: heat-water
+    text:
+      da: Sæt en stor gryde letsaltet vand over til pastaen, og bring det i kog under låg.
+      en: Bring a large pan of lightly salted water to the boil for the pasta, with the lid on.
+    activeMin: 1
+    passiveMin: 8
+    equipment: pot
   - id: boil-pasta
     text:
-      da: Bring en stor gryde saltet vand i kog, og kog pastaen, til den stadig har lidt bid.
-      en: Bring a large pan of salted water to the boil and cook the pasta until it still has a little bite.
-    activeMin: 2
-    passiveMin: 16
+      da: Kom pastaen i det kogende vand, rør rundt, og kog den i ca. 9 minutter, så den stadig har lidt bid.
+      en: Add the pasta to the boiling water, stir and cook for about 9 minutes, so that it still has a little bite.
+    activeMin: 1
+    passiveMin: 9
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [pasta]
+  - id: drain-pasta
+    text:
+      da: Hæld vandet fra pastaen, og lad den dryppe af i et dørslag.
+      en: Drain the pasta in a colander.
+    activeMin: 1
+    dependsOn: [boil-pasta]
   - id: finish-sauce
     text:
-      da: Hæld vandet fra pastaen. Smag sovsen til med balsamico, salt og peber, og fordel den over pastaen.
-      en: Drain the pasta. Season the sauce with the balsamic vinegar, salt and pepper and spoon it over the pasta.
-    activeMin: 3
-    dependsOn: [simmer-sauce, boil-pasta]
+      da: Smag sovsen til med balsamico, salt og peber, og fordel den over pastaen.
+      en: Season the sauce with the balsamic vinegar, salt and pepper and spoon it over the pasta.
+    activeMin: 2
+    dependsOn: [simmer-sauce, drain-pasta]
     ingredientIds: [balsamic-vinegar, salt, black-pepper]
 reheating:
   da: Varm retten i en gryde med en sjat vand eller i mikroovnen, til den er rygende varm.

@@ -40,7 +40,7 @@ steps:
       da: Tilsæt skyllede linser, vand, bouillon, timian og røget paprika. Lad det simre under låg, til linserne er møre.
       en: Add the rinsed lentils, water, stock cube, thyme and smoked paprika. Cover and simmer until the lentils are tender.
     activeMin: 2
-    passiveMin: 30
+    passiveMin: 35
     equipment: pot
     dependsOn: [fry-vegetables]
     ingredientIds: [lentils, water, vegetable-stock-cube, dried-thyme, smoked-paprika]

@@ -25,12 +25,18 @@ ingredients:
 steps:
   - id: boil-lentils
     text:
-      da: Skyl linserne, og kog dem møre i rigeligt vand i ca. 22 minutter.
-      en: Rinse the lentils and boil them in plenty of water for about 22 minutes, until tender.
+      da: Skyl linserne, bring dem i kog i rigeligt vand, og kog dem møre. Det tager ca. 28 minutter i alt.
+      en: Rinse the lentils, bring to the boil in plenty of water and cook until tender, about 28 minutes in all.
     activeMin: 2
     passiveMin: 28
     equipment: pot
     ingredientIds: [lentils]
+  - id: drain-lentils
+    text:
+      da: Hæld linserne i en sigte, og lad dem dryppe godt af.
+      en: Tip the lentils into a sieve and let them drain well.
+    activeMin: 1
+    dependsOn: [boil-lentils]
   - id: roast-peppers
     text:
       da: Halvér peberfrugterne på langs, og fjern kernerne. Pensl med olie, og bag dem med åbningen opad i 15 minutter.
@@ -43,7 +49,7 @@ steps:
     ingredientShares: { olive-oil: 0.5 }
   - id: fry-filling
     text:
-      da: Hak løg, champignon og valnødder, og steg dem i olie, til væden er væk. Rør tomatpuré og timian i.
+      da: Hak løg, champignoner og valnødder, og steg dem i olie, til væden er væk. Rør tomatpuré og timian i.
       en: Chop the onion, mushrooms and walnuts and fry in oil until dry. Stir in the tomato purée and thyme.
     activeMin: 9
     equipment: pan
@@ -51,21 +57,27 @@ steps:
     ingredientShares: { olive-oil: 0.5 }
   - id: mix-filling
     text:
-      da: Dræn linserne, og rør dem sammen med svampeblandingen, hytteost, salt og peber.
-      en: Drain the lentils and mix with the mushrooms, cottage cheese, salt and pepper.
-    activeMin: 3
-    dependsOn: [boil-lentils, fry-filling]
+      da: Rør linserne sammen med svampeblandingen, hytteost, salt og peber.
+      en: Mix the lentils with the mushrooms, cottage cheese, salt and pepper.
+    activeMin: 2
+    dependsOn: [drain-lentils, fry-filling]
     ingredientIds: [cottage-cheese, salt, black-pepper]
   - id: bake-peppers
     text:
-      da: Hæld væden ud af peberfrugterne, fyld dem, og drys med ost. Bag i 20 minutter, til osten er gylden, og fordel dem i portioner.
-      en: Tip any liquid out of the peppers, fill them and top with the cheese. Bake for 20 minutes, until golden, then portion them out.
+      da: Hæld væden ud af peberfrugterne, fyld dem, og drys med ost. Bag i 20 minutter, til osten er gylden.
+      en: Tip any liquid out of the peppers, fill them and top with the cheese. Bake for 20 minutes, until golden.
     activeMin: 4
     passiveMin: 20
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [roast-peppers, mix-filling]
     ingredientIds: [grated-cheese]
+  - id: portion-peppers
+    text:
+      da: Tag peberfrugterne ud, og løft dem op i portioner med en stor ske.
+      en: Take out the peppers and lift them into portions with a large spoon.
+    activeMin: 1
+    dependsOn: [bake-peppers]
 reheating:
   da: Varm retten tildækket ved 180 °C i ca. 20 minutter eller i mikroovnen, til den er rygende varm i midten.
   en: Reheat, covered, at 180 °C for about 20 minutes, or in the microwave, until piping hot in the centre.

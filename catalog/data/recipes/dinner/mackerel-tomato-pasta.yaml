@@ -23,14 +23,28 @@ ingredients:
   - { ingredientId: salt, qty: 0.5, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
 steps:
+  - id: heat-water
+    text:
+      da: Sæt en stor gryde letsaltet vand over til pastaen, og bring det i kog under låg.
+      en: Bring a large pan of lightly salted water to the boil for the pasta, with the lid on.
+    activeMin: 1
+    passiveMin: 8
+    equipment: pot
   - id: boil-pasta
     text:
-      da: Bring en stor gryde saltet vand i kog, og kog pastaen, til den stadig har lidt bid.
-      en: Bring a large pan of salted water to the boil and cook the pasta until it still has a little bite.
-    activeMin: 2
-    passiveMin: 16
+      da: Kom pastaen i det kogende vand, rør rundt, og kog den i ca. 9 minutter, så den stadig har lidt bid.
+      en: Add the pasta to the boiling water, stir and cook for about 9 minutes, so that it still has a little bite.
+    activeMin: 1
+    passiveMin: 9
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [pasta]
+  - id: drain-pasta
+    text:
+      da: Hæld vandet fra pastaen, og lad den dryppe af i et dørslag.
+      en: Drain the pasta in a colander.
+    activeMin: 1
+    dependsOn: [boil-pasta]
   - id: fry-onions
     text:
       da: Hak løgene, og steg dem bløde i olien med oregano og chiliflager.
@@ -57,10 +71,10 @@ steps:
     ingredientIds: [peas, canned-mackerel, vinegar, salt, black-pepper]
   - id: toss-pasta
     text:
-      da: Hæld vandet fra pastaen, og vend den forsigtigt i sovsen.
-      en: Drain the pasta and fold it gently through the sauce.
+      da: Vend pastaen forsigtigt i sovsen, og fordel retten i portioner.
+      en: Fold the pasta gently through the sauce and divide into portions.
     activeMin: 2
-    dependsOn: [boil-pasta, add-mackerel]
+    dependsOn: [drain-pasta, add-mackerel]
 reheating:
   da: Varm retten i en gryde med en sjat vand eller i mikroovnen, til den er rygende varm.
   en: Reheat in a pan with a splash of water, or in the microwave, until piping hot.

@@ -31,8 +31,8 @@ steps:
     ingredientIds: [celeriac, leek]
   - id: boil-vegetables
     text:
-      da: Bring vandet i kog med bouillonterningen i en bred gryde, og kog selleri og porrer i 8 minutter.
-      en: Bring the water to the boil with the stock cube in a wide pan and simmer the celeriac and leeks for 8 minutes.
+      da: Kom selleri, porrer, vand og bouillonterning i en bred gryde. Bring det i kog, og lad det simre under låg, ca. 12 minutter i alt.
+      en: Put the celeriac, leeks, water and stock cube in a wide pan. Bring to the boil, cover and simmer, about 12 minutes in all.
     activeMin: 3
     passiveMin: 12
     equipment: pot

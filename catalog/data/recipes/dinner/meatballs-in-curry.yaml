@@ -44,23 +44,23 @@ steps:
     ingredientIds: [water, vegetable-stock-cube]
   - id: cook-rice
     text:
-      da: Skyl risene, bring dem i kog med knap dobbelt så meget vand, og lad dem koge færdige under låg ved svag varme.
-      en: Rinse the rice, bring it to the boil in just under twice its volume of water, then cover and cook on a low heat until tender.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
     ingredientIds: [rice]
   - id: soften-vegetables
     text:
-      da: Hak løg og æble, og skær gulerødderne i tynde skiver. Svits det hele med karryen i olien i 4 minutter.
-      en: Chop the onions and apple and thinly slice the carrots. Soften them in the oil with the curry powder for 4 minutes.
-    activeMin: 8
+      da: Fjern kernehuset, hak æble og løg, og skær de skrællede gulerødder i tynde skiver. Svits det hele med karryen i olien i 4 minutter.
+      en: Chop the onions and cored apple and thinly slice the peeled carrots. Soften them in the oil with the curry powder for 4 minutes.
+    activeMin: 11
     equipment: pot
     ingredientIds: [onion, apple, carrot, rapeseed-oil, curry-powder]
   - id: make-sauce
     text:
-      da: Tag bollerne op. Rør resten af melet i grøntsagerne, og spæd med resten af mælken og ca. to tredjedele af kogevandet. Lad sovsen simre i 8 minutter.
-      en: Lift out the meatballs. Stir the remaining flour into the vegetables, then the rest of the milk and about two thirds of the poaching stock. Simmer for 8 minutes.
+      da: Tag bollerne op, og gem kogevandet. Rør resten af melet i grøntsagerne, og spæd med resten af mælken og ca. to tredjedele af kogevandet. Lad sovsen simre i 8 minutter.
+      en: Lift out the meatballs and keep the stock. Stir the remaining flour into the vegetables, then the rest of the milk and about two thirds of the poaching stock. Simmer for 8 minutes.
     activeMin: 3
     passiveMin: 8
     equipment: pot
@@ -69,8 +69,8 @@ steps:
     ingredientShares: { wheat-flour: 0.6, milk: 0.8 }
   - id: finish-curry
     text:
-      da: Varm bollerne igennem i karrysovsen, og fordel dem med risene.
-      en: Heat the meatballs through in the curry sauce and portion out with the rice.
+      da: Varm bollerne igennem i karrysovsen, og anret dem med risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Heat the meatballs through in the curry sauce and portion out with the rice. Cool leftovers quickly.
     activeMin: 3
     equipment: pot
     dependsOn: [cook-rice, make-sauce]

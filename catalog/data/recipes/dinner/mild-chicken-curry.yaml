@@ -25,14 +25,14 @@ ingredients:
 steps:
   - id: cut-ingredients
     text:
-      da: Hak løgene, og skær gulerødderne i tynde skiver. Skær til sidst kyllingen i mundrette tern.
-      en: Chop the onions and thinly slice the carrots. Last, cut the chicken into bite-sized pieces.
+      da: Hak løgene, og skær de skrællede gulerødder i tynde skiver. Skær til sidst kyllingen i mundrette tern.
+      en: Chop the onions and thinly slice the peeled carrots. Last, cut the chicken into bite-sized pieces.
     activeMin: 8
     ingredientIds: [onion, carrot, chicken-breast]
   - id: cook-rice
     text:
-      da: Skyl risene, bring dem i kog med knap dobbelt så meget vand, og lad dem koge færdige under låg ved svag varme.
-      en: Rinse the rice, bring it to the boil in just under twice its volume of water, then cover and cook on a low heat until tender.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
@@ -56,8 +56,8 @@ steps:
     ingredientIds: [coconut-milk, water, salt]
   - id: add-peas
     text:
-      da: Kog ærterne med i 3 minutter, og tjek, at kyllingen er gennemstegt. Smag til med eddiken, og fordel karryen med risene.
-      en: Add the peas, simmer for 3 minutes and check that the chicken has no pink left. Sharpen with the vinegar and portion out with the rice.
+      da: Kog ærterne med i 3 minutter, og tjek, at kyllingen er gennemstegt. Smag til med eddiken, og anret karryen med risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Add the peas, simmer for 3 minutes and check that the chicken has no pink left. Sharpen with the vinegar and portion out with the rice. Cool leftovers quickly.
     activeMin: 4
     equipment: pot
     dependsOn: [cook-rice, simmer-curry]

@@ -2,7 +2,7 @@ name:
   da: Millionbøf med mos
   en: Mince and gravy with mash
 description:
-  da: Små bøffer i millionvis i brun sovs med ærter, øst over en blød kartoffelmos.
+  da: Hakket oksekød og ærter i brun sovs, øst over en blød kartoffelmos.
   en: Savoury mince and peas in brown gravy, ladled over soft mashed potato.
 servingsBase: 4
 preparation: batch

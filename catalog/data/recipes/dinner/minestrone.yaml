@@ -42,8 +42,8 @@ steps:
     ingredientIds: [olive-oil, dried-oregano, dried-rosemary]
   - id: simmer-soup
     text:
-      da: Tilsæt tomater, vand og bouillon. Bring i kog, og lad suppen simre under låg.
-      en: Add the tomatoes, water and stock cubes. Bring to the boil, cover and simmer.
+      da: Tilsæt tomater, vand og bouillon. Bring i kog, og lad suppen simre under låg, ca. 18 minutter i alt.
+      en: Add the tomatoes, water and stock cubes. Bring to the boil, cover and simmer, about 18 minutes in all.
     activeMin: 2
     passiveMin: 18
     equipment: pot

@@ -11,7 +11,7 @@ vegetarian: true
 fish: false
 ingredients:
   - { ingredientId: lentils, qty: 260, unit: g, note: { da: grønne, en: green } }
-  - { ingredientId: water, qty: 1100, unit: ml }
+  - { ingredientId: water, qty: 1000, unit: ml }
   - { ingredientId: carrot, qty: 600, unit: g }
   - { ingredientId: olive-oil, qty: 5, unit: tbsp }
   - { ingredientId: ground-coriander, qty: 2, unit: tsp }
@@ -25,8 +25,8 @@ ingredients:
 steps:
   - id: start-lentils
     text:
-      da: Skyl linserne, bring dem i kog i vandet, og lad dem simre under låg i 12 minutter.
-      en: Rinse the lentils, bring to the boil in the water, cover and simmer for 12 minutes.
+      da: Skyl linserne, bring dem i kog i vandet, og lad dem simre under låg, til de er halvmøre, ca. 17 minutter i alt.
+      en: Rinse the lentils, bring to the boil in the water, cover and simmer until half cooked, about 17 minutes in all.
     activeMin: 2
     passiveMin: 17
     equipment: pot
@@ -43,8 +43,8 @@ steps:
     ingredientShares: { olive-oil: 0.2 }
   - id: add-rice
     text:
-      da: Rør skyllede ris, spidskommen, allehånde, salt og peber i linserne. Kog under låg ved svag varme, til vandet er suget op.
-      en: Stir the rinsed rice, cumin, allspice, salt and pepper into the lentils. Cover and cook gently until the water is absorbed.
+      da: Rør skyllede ris, spidskommen, allehånde, salt og peber i linserne. Kog under låg ved svag varme, til vandet er suget op, og linserne er møre.
+      en: Stir the rinsed rice, cumin, allspice, salt and pepper into the lentils. Cover and cook gently until the water is absorbed and the lentils are tender.
     activeMin: 2
     passiveMin: 18
     equipment: pot
@@ -54,14 +54,14 @@ steps:
     text:
       da: Skær løgene i tynde skiver, og steg dem i olie ved middel til høj varme, til de er dybt brune og søde.
       en: Thinly slice the onions and fry in oil over a medium-high heat until deep brown and sweet.
-    activeMin: 17
+    activeMin: 25
     equipment: pan
     ingredientIds: [onion, olive-oil]
     ingredientShares: { olive-oil: 0.8 }
   - id: finish-dish
     text:
-      da: Vend eddiken og halvdelen af løgene i gryden. Fordel retten, og top med gulerødder og resten af løgene.
-      en: Fold the vinegar and half of the onions into the pan. Portion out and top with the carrots and remaining onions.
+      da: Vend eddiken og halvdelen af løgene i gryden. Fordel retten i portioner, og top med gulerødder og resten af løgene. Køl det, der skal gemmes, hurtigt ned.
+      en: Fold the vinegar and half of the onions into the pan. Portion out and top with the carrots and remaining onions. Cool leftovers quickly.
     activeMin: 2
     dependsOn: [roast-carrots, add-rice, brown-onions]
     ingredientIds: [vinegar]

@@ -50,8 +50,8 @@ steps:
     ingredientShares: { olive-oil: 0.67 }
   - id: add-kale
     text:
-      da: Rib grønkålen, hak den fint, og lad den koge med i byggen i 3 minutter.
-      en: Strip and finely chop the kale and cook it in the barley for 3 minutes.
+      da: Skyl og rib grønkålen, hak den fint, og lad den koge med i byggen i 3 minutter.
+      en: Rinse, strip and finely chop the kale and cook it in the barley for 3 minutes.
     activeMin: 6
     equipment: pot
     dependsOn: [simmer-barley]

@@ -25,13 +25,21 @@ ingredients:
   - { ingredientId: vinegar, qty: 2, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
 steps:
+  - id: heat-water
+    text:
+      da: Sæt en gryde letsaltet vand over til blomkålen, og bring det i kog under låg.
+      en: Bring a pan of lightly salted water to the boil for the cauliflower, with the lid on.
+    activeMin: 1
+    passiveMin: 7
+    equipment: pot
   - id: boil-cauliflower
     text:
-      da: Del blomkålen i buketter. Bring saltet vand i kog, og kog dem helt møre i ca. 12 minutter.
-      en: Cut the cauliflower into florets. Bring salted water to the boil and cook for about 12 minutes, until very tender.
+      da: Del blomkålen i buketter, og kog dem helt møre i ca. 12 minutter.
+      en: Cut the cauliflower into florets and boil for about 12 minutes, until very tender.
     activeMin: 4
-    passiveMin: 18
+    passiveMin: 12
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [cauliflower]
   - id: brown-mushrooms
     text:

@@ -25,8 +25,8 @@ ingredients:
 steps:
   - id: dice-vegetables
     text:
-      da: Hak løgene, og skær gulerødderne i små tern.
-      en: Chop the onions and finely dice the carrots.
+      da: Hak løgene, og skær de skrællede gulerødder i små tern.
+      en: Chop the onions and finely dice the peeled carrots.
     activeMin: 6
     ingredientIds: [onion, carrot]
   - id: brown-chicken
@@ -56,8 +56,8 @@ steps:
     ingredientIds: [rice]
   - id: steam-peas
     text:
-      da: Tjek, at kyllingen er 75 °C ved benet. Vend ærterne i risene, og lad dem dampe under låg ved svageste varme i 5 minutter.
-      en: Check that the chicken is 75 °C at the bone. Fork the peas through the rice, cover and steam on the lowest heat for 5 minutes.
+      da: Tjek, at kyllingen er 75 °C ved benet. Vend ærterne i risene, og lad dem dampe under låg ved svageste varme i 5 minutter. Køl det, der skal gemmes, hurtigt ned.
+      en: Check that the chicken is 75 °C at the bone. Fork the peas through the rice, cover and steam on the lowest heat for 5 minutes. Cool leftovers quickly.
     activeMin: 2
     passiveMin: 5
     equipment: pot

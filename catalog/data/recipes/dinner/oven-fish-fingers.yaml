@@ -52,17 +52,16 @@ steps:
     dependsOn: [crumb-fish]
   - id: boil-peas
     text:
-      da: Bring lidt vand i kog, og kog ærterne i 3 minutter.
-      en: Bring a little water to the boil and cook the peas for 3 minutes.
-    activeMin: 1
-    passiveMin: 8
+      da: Bring lidt vand i kog, kog ærterne i 3 minutter, og hæld vandet fra.
+      en: Bring a little water to the boil, cook the peas for 3 minutes and drain.
+    activeMin: 7
     equipment: pot
     ingredientIds: [peas]
   - id: crush-peas
     text:
-      da: Dræn ærterne, og mos dem groft med olie og lidt citronsaft. Fordel mosen med fiskepinde, kartofler og citronbåde.
-      en: Drain the peas and crush with oil and a little lemon juice. Portion out with the fish fingers, wedges and pieces of lemon.
-    activeMin: 4
+      da: Mos ærterne groft med olie og lidt citronsaft. Anret mosen med fiskepinde, kartofler og citronbåde.
+      en: Crush the peas with oil and a little lemon juice. Portion out with the fish fingers, wedges and pieces of lemon.
+    activeMin: 3
     dependsOn: [roast-wedges, bake-fish, boil-peas]
     ingredientIds: [rapeseed-oil, lemon]
     ingredientShares: { rapeseed-oil: 0.25 }

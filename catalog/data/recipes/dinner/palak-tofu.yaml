@@ -55,7 +55,7 @@ steps:
       da: Tilsæt spinat, kokosmælk og vand, og lad det simre under låg, til spinaten er tøet op og gennemvarm.
       en: Add the spinach, coconut milk and water, cover and simmer until the spinach has thawed and is hot through.
     activeMin: 2
-    passiveMin: 12
+    passiveMin: 16
     equipment: pot
     dependsOn: [fry-spices]
     ingredientIds: [spinach, coconut-milk, water]

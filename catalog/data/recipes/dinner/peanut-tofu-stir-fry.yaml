@@ -44,9 +44,9 @@ steps:
     ingredientShares: { rapeseed-oil: 0.67 }
   - id: fry-vegetables
     text:
-      da: Lynsteg broccoli og peberfrugt i olie, til broccolien er mør, men stadig har bid.
-      en: Stir-fry the broccoli and pepper in oil until the broccoli is tender but still has bite.
-    activeMin: 5
+      da: Lynsteg broccoli og peberfrugt i olie. Tilsæt en sjat vand, og steg videre, til broccolien er mør, men stadig har bid.
+      en: Stir-fry the broccoli and pepper in oil. Add a splash of water and keep frying until the broccoli is tender but still has bite.
+    activeMin: 6
     equipment: pan
     dependsOn: [fry-tofu]
     ingredientIds: [rapeseed-oil]

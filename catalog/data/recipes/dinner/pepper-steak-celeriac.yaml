@@ -23,8 +23,8 @@ ingredients:
 steps:
   - id: bake-celeriac
     text:
-      da: Skræl sellerien, og skær den i 1 cm tykke stave. Vend dem med to tredjedele af olien og halvdelen af saltet, og bag dem i 22 minutter.
-      en: Peel the celeriac and cut it into 1 cm chips. Toss with two thirds of the oil and half of the salt and bake for 22 minutes.
+      da: Skræl sellerien, og skær den i 1,5 cm tykke stave. Vend dem med to tredjedele af olien og halvdelen af saltet, og bag dem i 22 minutter.
+      en: Peel the celeriac and cut it into 1.5 cm chips. Toss with two thirds of the oil and half of the salt and bake for 22 minutes.
     activeMin: 8
     passiveMin: 22
     equipment: oven
@@ -33,8 +33,8 @@ steps:
     ingredientShares: { rapeseed-oil: 0.67, salt: 0.5 }
   - id: add-beans
     text:
-      da: Nip bønnerne, vend dem med fritterne på pladen, og bag videre i 14 minutter, til bønnerne er møre.
-      en: Trim the beans, toss them with the chips on the tray and bake for 14 minutes more, until tender.
+      da: Nip bønnerne, hvis de er friske, vend dem med fritterne på pladen, og bag videre i 14 minutter, til bønnerne er møre.
+      en: Trim the beans if they are fresh, toss them with the chips on the tray and bake for 14 minutes more, until tender.
     activeMin: 3
     passiveMin: 14
     equipment: oven
@@ -43,8 +43,8 @@ steps:
     ingredientIds: [green-beans]
   - id: fry-steaks
     text:
-      da: Dup bøfferne tørre, og drys med resten af saltet. Steg dem i resten af olien ved høj varme i 2-3 minutter pr. side, og lad dem hvile.
-      en: Pat the steaks dry and season with the remaining salt. Fry in the remaining oil over a high heat for 2–3 minutes a side, then rest them.
+      da: Dup bøfferne tørre, og drys med resten af saltet. Steg dem i resten af olien ved høj varme i 2-3 minutter pr. side, til de er rosa og ca. 55 °C i midten. Lad dem hvile.
+      en: Pat the steaks dry and season with the remaining salt. Fry in the remaining oil over a high heat for 2–3 minutes a side, until pink and about 55 °C in the centre. Leave to rest.
     activeMin: 8
     equipment: pan
     ingredientIds: [beef-steak, rapeseed-oil, salt]
@@ -59,7 +59,7 @@ steps:
     ingredientIds: [onion, black-pepper, cream, water, vegetable-stock-cube]
   - id: portion-meal
     text:
-      da: Rør saften fra bøfferne i sovsen, og fordel kød, fritter og bønner med sovsen ved siden af.
+      da: Rør saften fra bøfferne i sovsen, og anret kød, fritter og bønner med sovsen ved siden af.
       en: Stir the resting juices into the sauce and portion out the steaks, chips and beans with the sauce on the side.
     activeMin: 2
     dependsOn: [add-beans, make-sauce]

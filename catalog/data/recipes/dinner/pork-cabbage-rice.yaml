@@ -25,16 +25,16 @@ ingredients:
 steps:
   - id: cook-rice
     text:
-      da: Skyl risene, bring dem i kog med knap dobbelt så meget vand, og lad dem koge færdige under låg ved svag varme.
-      en: Rinse the rice, bring it to the boil in just under twice its volume of water, then cover and cook on a low heat until tender.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
     ingredientIds: [rice]
   - id: shred-vegetables
     text:
-      da: Snit kålen fint, riv gulerødderne groft, og skær løgene i tynde både.
-      en: Finely shred the cabbage, coarsely grate the carrots and cut the onions into thin wedges.
+      da: Snit kålen fint, riv de skrællede gulerødder groft, og skær løgene i tynde både.
+      en: Finely shred the cabbage, coarsely grate the peeled carrots and cut the onions into thin wedges.
     activeMin: 8
     ingredientIds: [white-cabbage, carrot, onion]
   - id: crisp-pork
@@ -54,8 +54,8 @@ steps:
     ingredientIds: [salt]
   - id: toss-rice
     text:
-      da: Vend risene i, steg dem med i 2 minutter, og smag til med eddike og peber.
-      en: Toss in the rice, fry for 2 minutes and season with the vinegar and pepper.
+      da: Vend risene i, steg dem med i 2 minutter, og smag til med eddike og peber. Køl det, der skal gemmes, hurtigt ned.
+      en: Toss in the rice, fry for 2 minutes and season with the vinegar and pepper. Cool leftovers quickly.
     activeMin: 3
     equipment: pan
     dependsOn: [cook-rice, fry-vegetables]

@@ -24,8 +24,8 @@ ingredients:
 steps:
   - id: cut-vegetables
     text:
-      da: Snit spidskålen groft. Skær æbler og løg i tynde både.
-      en: Coarsely shred the cabbage. Cut the apples and onion into thin wedges.
+      da: Snit spidskålen groft. Fjern kernehusene, og skær æbler og løg i tynde både.
+      en: Coarsely shred the cabbage. Core the apples and cut them and the onion into thin wedges.
     activeMin: 7
     ingredientIds: [pointed-cabbage, apple, onion]
   - id: toast-hazelnuts
@@ -37,8 +37,8 @@ steps:
     ingredientIds: [hazelnuts]
   - id: fry-chops
     text:
-      da: Krydr koteletterne med peber og halvdelen af saltet. Steg dem i olien i ca. 4 minutter pr. side, til de er 65-70 °C i midten. Lad dem hvile.
-      en: Season the chops with the pepper and half of the salt. Fry in the oil for about 4 minutes a side, to 65–70 °C in the centre. Set aside to rest.
+      da: Krydr koteletterne med peber og halvdelen af saltet. Steg dem i olien i 3-4 minutter pr. side, til de er 65-70 °C i midten. Tag dem af panden, og lad dem hvile.
+      en: Season the chops with the pepper and half of the salt. Fry in the oil for 3–4 minutes a side, to 65–70 °C in the centre. Set aside to rest.
     activeMin: 9
     equipment: pan
     dependsOn: [toast-hazelnuts]
@@ -54,9 +54,9 @@ steps:
     ingredientIds: [butter, dried-thyme]
   - id: wilt-cabbage
     text:
-      da: Vend kålen i med eddike og resten af saltet, og steg, til den lige falder sammen. Fordel med koteletterne, og drys nødderne over.
+      da: Vend kålen i med eddike og resten af saltet, og steg, til den lige falder sammen. Anret med koteletterne, og drys nødderne over.
       en: Add the cabbage, vinegar and remaining salt and toss until just wilted. Portion out with the chops and scatter over the nuts.
-    activeMin: 5
+    activeMin: 7
     equipment: pan
     dependsOn: [fry-apples]
     ingredientIds: [vinegar, salt]

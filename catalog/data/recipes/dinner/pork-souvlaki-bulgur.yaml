@@ -26,8 +26,8 @@ ingredients:
 steps:
   - id: marinate-pork
     text:
-      da: Vend kødet med citronsaft, oregano, olie, to tredjedele af hvidløget, revet, og halvdelen af saltet. Lad det trække på køl i 15 minutter.
-      en: Toss the pork with the lemon juice, oregano, oil, two thirds of the garlic, grated, and half of the salt. Chill for 15 minutes.
+      da: Riv hvidløget fint. Vend kødet med to tredjedele af det, citronsaft, oregano, olie og halvdelen af saltet. Lad det trække på køl i 15 minutter.
+      en: Finely grate the garlic. Toss the pork with two thirds of it, the lemon juice, oregano, oil and half of the salt. Chill for 15 minutes.
     activeMin: 4
     passiveMin: 15
     ingredientIds: [diced-pork, lemon, garlic, dried-oregano, olive-oil, salt]
@@ -43,9 +43,10 @@ steps:
     ingredientShares: { salt: 0.33 }
   - id: make-tzatziki
     text:
-      da: Riv agurken groft, og pres væden fra. Rør den i yoghurten med resten af hvidløget, fintrevet, og resten af saltet.
-      en: Coarsely grate the cucumber and squeeze it dry. Stir it into the yoghurt with the remaining garlic, finely grated, and the remaining salt.
+      da: Riv agurken groft, og pres væden fra. Rør den i yoghurten med resten af det revne hvidløg og resten af saltet.
+      en: Coarsely grate the cucumber and squeeze it dry. Stir it into the yoghurt with the remaining grated garlic and the remaining salt.
     activeMin: 6
+    dependsOn: [marinate-pork]
     ingredientIds: [cucumber, plain-yoghurt, garlic, salt]
     ingredientShares: { garlic: 0.33, salt: 0.17 }
   - id: fry-pork
@@ -57,7 +58,7 @@ steps:
     dependsOn: [marinate-pork]
   - id: finish-bulgur
     text:
-      da: Skær tomaterne i tern, og vend dem i bulguren med peber. Fordel med kødet, og server tzatzikien til.
+      da: Skær tomaterne i tern, og vend dem i bulguren med peber. Anret med kødet, og server tzatzikien til.
       en: Dice the tomatoes and fold them into the bulgur with the pepper. Portion out with the pork and serve with the tzatziki.
     activeMin: 4
     dependsOn: [cook-bulgur, make-tzatziki, fry-pork]

@@ -3,7 +3,7 @@ name:
   en: Pork tenderloin stew
 description:
   da: Møre medaljoner, champignon og peberfrugt i paprikaflødesovs med ris.
-  en: Tender pork, mushrooms and peppers in a paprika cream sauce, with rice.
+  en: Tender pork medallions, mushrooms and peppers in a paprika cream sauce, with rice.
 servingsBase: 4
 preparation: batch
 freezable: true
@@ -31,8 +31,8 @@ steps:
     ingredientIds: [onion, mushroom, bell-pepper, pork-tenderloin]
   - id: cook-rice
     text:
-      da: Skyl risene, bring dem i kog med knap dobbelt så meget vand, og lad dem koge færdige under låg ved svag varme.
-      en: Rinse the rice, bring it to the boil in just under twice its volume of water, then cover and cook on a low heat until tender.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
@@ -64,8 +64,8 @@ steps:
     dependsOn: [simmer-sauce]
   - id: portion-meal
     text:
-      da: Løsn risene med en gaffel, og fordel dem med mørbradgryden.
-      en: Fluff the rice with a fork and portion it out with the stew.
+      da: Løsn risene med en gaffel, og anret dem med mørbradgryden. Køl det, der skal gemmes, hurtigt ned.
+      en: Fluff the rice with a fork and portion it out with the stew. Cool leftovers quickly.
     activeMin: 2
     dependsOn: [cook-rice, finish-pork]
 reheating:

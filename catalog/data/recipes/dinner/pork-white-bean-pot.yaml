@@ -6,7 +6,7 @@ description:
   en: Beans, pork and potatoes in a smoky tomato sauce that tastes of the campfire.
 servingsBase: 4
 preparation: batch
-freezable: true
+freezable: false
 vegetarian: false
 fish: false
 childFriendly: true
@@ -18,7 +18,7 @@ ingredients:
   - { ingredientId: canned-tomatoes, qty: 800, unit: g }
   - { ingredientId: white-beans, qty: 1200, unit: g }
   - { ingredientId: rapeseed-oil, qty: 2, unit: tbsp }
-  - { ingredientId: water, qty: 200, unit: ml }
+  - { ingredientId: water, qty: 350, unit: ml }
   - { ingredientId: smoked-paprika, qty: 3, unit: tsp }
   - { ingredientId: dried-thyme, qty: 1, unit: tsp }
   - { ingredientId: vinegar, qty: 2, unit: tsp }
@@ -41,22 +41,22 @@ steps:
     ingredientIds: [minced-pork, rapeseed-oil, smoked-paprika]
   - id: simmer-vegetables
     text:
-      da: Rør gulerødder, kartofler, tomater, vand, timian og salt i. Lad det simre under låg i ca. 25 minutter, til kartoflerne er møre.
-      en: Stir in the carrots, potatoes, tomatoes, water, thyme and salt. Cover and simmer for about 25 minutes, until the potatoes are tender.
+      da: Rør gulerødder, kartofler, vand, timian og salt i. Lad det simre under låg i ca. 18 minutter, til kartoflerne er møre.
+      en: Stir in the carrots, potatoes, water, thyme and salt. Cover and simmer for about 18 minutes, until the potatoes are tender.
     activeMin: 2
-    passiveMin: 25
+    passiveMin: 18
     equipment: pot
     dependsOn: [brown-pork]
-    ingredientIds: [canned-tomatoes, water, dried-thyme, salt]
+    ingredientIds: [water, dried-thyme, salt]
   - id: add-beans
     text:
-      da: Skyl bønnerne, vend dem i med eddike og peber, og lad gryden småkoge i 5 minutter uden låg.
-      en: Rinse the beans, fold them in with the vinegar and pepper and simmer uncovered for 5 minutes.
-    activeMin: 2
-    passiveMin: 5
+      da: Skyl bønnerne, og vend dem i med tomater, eddike og peber. Lad retten småkoge uden låg i 15 minutter, til sovsen er tyk.
+      en: Rinse the beans and fold them in with the tomatoes, vinegar and pepper. Simmer uncovered for 15 minutes, until the sauce is thick.
+    activeMin: 3
+    passiveMin: 15
     equipment: pot
     dependsOn: [simmer-vegetables]
-    ingredientIds: [white-beans, vinegar, black-pepper]
+    ingredientIds: [white-beans, vinegar, black-pepper, canned-tomatoes]
 reheating:
   da: Varm retten i en gryde ved middel varme med en sjat vand, til den er rygende varm. Rør undervejs.
   en: Reheat in a pan over a medium heat with a splash of water, stirring, until piping hot.

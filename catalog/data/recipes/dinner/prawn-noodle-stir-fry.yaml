@@ -22,13 +22,21 @@ ingredients:
   - { ingredientId: chili-flakes, qty: 0.25, unit: tsp }
   - { ingredientId: prawns, qty: 350, unit: g }
 steps:
+  - id: heat-water
+    text:
+      da: Sæt en stor gryde vand over til nudlerne, og bring det i kog under låg.
+      en: Bring a large pan of water to the boil for the noodles, with the lid on.
+    activeMin: 1
+    passiveMin: 8
+    equipment: pot
   - id: boil-noodles
     text:
-      da: Bring en gryde vand i kog, og kog nudlerne et minut kortere, end der står på pakken.
-      en: Bring a pan of water to the boil and cook the noodles for a minute less than the packet says.
-    activeMin: 2
-    passiveMin: 10
+      da: Kom nudlerne i det kogende vand, og kog dem i ca. 3 minutter, så de stadig har bid.
+      en: Add the noodles to the boiling water and cook for about 3 minutes, so that they still have some bite.
+    activeMin: 1
+    passiveMin: 3
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [noodles]
   - id: mix-sauce
     text:

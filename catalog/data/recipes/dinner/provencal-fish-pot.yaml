@@ -33,8 +33,8 @@ steps:
     ingredientIds: [fennel, courgette, onion]
   - id: simmer-base
     text:
-      da: Steg grøntsagerne bløde i olien med timian. Tilsæt tomater, vand og oliven, og lad det simre under låg.
-      en: Soften the vegetables in the oil with the thyme. Add the tomatoes, water and olives, cover and simmer.
+      da: Steg grøntsagerne bløde i olien med timian. Tilsæt tomater, vand og oliven, og lad det simre under låg i 15 minutter.
+      en: Soften the vegetables in the oil with the thyme. Add the tomatoes, water and olives, cover and simmer for 15 minutes.
     activeMin: 7
     passiveMin: 15
     equipment: pot
@@ -54,8 +54,8 @@ steps:
     ingredientIds: [mussels]
   - id: poach-fish
     text:
-      da: Skær fisken i store tern, og krydr med salt og peber. Kog fisk og muslinger med under låg i ca. 7 minutter, til fisken er hvid og muslingerne har åbnet sig.
-      en: Cut the fish into large cubes and season with salt and pepper. Cook in the stew with the mussels, covered, for about 7 minutes, until the fish is opaque and the mussels have opened.
+      da: Skær fisken i store tern, og krydr med salt og peber. Kom fisk og muslinger i gryden, og kog under låg ved god varme i ca. 7 minutter, til fisken er hvid, og muslingerne har åbnet sig.
+      en: Cut the fish into large cubes and season with salt and pepper. Add with the mussels, cover and cook briskly for about 7 minutes, until the fish is opaque and the mussels have opened.
     activeMin: 3
     passiveMin: 7
     equipment: pot

@@ -42,8 +42,8 @@ steps:
     ingredientIds: [rapeseed-oil, curry-powder, cumin]
   - id: simmer-lentils
     text:
-      da: Skyl linserne, og kom dem i gryden med tomater, vand og bouillon. Lad det simre under låg ved svag varme i 20 minutter.
-      en: Rinse the lentils and add them with the tomatoes, water and stock cube. Cover and simmer over a low heat for 20 minutes.
+      da: Skyl linserne, og kom dem i gryden med tomater, vand og bouillon. Lad det simre under låg ved svag varme i ca. 22 minutter, til linserne er kogt ud.
+      en: Rinse the lentils and add them with the tomatoes, water and stock cube. Cover and simmer over a low heat for about 22 minutes, until the lentils collapse.
     activeMin: 3
     passiveMin: 22
     equipment: pot
@@ -51,16 +51,16 @@ steps:
     ingredientIds: [lentils, canned-tomatoes, water, vegetable-stock-cube]
   - id: cook-rice
     text:
-      da: Skyl risene, og kog dem møre i letsaltet vand efter tiden på pakken.
-      en: Rinse the rice and cook it in lightly salted water for the time on the packet.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget letsaltet vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of lightly salted water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
     ingredientIds: [rice]
   - id: finish-dal
     text:
-      da: Pisk dalen cremet, og smag til med garam masala, eddike, salt og peber. Fordel den med risene.
-      en: Whisk the dal until creamy and season with the garam masala, vinegar, salt and pepper. Portion it out with the rice.
+      da: Pisk dalen cremet, og smag til med garam masala, eddike, salt og peber. Anret den med risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Whisk the dal until creamy and season with the garam masala, vinegar, salt and pepper. Portion it out with the rice. Cool leftovers quickly.
     activeMin: 2
     dependsOn: [simmer-lentils, cook-rice]
     ingredientIds: [garam-masala, vinegar, salt, black-pepper]

@@ -31,10 +31,10 @@ steps:
     ingredientIds: [potato, leek, garlic]
   - id: bake-potatoes
     text:
-      da: Bland kartofler, porrer og hvidløg i et fad med fløde, mælk, muskat og halvdelen af saltet. Bag i ca. 65 minutter, til kartoflerne er møre.
-      en: Mix the potatoes, leeks and garlic in a baking dish with the cream, milk, nutmeg and half of the salt. Bake for about 65 minutes until tender.
+      da: Bland kartofler, porrer og hvidløg i et fad med fløde, mælk, muskat og halvdelen af saltet. Bag i ca. 75 minutter, til kartoflerne er møre.
+      en: Mix the potatoes, leeks and garlic in a baking dish with the cream, milk, nutmeg and half of the salt. Bake for about 75 minutes until tender.
     activeMin: 3
-    passiveMin: 65
+    passiveMin: 75
     equipment: oven
     ovenTemperatureC: 180
     dependsOn: [slice-potatoes]
@@ -72,7 +72,7 @@ steps:
     ingredientIds: [tomato, balsamic-vinegar]
   - id: carve-beef
     text:
-      da: Skær stegen i tynde skiver på tværs af fibrene, og fordel den med flødekartofler og tomatsalat.
+      da: Skær stegen i tynde skiver på tværs af fibrene, og anret den med flødekartofler og tomatsalat.
       en: Carve the beef thinly across the grain and portion it out with the potatoes and tomato salad.
     activeMin: 4
     dependsOn: [bake-potatoes, rest-beef, make-salad]

@@ -80,5 +80,5 @@ steps:
     dependsOn: [rest-beef, dress-salad]
     ingredientIds: [lettuce]
 reheating:
-  da: Spises kold direkte fra køleskabet. Gem rucolaen for sig, og skær først kødet, når det skal bruges.
-  en: Eat cold from the fridge. Keep the rocket separate and slice the beef only as you need it.
+  da: Spises kold direkte fra køleskabet. Gem rucolaen for sig, og hold kødet tildækket, så det ikke tørrer ud.
+  en: Eat cold from the fridge. Keep the rocket separate and the beef covered so that it does not dry out.

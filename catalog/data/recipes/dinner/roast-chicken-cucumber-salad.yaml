@@ -26,11 +26,11 @@ ingredients:
 steps:
   - id: season-chicken
     text:
-      da: Dup kyllingen tør, og gnid den med olie, paprika, timian og tre fjerdedele af saltet. Læg den i en bradepande med brystet opad.
-      en: Pat the chicken dry and rub with the oil, paprika, thyme and three quarters of the salt. Set it breast up in a roasting tin.
+      da: Dup kyllingen tør, og gnid den med olie, paprika, timian og halvdelen af saltet. Læg den i en bradepande med brystet opad.
+      en: Pat the chicken dry and rub with the oil, paprika, thyme and half of the salt. Set it breast up in a roasting tin.
     activeMin: 5
     ingredientIds: [whole-chicken, rapeseed-oil, paprika, dried-thyme, salt]
-    ingredientShares: { salt: 0.75 }
+    ingredientShares: { salt: 0.5 }
   - id: start-roast
     text:
       da: Sæt kyllingen i ovnen, og steg den i 20 minutter.
@@ -48,17 +48,19 @@ steps:
     ingredientIds: [potato, carrot]
   - id: roast-vegetables
     text:
-      da: Vend kartofler og gulerødder i fedtet omkring kyllingen, og steg videre i ca. 50 minutter.
-      en: Turn the potatoes and carrots in the fat around the chicken and roast for about 50 minutes more.
+      da: Vend kartofler og gulerødder i fedtet omkring kyllingen, drys dem med en fjerdedel af saltet, og steg videre i ca. 50 minutter.
+      en: Turn the potatoes and carrots in the fat around the chicken, sprinkle with a quarter of the salt and roast for about 50 minutes more.
     activeMin: 2
     passiveMin: 50
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [start-roast, cut-vegetables]
+    ingredientIds: [salt]
+    ingredientShares: { salt: 0.25 }
   - id: pickle-cucumber
     text:
-      da: Rør eddike, vand, sukker, peber og resten af saltet sammen. Skær agurken i tynde skiver, og lad dem trække i lagen i 30 minutter.
-      en: Stir together the vinegar, water, sugar, pepper and remaining salt. Thinly slice the cucumber and steep it in the brine for 30 minutes.
+      da: Rør eddike, vand, sukker, peber og en fjerdedel af saltet sammen. Skær agurken i tynde skiver, og lad dem trække i lagen i 30 minutter.
+      en: Stir together the vinegar, water, sugar, pepper and a quarter of the salt. Thinly slice the cucumber and steep it in the brine for 30 minutes.
     activeMin: 5
     passiveMin: 30
     ingredientIds: [cucumber, vinegar, water, sugar, salt, black-pepper]
@@ -72,7 +74,7 @@ steps:
     dependsOn: [roast-vegetables]
   - id: carve-chicken
     text:
-      da: Del kyllingen, og fordel den med grøntsager og sky. Løft agurkerne op af lagen, og server dem ved siden af.
+      da: Del kyllingen, og anret den med grøntsager og sky. Løft agurkerne op af lagen, og server dem ved siden af.
       en: Carve the chicken and portion it out with the vegetables and juices. Drain the cucumber and serve it on the side.
     activeMin: 5
     dependsOn: [pickle-cucumber, rest-chicken]

@@ -25,7 +25,7 @@ ingredients:
   - { ingredientId: bay-leaf, qty: 4, unit: pcs }
   - { ingredientId: cornflour, qty: 2, unit: tbsp }
   - { ingredientId: vinegar, qty: 2, unit: tbsp }
-  - { ingredientId: salt, qty: 3, unit: tsp }
+  - { ingredientId: salt, qty: 2, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.5, unit: tsp }
 steps:
   - id: score-rind
@@ -47,28 +47,28 @@ steps:
     ingredientShares: { water: 0.75 }
   - id: make-salad
     text:
-      da: Snit rødkålen meget fint, og kram den blød med eddike, olie og peber. Skær æblerne i tynde både, og vend dem i.
-      en: Shred the cabbage very finely and scrunch it with the vinegar, oil and pepper until soft. Thinly slice the apples and toss them in.
+      da: Snit rødkålen meget fint, og kram den blød med eddike, olie og peber. Fjern kernehusene, skær æblerne i tynde både, og vend dem i.
+      en: Shred the cabbage very finely and scrunch it with the vinegar, oil and pepper until soft. Core and thinly slice the apples and toss them in.
     activeMin: 9
     ingredientIds: [red-cabbage, apple, vinegar, rapeseed-oil, black-pepper]
   - id: boil-potatoes
     text:
-      da: Skrub kartoflerne, dæk dem med vand, bring dem i kog, og kog dem møre. Det tager ca. 25 minutter i alt.
-      en: Scrub the potatoes, cover with water, bring to the boil and cook until tender, about 25 minutes in all.
+      da: Skrub kartoflerne, dæk dem med letsaltet vand, bring dem i kog, og kog dem møre. Det tager ca. 25 minutter i alt.
+      en: Scrub the potatoes, cover with lightly salted water, bring to the boil and cook until tender, about 25 minutes in all.
     activeMin: 6
     passiveMin: 25
     equipment: pot
     ingredientIds: [potato]
   - id: drain-potatoes
     text:
-      da: Hæld vandet fra kartoflerne, og lad dem stå under låg.
-      en: Drain the potatoes and keep them covered.
+      da: Hæld vandet fra kartoflerne, og lad dem dampe af.
+      en: Drain the potatoes and let them steam dry.
     activeMin: 1
     dependsOn: [boil-potatoes]
   - id: crisp-rind
     text:
-      da: Hæld skyen fra fadet i en gryde. Giv stegen ca. 12 minutter ved høj varme, til sværen bobler, og kødet er mindst 65 °C. Se til den undervejs.
-      en: Pour the juices into a saucepan. Roast the pork on high for about 12 minutes, until the rind blisters and the meat is at least 65 °C. Check it as it goes.
+      da: Hæld skyen fra fadet i en gryde. Giv stegen ca. 12 minutter ved 250 °C, til sværen bobler, og kødet er mindst 65 °C. Se til den undervejs.
+      en: Pour the juices into a saucepan. Roast the pork at 250 °C for about 12 minutes, until the rind blisters and the meat is at least 65 °C. Check it as it goes.
     activeMin: 2
     passiveMin: 12
     equipment: oven
@@ -86,7 +86,7 @@ steps:
     ingredientShares: { water: 0.25 }
   - id: carve-pork
     text:
-      da: Fjern laurbærbladene, og skær stegen i skiver langs ridserne. Fordel med kartofler, sovs og rødkålssalat.
+      da: Fjern laurbærbladene, og skær stegen i skiver langs ridserne. Anret med kartofler, sovs og rødkålssalat.
       en: Remove the bay and carve along the score lines. Portion out with the potatoes, gravy and cabbage salad.
     activeMin: 4
     dependsOn: [make-salad, drain-potatoes, make-gravy]

@@ -2,7 +2,7 @@ name:
   da: Bagte rodfrugter med quinoa
   en: Roasted roots with quinoa
 description:
-  da: Karamelliserede rødder og rosenkål med quinoa, feta og hasselnødder.
+  da: Karamelliserede rodfrugter og rosenkål med quinoa, feta og hasselnødder.
   en: Caramelised roots and Brussels sprouts with quinoa, feta and hazelnuts.
 servingsBase: 4
 preparation: batch
@@ -36,14 +36,14 @@ steps:
     ingredientShares: { olive-oil: 0.67 }
   - id: roast-sprouts
     text:
-      da: Rens og halvér rosenkålene, og vend dem rundt mellem rodfrugterne med grofthakkede nødder. Bag videre i 20 minutter, til alt er mørt.
-      en: Trim and halve the sprouts and toss them on the tray with the roughly chopped nuts. Roast for 20 minutes more, until everything is tender.
+      da: Rens og halvér rosenkålen, og vend den rundt mellem rodfrugterne. Bag videre i 20 minutter, til alt er mørt.
+      en: Trim and halve the sprouts and toss them on the tray with the roots. Roast for 20 minutes more, until everything is tender.
     activeMin: 6
     passiveMin: 20
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [roast-roots]
-    ingredientIds: [brussels-sprouts, hazelnuts]
+    ingredientIds: [brussels-sprouts]
   - id: cook-quinoa
     text:
       da: Skyl quinoaen grundigt, og kog den i vandet under låg ved svag varme, til væden er suget op.
@@ -52,12 +52,19 @@ steps:
     passiveMin: 20
     equipment: pot
     ingredientIds: [quinoa, water]
+  - id: toast-hazelnuts
+    text:
+      da: Rist hasselnødderne på en tør pande, til de dufter, og hak dem groft.
+      en: Toast the hazelnuts in a dry pan until fragrant, then chop them roughly.
+    activeMin: 4
+    equipment: pan
+    ingredientIds: [hazelnuts]
   - id: toss-dish
     text:
-      da: Vend quinoaen med olie, balsamico og de bagte grøntsager, og smuldr fetaen over.
-      en: Toss the quinoa with oil, the balsamic vinegar and the roasted vegetables and crumble over the feta.
+      da: Vend quinoaen med olie, balsamico og de bagte grøntsager, og drys med smuldret feta og nødder.
+      en: Toss the quinoa with oil, the balsamic vinegar and the roasted vegetables and scatter with the crumbled feta and nuts.
     activeMin: 3
-    dependsOn: [roast-sprouts, cook-quinoa]
+    dependsOn: [roast-sprouts, cook-quinoa, toast-hazelnuts]
     ingredientIds: [olive-oil, balsamic-vinegar, feta]
     ingredientShares: { olive-oil: 0.33 }
 reheating:

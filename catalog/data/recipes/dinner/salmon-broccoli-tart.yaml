@@ -39,13 +39,21 @@ steps:
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [press-crust]
+  - id: heat-water
+    text:
+      da: Sæt en gryde vand over til broccolien, og bring det i kog under låg.
+      en: Bring a pan of water to the boil for the broccoli, with the lid on.
+    activeMin: 1
+    passiveMin: 5
+    equipment: pot
   - id: blanch-broccoli
     text:
-      da: Del broccolien i små buketter. Bring vand i kog, og kog dem i 2 minutter.
-      en: Cut the broccoli into small florets. Bring water to the boil and cook them for 2 minutes.
+      da: Del broccolien i små buketter, og kog dem i 2 minutter.
+      en: Cut the broccoli into small florets and boil them for 2 minutes.
     activeMin: 4
-    passiveMin: 8
+    passiveMin: 2
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [broccoli]
   - id: mix-filling
     text:
@@ -57,13 +65,20 @@ steps:
     ingredientShares: { salt: 0.5 }
   - id: bake-tart
     text:
-      da: Læg laks og broccoli i bunden, og hæld æggemassen over. Bag i ca. 32 minutter, til fyldet er fast og laksen er mat, og skær tærten ud.
-      en: Arrange the salmon and broccoli in the crust and pour over the egg. Bake for about 32 minutes, until set and the salmon is opaque, then slice.
+      da: Læg laks og broccoli i bunden, og hæld æggemassen over. Bag i ca. 32 minutter, til fyldet er fast og laksen er mat.
+      en: Arrange the salmon and broccoli in the crust and pour over the egg. Bake for about 32 minutes, until set and the salmon is opaque.
     activeMin: 2
     passiveMin: 32
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [bake-crust, mix-filling]
+  - id: rest-tart
+    text:
+      da: Tag tærten ud, og lad den sætte sig i 5 minutter, før du skærer den ud.
+      en: Take out the tart and let it settle for 5 minutes before slicing.
+    activeMin: 1
+    passiveMin: 5
+    dependsOn: [bake-tart]
 reheating:
   da: Varm tærten ved 180 °C i ca. 15 minutter, til den er rygende varm, eller spis den kold.
   en: Reheat the tart at 180 °C for about 15 minutes until piping hot, or eat it cold.

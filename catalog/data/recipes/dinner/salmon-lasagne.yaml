@@ -15,7 +15,7 @@ ingredients:
   - { ingredientId: rapeseed-oil, qty: 1, unit: tbsp }
   - { ingredientId: spinach, qty: 450, unit: g }
   - { ingredientId: salt, qty: 1, unit: tsp }
-  - { ingredientId: milk, qty: 550, unit: ml }
+  - { ingredientId: milk, qty: 700, unit: ml }
   - { ingredientId: cornflour, qty: 2, unit: tbsp }
   - { ingredientId: cream-cheese, qty: 125, unit: g }
   - { ingredientId: lemon, qty: 0.5, unit: pcs }
@@ -36,7 +36,7 @@ steps:
     text:
       da: Pisk majsstivelsen ud i den kolde mælk, og bring den i kog under omrøring. Pisk flødeost, revet citronskal, salt og peber i.
       en: Whisk the cornflour into the cold milk and bring to the boil, stirring. Whisk in the cream cheese, grated lemon zest, salt and pepper.
-    activeMin: 7
+    activeMin: 8
     equipment: pot
     ingredientIds: [milk, cornflour, cream-cheese, lemon, salt, black-pepper]
     ingredientShares: { salt: 0.5 }

@@ -23,7 +23,7 @@ ingredients:
 steps:
   - id: prepare-vegetables
     text:
-      da: Rens og halvér rosenkålene. Skræl pastinakkerne, og skær dem i fingertykke stave.
+      da: Rens og halvér rosenkålen. Skræl pastinakkerne, og skær dem i fingertykke stave.
       en: Trim and halve the sprouts. Peel the parsnips and cut into finger-thick batons.
     activeMin: 10
     ingredientIds: [brussels-sprouts, parsnip]
@@ -40,15 +40,15 @@ steps:
     ingredientShares: { salt: 0.5 }
   - id: prepare-salmon
     text:
-      da: Del laksen i portioner, og krydr med salt og peber. Skær æblerne i både, og bræk valnødderne i stykker.
-      en: Cut the salmon into portions and season with salt and pepper. Cut the apples into wedges and break up the walnuts.
+      da: Del laksen i portioner, og krydr med salt og peber. Fjern kernehusene, og skær æblerne i både.
+      en: Cut the salmon into portions and season with salt and pepper. Core the apples and cut them into wedges.
     activeMin: 5
-    ingredientIds: [salmon, apple, walnuts, salt, black-pepper]
+    ingredientIds: [salmon, apple, salt, black-pepper]
     ingredientShares: { salt: 0.5 }
   - id: bake-salmon
     text:
-      da: Læg laks, æbler og nødder på pladen, og bag i ca. 13 minutter, til laksen er mat og deler sig i flager.
-      en: Add the salmon, apples and nuts to the tray and bake for about 13 minutes, until the salmon is opaque and flakes.
+      da: Læg laks og æbler på pladen, og bag i ca. 13 minutter, til laksen er mat og deler sig i flager.
+      en: Add the salmon and apples to the tray and bake for about 13 minutes, until the salmon is opaque and flakes.
     activeMin: 2
     passiveMin: 13
     equipment: oven
@@ -56,11 +56,11 @@ steps:
     dependsOn: [roast-vegetables, prepare-salmon]
   - id: finish-traybake
     text:
-      da: Dryp eddiken over grøntsagerne, og fordel dem med laksen.
-      en: Sprinkle the vinegar over the vegetables and portion them out with the salmon.
+      da: Dryp eddiken over grøntsagerne, og anret dem med laksen. Bræk valnødderne i stykker, og drys dem over.
+      en: Sprinkle the vinegar over the vegetables and portion them out with the salmon. Break up the walnuts and scatter them over.
     activeMin: 2
     dependsOn: [bake-salmon]
-    ingredientIds: [vinegar]
+    ingredientIds: [vinegar, walnuts]
 reheating:
   da: Spis retten kold, eller varm den tildækket ved 180 °C i ca. 15 minutter, til den er rygende varm.
   en: Eat it cold, or reheat, covered, at 180 °C for about 15 minutes until piping hot.

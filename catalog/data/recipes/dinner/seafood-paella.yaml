@@ -36,8 +36,8 @@ steps:
     ingredientIds: [onion, bell-pepper, garlic, olive-oil]
   - id: simmer-rice
     text:
-      da: Rør ris, røget paprika og gurkemeje i. Tilsæt vand og bouillon, og lad det simre under låg uden at røre.
-      en: Stir in the rice, smoked paprika and turmeric. Add the water and stock cubes, cover and simmer without stirring.
+      da: Rør ris, røget paprika og gurkemeje i. Tilsæt vand og bouillon, og lad det simre under låg i 13 minutter uden at røre.
+      en: Stir in the rice, smoked paprika and turmeric. Add the water and stock cubes, cover and simmer for 13 minutes without stirring.
     activeMin: 3
     passiveMin: 13
     equipment: pan
@@ -63,8 +63,8 @@ steps:
     ingredientIds: [prawns]
   - id: finish-paella
     text:
-      da: Pres citronen over, og fordel paellaen i portioner.
-      en: Squeeze over the lemon and divide the paella into portions.
+      da: Pres citronen over, og fordel paellaen i portioner. Køl det, der skal gemmes, hurtigt ned.
+      en: Squeeze over the lemon and divide the paella into portions. Cool leftovers quickly.
     activeMin: 2
     dependsOn: [add-prawns]
     ingredientIds: [lemon]

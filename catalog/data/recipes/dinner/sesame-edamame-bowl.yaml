@@ -28,19 +28,33 @@ steps:
       en: Coarsely grate the cauliflower so that it resembles rice. Slice the spring onions and chop the garlic.
     activeMin: 8
     ingredientIds: [cauliflower, spring-onion, garlic]
+  - id: heat-water
+    text:
+      da: Sæt en gryde vand over til edamamebønnerne, og bring det i kog under låg.
+      en: Bring a pan of water to the boil for the edamame, with the lid on.
+    activeMin: 1
+    passiveMin: 6
+    equipment: pot
   - id: boil-edamame
     text:
-      da: Bring en gryde vand i kog, og kog edamamebønnerne i 4 minutter.
-      en: Bring a pan of water to the boil and cook the edamame for 4 minutes.
-    activeMin: 1
-    passiveMin: 11
+      da: Kom edamamebønnerne i gryden, lad vandet koge op igen, og kog dem i 4 minutter.
+      en: Add the edamame to the pan, return to the boil and cook for 4 minutes.
+    activeMin: 3
+    passiveMin: 4
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [edamame]
+  - id: drain-edamame
+    text:
+      da: Hæld vandet fra edamamebønnerne, og lad dem dryppe af.
+      en: Drain the edamame well.
+    activeMin: 1
+    dependsOn: [boil-edamame]
   - id: fry-omelettes
     text:
-      da: Rist sesamfrøene på en tør pande, og hæld dem fra. Pisk æggene, steg dem som tynde omeletter i olie, og skær dem i strimler.
-      en: Toast the sesame seeds in a dry pan and tip them out. Beat the eggs, fry as thin omelettes in oil and cut into ribbons.
-    activeMin: 7
+      da: Rist sesamfrøene på en tør pande, og hæld dem i en skål. Pisk æggene, steg dem som tynde omeletter i olie, og skær dem i strimler.
+      en: Toast the sesame seeds in a dry pan and tip them into a bowl. Beat the eggs, fry as thin omelettes in oil and cut into ribbons.
+    activeMin: 9
     equipment: pan
     ingredientIds: [sesame-seeds, egg, rapeseed-oil]
     ingredientShares: { rapeseed-oil: 0.33 }
@@ -55,11 +69,11 @@ steps:
     ingredientShares: { rapeseed-oil: 0.67 }
   - id: toss-bowl
     text:
-      da: Vend drænet edamame, forårsløg, soja, sesamolie og eddike i. Fordel retten, og top med omelet og sesam.
-      en: Toss in the drained edamame, spring onions, soy sauce, sesame oil and vinegar. Portion out and top with the omelette and sesame.
+      da: Vend edamame, forårsløg, soja, sesamolie og eddike i. Fordel retten i portioner, og top med omelet og sesam.
+      en: Toss in the edamame, spring onions, soy sauce, sesame oil and vinegar. Portion out and top with the omelette and sesame.
     activeMin: 3
     equipment: pan
-    dependsOn: [boil-edamame, fry-cauliflower]
+    dependsOn: [drain-edamame, fry-cauliflower]
     ingredientIds: [soy-sauce, sesame-oil, vinegar]
 reheating:
   da: Varm retten på en pande med en sjat vand eller i mikroovnen, til den er rygende varm.

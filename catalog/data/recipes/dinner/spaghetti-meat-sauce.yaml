@@ -45,13 +45,21 @@ steps:
     equipment: pot
     dependsOn: [brown-beef]
     ingredientIds: [canned-tomatoes, dried-oregano, salt]
+  - id: heat-water
+    text:
+      da: Sæt en stor gryde letsaltet vand over til pastaen, og bring det i kog under låg.
+      en: Bring a large pan of lightly salted water to the boil for the pasta, with the lid on.
+    activeMin: 1
+    passiveMin: 8
+    equipment: pot
   - id: boil-pasta
     text:
-      da: Bring en stor gryde vand i kog, og kog spaghettien i ca. 9 minutter, så den stadig har bid.
-      en: Bring a large pan of water to the boil and cook the spaghetti for about 9 minutes, so it still has some bite.
-    activeMin: 6
+      da: Kom pastaen i det kogende vand, rør rundt, og kog den i ca. 9 minutter, så den stadig har bid.
+      en: Add the pasta to the boiling water, stir and cook for about 9 minutes, so that it still has some bite.
+    activeMin: 1
     passiveMin: 9
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [pasta]
   - id: drain-pasta
     text:

@@ -29,10 +29,10 @@ steps:
     ingredientIds: [potato, onion]
   - id: soften-potatoes
     text:
-      da: Vend kartofler og løg med olie og salt på en stor pande. Læg låg på, og lad dem blive møre ved svag varme.
-      en: Turn the potatoes and onions in oil and salt in a large frying pan. Cover and cook over a low heat until tender.
+      da: Vend kartofler og løg med olie og salt på en stor pande. Læg låg på, og lad dem blive møre ved svag varme i ca. 25 minutter.
+      en: Turn the potatoes and onions in oil and salt in a large frying pan. Cover and cook over a low heat for about 25 minutes, until tender.
     activeMin: 4
-    passiveMin: 18
+    passiveMin: 25
     equipment: pan
     dependsOn: [slice-vegetables]
     ingredientIds: [olive-oil, salt]
@@ -49,14 +49,14 @@ steps:
       da: Pisk æggene med salt og peber, hæld dem på panden, og ryst, så de løber ned. Steg under låg ved svag varme, til toppen næsten er fast.
       en: Beat the eggs with salt and pepper, pour into the pan and shake to settle. Cover and cook gently until the top is almost set.
     activeMin: 3
-    passiveMin: 10
+    passiveMin: 12
     equipment: pan
     dependsOn: [soften-potatoes]
     ingredientIds: [egg, salt, black-pepper]
     ingredientShares: { salt: 0.5 }
   - id: turn-omelette
     text:
-      da: Vend tortillaen ved hjælp af en tallerken, og steg den i 4 minutter, til den er fast. Skær den i stykker, og fordel med salaten.
+      da: Vend tortillaen ved hjælp af en tallerken, og steg den i 4 minutter, til den er fast. Skær den i stykker, og anret med salaten.
       en: Turn the omelette with the help of a plate and fry for 4 minutes, until firm. Cut into wedges and portion out with the slaw.
     activeMin: 6
     equipment: pan

@@ -28,15 +28,15 @@ ingredients:
 steps:
   - id: brown-mushrooms
     text:
-      da: Hak champignon, løg og hvidløg, og steg det i olien ved god varme, til svampene er brune.
+      da: Hak champignoner, løg og hvidløg, og steg dem i olien ved god varme, til svampene er brune.
       en: Chop the mushrooms, onion and garlic and fry in the oil over a fairly high heat until the mushrooms are brown.
     activeMin: 12
     equipment: pot
     ingredientIds: [mushroom, onion, garlic, olive-oil]
   - id: simmer-sauce
     text:
-      da: Tilsæt tomater, vand, oregano, salt og peber, og lad sovsen simre under låg.
-      en: Add the tomatoes, water, oregano, salt and pepper, cover and simmer.
+      da: Tilsæt tomater, vand, oregano, salt og peber, og lad sovsen simre under låg i 10 minutter.
+      en: Add the tomatoes, water, oregano, salt and pepper, cover and simmer for 10 minutes.
     activeMin: 1
     passiveMin: 10
     equipment: pot

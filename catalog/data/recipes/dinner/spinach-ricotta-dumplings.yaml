@@ -25,10 +25,10 @@ ingredients:
 steps:
   - id: thaw-spinach
     text:
-      da: Tø spinaten op i en gryde under låg ved svag varme.
-      en: Thaw the spinach in a covered pan over a low heat.
+      da: Tø spinaten op med en sjat vand i en gryde under låg ved middel varme, til den er gennemvarm.
+      en: Thaw the spinach with a splash of water in a covered pan over a medium heat, until hot through.
     activeMin: 2
-    passiveMin: 10
+    passiveMin: 15
     equipment: pot
     ingredientIds: [spinach]
   - id: simmer-sauce
@@ -41,8 +41,8 @@ steps:
     ingredientIds: [garlic, olive-oil, canned-tomatoes, dried-basil, salt, black-pepper]
   - id: mix-dumplings
     text:
-      da: Skyl spinaten kold, vrid den helt tør, og hak den. Rør den med drænet ricotta, revet parmesan, æg, mel og muskat.
-      en: Cool the spinach under the tap, wring it completely dry and chop it. Mix with the drained ricotta, grated Parmesan, eggs, flour and nutmeg.
+      da: Skyl spinaten kold, vrid den helt tør, og hak den. Rør den med drænet ricotta, det meste af den revne parmesan, æg, mel og muskat.
+      en: Cool the spinach under the tap, wring it completely dry and chop it. Mix with the drained ricotta, most of the grated Parmesan, eggs, flour and nutmeg.
     activeMin: 8
     dependsOn: [thaw-spinach]
     ingredientIds: [ricotta, parmesan, egg, wheat-flour, nutmeg]
@@ -60,7 +60,7 @@ steps:
     ingredientShares: { parmesan: 0.23 }
   - id: portion-dumplings
     text:
-      da: Løft forsigtigt bollerne op, og fordel dem med sovsen.
+      da: Løft forsigtigt bollerne op, og anret dem med sovsen.
       en: Lift out the dumplings carefully and portion them out with the sauce.
     activeMin: 2
     dependsOn: [bake-dumplings]

@@ -38,16 +38,16 @@ steps:
     text:
       da: Skyl ærterne, og bring dem i kog med kødet og vandet. Skum af, tilsæt løg, timian og laurbær, og lad det simre under låg i 55 minutter.
       en: Rinse the peas and bring to the boil with the pork and water. Skim, add the onion, thyme and bay, cover and simmer for 55 minutes.
-    activeMin: 9
+    activeMin: 12
     passiveMin: 55
     equipment: pot
     dependsOn: [cut-pork]
     ingredientIds: [yellow-split-peas, water, dried-thyme, bay-leaf]
   - id: dice-vegetables
     text:
-      da: Skær gulerødder og kartofler i små tern. Skær porrerne i ringe, og skyl dem.
-      en: Finely dice the carrots and potatoes. Slice and rinse the leeks.
-    activeMin: 8
+      da: Skræl gulerødder og kartofler, og skær dem i små tern. Skær porrerne i ringe, og skyl dem.
+      en: Peel and finely dice the carrots and potatoes. Slice and rinse the leeks.
+    activeMin: 11
     ingredientIds: [carrot, leek, potato]
   - id: simmer-vegetables
     text:

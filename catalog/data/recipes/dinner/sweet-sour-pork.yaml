@@ -26,16 +26,16 @@ ingredients:
 steps:
   - id: cook-rice
     text:
-      da: Skyl risene, bring dem i kog med knap dobbelt så meget vand, og lad dem koge færdige under låg ved svag varme.
-      en: Rinse the rice, bring it to the boil in just under twice its volume of water, then cover and cook on a low heat until tender.
+      da: Skyl risene, og bring dem i kog med knap dobbelt så meget vand, målt i rumfang. Kog dem under låg ved svag varme, til vandet er suget op.
+      en: Rinse the rice and bring it to the boil in just under twice its volume of water. Cover and cook on a low heat until the water is absorbed.
     activeMin: 2
     passiveMin: 18
     equipment: pot
     ingredientIds: [rice]
   - id: cut-ingredients
     text:
-      da: Skræl ananassen, og fjern stokken. Skær ananas, peberfrugter og løg i tern og gulerødderne i tynde skiver. Skær til sidst kødet i strimler.
-      en: Peel and core the pineapple. Dice the pineapple, peppers and onion and thinly slice the carrots. Last, cut the pork into strips.
+      da: Skræl ananassen, og fjern stokken. Skær ananas, peberfrugter og løg i tern og de skrællede gulerødder i tynde skiver. Skær til sidst kødet i strimler.
+      en: Peel and core the pineapple. Dice the pineapple, peppers and onion and thinly slice the peeled carrots. Last, cut the pork into strips.
     activeMin: 11
     ingredientIds: [pineapple, bell-pepper, carrot, onion, pork-tenderloin]
   - id: fry-pork
@@ -57,8 +57,8 @@ steps:
     ingredientIds: [tomato-paste, soy-sauce, vinegar, water]
   - id: finish-pork
     text:
-      da: Vend kødet i sovsen, og kog i 2 minutter, til den er blank, og kødet er gennemstegt. Fordel med risene.
-      en: Return the pork and simmer for 2 minutes, until the sauce is glossy and the meat is cooked through. Portion out with the rice.
+      da: Vend kødet i sovsen, og kog i 2 minutter, til den er blank, og kødet er gennemstegt. Anret med risene. Køl det, der skal gemmes, hurtigt ned.
+      en: Return the pork and simmer for 2 minutes, until the sauce is glossy and the meat is cooked through. Portion out with the rice. Cool leftovers quickly.
     activeMin: 3
     equipment: pan
     dependsOn: [cook-rice, simmer-sauce]

@@ -32,9 +32,10 @@ steps:
     ingredientShares: { lime: 0.5, salt: 0.67 }
   - id: add-beans
     text:
-      da: Snit bønnerne i papirtynde skiver, og rør dem i farsen.
-      en: Slice the beans paper-thin and stir them into the mixture.
-    activeMin: 3
+      da: Kog bønnerne i lidt vand i 5 minutter, for de må ikke spises rå. Skyl dem kolde, snit dem i tynde skiver, og rør dem i farsen.
+      en: Boil the beans in a little water for 5 minutes, as they must not be eaten raw. Cool under the tap, slice thinly and stir into the salmon mixture.
+    activeMin: 10
+    equipment: pot
     dependsOn: [blend-salmon]
     ingredientIds: [green-beans]
   - id: make-salad
@@ -48,13 +49,13 @@ steps:
     text:
       da: Form små, flade deller, og steg dem i olien ved middel varme i 4 minutter på hver side, til de er faste og matte i midten.
       en: Shape small, flat cakes and fry in the oil over a medium heat for 4 minutes a side, until firm and opaque in the centre.
-    activeMin: 11
+    activeMin: 16
     equipment: pan
     dependsOn: [add-beans]
     ingredientIds: [rapeseed-oil]
   - id: portion-cakes
     text:
-      da: Fordel dellerne med salaten ved siden af.
+      da: Anret dellerne med salaten ved siden af.
       en: Portion out the cakes with the salad on the side.
     activeMin: 1
     dependsOn: [make-salad, fry-cakes]

@@ -28,8 +28,8 @@ ingredients:
 steps:
   - id: prepare-ingredients
     text:
-      da: Pres tofuen tør, og skær den i tern. Nip og halvér bønnerne, og skær peberfrugterne i strimler.
-      en: Press the tofu dry and cube it. Trim and halve the beans and slice the peppers.
+      da: Pres tofuen tør, og skær den i tern. Nip bønnerne, hvis de er friske, halvér dem, og skær peberfrugterne i strimler.
+      en: Press the tofu dry and cube it. Trim the beans if they are fresh, halve them and slice the peppers.
     activeMin: 9
     ingredientIds: [tofu, green-beans, bell-pepper]
   - id: fry-tofu

@@ -27,7 +27,7 @@ ingredients:
 steps:
   - id: blend-mixture
     text:
-      da: Kør mandler og havregryn fint i en foodprocessor. Pres tofuen helt tør, og kør den med sammen med æg, oregano, røget paprika, salt og peber.
+      da: Hak mandler og havregryn fint i en foodprocessor. Pres tofuen helt tør, og blend den i sammen med æg, oregano, røget paprika, salt og peber.
       en: Grind the almonds and oats in a food processor. Press the tofu very dry and blend it in with the eggs, oregano, smoked paprika, salt and pepper.
     activeMin: 8
     ingredientIds: [almonds, oats, tofu, egg, dried-oregano, smoked-paprika, salt, black-pepper]
@@ -45,27 +45,41 @@ steps:
     ingredientShares: { olive-oil: 0.33 }
   - id: simmer-sauce
     text:
-      da: Hak løg og hvidløg, og steg dem bløde i olie. Tilsæt tomater og salt, og lad sovsen simre uden låg.
-      en: Chop the onion and garlic and soften them in oil. Add the tomatoes and salt and simmer uncovered.
+      da: Hak løg og hvidløg, og steg dem bløde i olie. Tilsæt tomater og salt, og lad sovsen simre uden låg i 15 minutter.
+      en: Chop the onion and garlic and soften them in oil. Add the tomatoes and salt and simmer uncovered for 15 minutes.
     activeMin: 6
     passiveMin: 15
     equipment: pan
     ingredientIds: [onion, garlic, olive-oil, canned-tomatoes, salt]
     ingredientShares: { olive-oil: 0.67, salt: 0.33 }
+  - id: heat-water
+    text:
+      da: Sæt en gryde letsaltet vand over til bønnerne, og bring det i kog under låg.
+      en: Bring a pan of lightly salted water to the boil for the beans, with the lid on.
+    activeMin: 1
+    passiveMin: 5
+    equipment: pot
   - id: boil-beans
     text:
-      da: Nip bønnerne. Bring saltet vand i kog, og kog dem møre i 6 minutter.
-      en: Trim the beans. Bring salted water to the boil and cook them for 6 minutes, until tender.
-    activeMin: 4
-    passiveMin: 12
+      da: Nip bønnerne, hvis de er friske, og kog dem møre i ca. 6 minutter.
+      en: Trim the beans if they are fresh, then boil for about 6 minutes, until tender.
+    activeMin: 3
+    passiveMin: 6
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [green-beans]
+  - id: drain-beans
+    text:
+      da: Hæld vandet fra bønnerne, og skyl dem kort i koldt vand, så de holder farven.
+      en: Drain the beans and rinse them briefly in cold water to keep their colour.
+    activeMin: 1
+    dependsOn: [boil-beans]
   - id: finish-dish
     text:
-      da: Hæld vandet fra bønnerne. Vend forsigtigt bollerne i sovsen, og fordel dem med bønnerne.
-      en: Drain the beans. Turn the balls gently in the sauce and portion them out with the beans.
+      da: Vend forsigtigt bollerne i sovsen, og anret dem med bønnerne.
+      en: Turn the balls gently in the sauce and portion them out with the beans.
     activeMin: 2
-    dependsOn: [bake-balls, simmer-sauce, boil-beans]
+    dependsOn: [bake-balls, simmer-sauce, drain-beans]
 reheating:
   da: Varm retten i en gryde med en sjat vand eller i mikroovnen, til den er rygende varm.
   en: Reheat in a pan with a splash of water, or in the microwave, until piping hot.

@@ -24,14 +24,28 @@ ingredients:
   - { ingredientId: peas, qty: 250, unit: g }
   - { ingredientId: grated-cheese, qty: 80, unit: g }
 steps:
+  - id: heat-water
+    text:
+      da: Sæt en stor gryde letsaltet vand over til pastaen, og bring det i kog under låg.
+      en: Bring a large pan of lightly salted water to the boil for the pasta, with the lid on.
+    activeMin: 1
+    passiveMin: 8
+    equipment: pot
   - id: boil-pasta
     text:
-      da: Bring en stor gryde saltet vand i kog, og kog pastaen 3 minutter kortere, end der står på pakken.
-      en: Bring a large pan of salted water to the boil and cook the pasta for 3 minutes less than the packet says.
-    activeMin: 2
-    passiveMin: 14
+      da: Kom pastaen i det kogende vand, rør rundt, og kog den i ca. 6 minutter. Den bliver færdig i ovnen.
+      en: Add the pasta to the boiling water, stir and cook for about 6 minutes. It will finish in the oven.
+    activeMin: 1
+    passiveMin: 6
     equipment: pot
+    dependsOn: [heat-water]
     ingredientIds: [pasta]
+  - id: drain-pasta
+    text:
+      da: Hæld vandet fra pastaen, og lad den dryppe af i et dørslag.
+      en: Drain the pasta in a colander.
+    activeMin: 1
+    dependsOn: [boil-pasta]
   - id: make-sauce
     text:
       da: Hak løget, og steg det blødt i olien. Rør melet i, pisk mælken i, og kog i 4 minutter. Krydr med paprika, salt og peber.
@@ -41,10 +55,10 @@ steps:
     ingredientIds: [onion, rapeseed-oil, wheat-flour, milk, paprika, salt, black-pepper]
   - id: fill-dish
     text:
-      da: Dræn pasta, tun og majs, og vend dem med ærterne og sovsen i et ovnfast fad.
-      en: Drain the pasta, tuna and sweetcorn and mix with the peas and sauce in an ovenproof dish.
-    activeMin: 4
-    dependsOn: [boil-pasta, make-sauce]
+      da: Dræn tun og majs, og vend dem med pasta, ærter og sovs i et ovnfast fad.
+      en: Drain the tuna and sweetcorn and mix with the pasta, peas and sauce in an ovenproof dish.
+    activeMin: 3
+    dependsOn: [drain-pasta, make-sauce]
     ingredientIds: [canned-tuna, sweetcorn, peas]
   - id: bake-pasta
     text:

@@ -33,15 +33,15 @@ steps:
     ingredientIds: [potato]
   - id: make-slaw
     text:
-      da: Snit kålen fint, og skær æblerne i tynde stave. Vend dem med olie, eddike og salt.
-      en: Finely shred the cabbage and cut the apples into matchsticks. Toss with oil, the vinegar and salt.
+      da: Snit kålen fint. Fjern kernehusene, og skær æblerne i tynde stave. Vend det hele med olie, eddike og salt.
+      en: Finely shred the cabbage and cut the cored apples into matchsticks. Toss with oil, the vinegar and salt.
     activeMin: 7
     ingredientIds: [white-cabbage, apple, rapeseed-oil, vinegar, salt]
     ingredientShares: { rapeseed-oil: 0.2, salt: 0.33 }
   - id: mix-patties
     text:
-      da: Dræn og mos kartoflerne, og lad dem dampe af. Rør godt drænet tun, æg, havregryn, karry, salt og peber i, og lad farsen hvile.
-      en: Drain and mash the potatoes and let them steam dry. Mix in the well-drained tuna, eggs, oats, curry powder, salt and pepper and leave to rest.
+      da: Dræn og mos kartoflerne, og lad dem dampe af. Rør godt drænet tun, æg, havregryn, karry, salt og peber i, og lad farsen hvile i 10 minutter.
+      en: Drain and mash the potatoes and let them steam dry. Mix in the well-drained tuna, eggs, oats, curry powder, salt and pepper and leave to rest for 10 minutes.
     activeMin: 6
     passiveMin: 10
     dependsOn: [boil-potatoes]
@@ -51,14 +51,14 @@ steps:
     text:
       da: Form flade deller, og steg dem i olie ved middel varme i 4 minutter på hver side, til de er sprøde og gennemvarme.
       en: Shape flat patties and fry in oil over a medium heat for 4 minutes a side, until crisp and hot through.
-    activeMin: 12
+    activeMin: 20
     equipment: pan
     dependsOn: [mix-patties]
     ingredientIds: [rapeseed-oil]
     ingredientShares: { rapeseed-oil: 0.8 }
   - id: portion-patties
     text:
-      da: Fordel dellerne med kålsalaten ved siden af.
+      da: Anret dellerne med kålsalaten ved siden af.
       en: Portion out the patties with the slaw on the side.
     activeMin: 1
     dependsOn: [make-slaw, fry-patties]

@@ -46,18 +46,24 @@ steps:
     ingredientIds: [cream, water, mustard, dried-thyme]
   - id: steam-broccoli
     text:
-      da: Bring en bundfuld vand i kog, og damp broccolien under låg i 4 minutter.
+      da: Bring et par centimeter vand i kog i en gryde, og damp broccolien under låg i 4 minutter.
       en: Bring a shallow layer of water to the boil and steam the broccoli, covered, for 4 minutes.
     activeMin: 3
     passiveMin: 4
     equipment: pot
     dependsOn: [cut-ingredients]
+  - id: drain-broccoli
+    text:
+      da: Hæld vandet fra broccolien, og lad den dampe af uden låg.
+      en: Drain the broccoli and let it steam dry, uncovered.
+    activeMin: 1
+    dependsOn: [steam-broccoli]
   - id: portion-meal
     text:
-      da: Hæld vandet fra broccolien. Tjek, at kalkunen er gennemstegt, og fordel den med sovs og broccoli.
-      en: Drain the broccoli. Check that the turkey has no pink left and portion it out with the sauce and broccoli.
+      da: Tjek, at kalkunen er gennemstegt, og anret den med sovs og broccoli.
+      en: Check that the turkey has no pink left and portion it out with the sauce and broccoli.
     activeMin: 2
-    dependsOn: [simmer-sauce, steam-broccoli]
+    dependsOn: [simmer-sauce, drain-broccoli]
 reheating:
   da: Varm kalkun og sovs ved jævn varme med en sjat vand, og læg broccolien i til sidst, til alt er rygende varmt.
   en: Gently reheat the turkey and sauce with a splash of water, adding the broccoli last, until piping hot.

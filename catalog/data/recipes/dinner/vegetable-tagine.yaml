@@ -52,15 +52,15 @@ steps:
     ingredientShares: { water: 0.5, salt: 0.8 }
   - id: soak-couscous
     text:
-      da: Kom couscous og salt i en skål, hæld kogende vand over, og dæk den til.
-      en: Put the couscous and salt in a bowl, pour over boiling water and cover.
+      da: Kom couscous og salt i en skål, hæld kogende vand over, og lad den trække tildækket i 6 minutter.
+      en: Put the couscous and salt in a bowl, pour over boiling water, cover and leave for 6 minutes.
     activeMin: 3
     passiveMin: 6
     ingredientIds: [couscous, water, salt]
     ingredientShares: { water: 0.5, salt: 0.2 }
   - id: finish-tagine
     text:
-      da: Løsn couscoussen med en gaffel. Smag taginen til med eddike, og fordel den ovenpå.
+      da: Løsn couscousen med en gaffel. Smag taginen til med eddike, og øs den over couscousen.
       en: Fluff the couscous with a fork. Sharpen the tagine with the vinegar and spoon it on top.
     activeMin: 2
     dependsOn: [simmer-tagine, soak-couscous]

@@ -44,7 +44,7 @@ steps:
     ingredientShares: { salt: 0.33 }
   - id: slice-toppings
     text:
-      da: Skær peberfrugter, champignon og løg i tynde skiver. Dup mozzarellaen tør, og riv den i stykker.
+      da: Skær peberfrugter, champignoner og løg i tynde skiver. Dup mozzarellaen tør, og riv den i stykker.
       en: Thinly slice the peppers, mushrooms and onion. Pat the mozzarella dry and tear it into pieces.
     activeMin: 7
     ingredientIds: [bell-pepper, mushroom, onion, mozzarella]

@@ -10,7 +10,12 @@ freezable: true
 vegetarian: true
 fish: false
 ingredients:
-  - { ingredientId: yellow-split-peas, qty: 500, unit: g }
+  - {
+      ingredientId: yellow-split-peas,
+      qty: 500,
+      unit: g,
+      note: { da: flækærter uden iblødsætning, en: no-soak },
+    }
   - { ingredientId: water, qty: 2000, unit: ml }
   - { ingredientId: dried-thyme, qty: 2, unit: tsp }
   - { ingredientId: bay-leaf, qty: 2, unit: pcs }
@@ -28,7 +33,7 @@ steps:
     text:
       da: Skyl flækærterne, bring dem i kog i vandet, og skum af. Tilsæt timian og laurbær, og lad dem simre under låg, til de falder fra hinanden.
       en: Rinse the split peas, bring to the boil in the water and skim. Add the thyme and bay, cover and simmer until they fall apart.
-    activeMin: 5
+    activeMin: 12
     passiveMin: 55
     equipment: pot
     ingredientIds: [yellow-split-peas, water, dried-thyme, bay-leaf]
@@ -40,7 +45,7 @@ steps:
     ingredientIds: [carrot, potato, onion]
   - id: simmer-vegetables
     text:
-      da: Fjern laurbærret, og pisk ærterne glatte. Tilsæt gulerod, kartoffel og bouillon, og lad det simre ved svag varme, til ternene er møre.
+      da: Fjern laurbærbladene, og pisk ærterne glatte. Tilsæt gulerod, kartoffel og bouillon, og lad det simre ved svag varme, til ternene er møre.
       en: Remove the bay and whisk the peas smooth. Add the carrot, potato and stock cubes and simmer gently until the vegetables are tender.
     activeMin: 3
     passiveMin: 18
