@@ -85,6 +85,7 @@
   name: { da: Kokosmel, en: Desiccated coconut }
   foodDbCode: '704' # Coconut meat, desiccated
   per100g: { kcal: 636, protein: 6.466, carb: 2.259, fibre: 24.7, addedSugar: 0, fat: 61.3 }
+  allergens: [sulphites]
   isShelfStable: true
   gramsPerMilliliter: 0.35
   regularPack: { packSize: 200, unit: g, priceOre: 1495 }

@@ -12,7 +12,7 @@
   name: { da: Groft brød, en: Wholemeal bread }
   foodDbCode: '1523' # Wheat bread, with coarse meal, industrially produced
   per100g: { kcal: 253.291, protein: 8.927, carb: 43.895, fibre: 4.678, addedSugar: 0, fat: 3.627 }
-  allergens: [gluten]
+  allergens: [gluten, sesame]
   starchGroup: bread
   gramsPerPiece: 600
   gramsPerSlice: 40

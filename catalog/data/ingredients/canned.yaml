@@ -62,9 +62,8 @@
 
 - id: sweetcorn
   name: { da: Majs, en: Sweetcorn }
-  foodDbCode: '1820' # Sweet corn kernels, frozen
-  isApproximation: true
-  per100g: { kcal: 81.32, protein: 3.25, carb: 10.18, fibre: 5.25, addedSugar: 0, fat: 1.9 }
+  foodDbCode: '1164' # Sweetcorn, kernels, canned
+  per100g: { kcal: 101.3, protein: 3.06, carb: 18.54, fibre: 2.5, addedSugar: 7.325, fat: 1.1 }
   edibleFraction: 0.84
   gramsPerPiece: 340
   regularPack: { packSize: 340, unit: g, priceOre: 791 }

@@ -293,6 +293,7 @@
   foodDbCode: '470' # Pepper, hot chili, canned
   isApproximation: true
   per100g: { kcal: 26.5, protein: 0.9, carb: 4.9, fibre: 1.2, addedSugar: 0, fat: 0.1 }
+  allergens: [crustaceans, fish, soy] # Many brands contain shrimp paste, fish sauce or soy.
   isShelfStable: true
   gramsPerMilliliter: 1.05
   regularPack: { packSize: 110, unit: g, priceOre: 1191 }

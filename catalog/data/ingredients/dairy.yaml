@@ -105,7 +105,7 @@
 - id: mozzarella
   name: { da: Frisk mozzarella, en: Fresh mozzarella }
   foodDbCode: '73' # Cheese, semihard, Feta, 40 % fidm
-  isApproximation: true
+  isApproximation: true # The mozzarella records (97, 1299) are drier than fresh mozzarella.
   per100g: { kcal: 257.989, protein: 17.417, carb: 0, fibre: 0, addedSugar: 0, fat: 20.398 }
   allergens: [milk]
   origin: animal

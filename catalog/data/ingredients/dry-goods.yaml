@@ -32,7 +32,8 @@
   name: { da: Lasagneplader, en: Lasagne sheets }
   foodDbCode: '305' # Pasta, raw
   per100g: { kcal: 361.4, protein: 12.326, carb: 72.374, fibre: 3.2, addedSugar: 0, fat: 1.8 }
-  allergens: [gluten]
+  allergens: [gluten, eggs]
+  origin: animal
   isShelfStable: true
   starchGroup: pasta
   gramsPerPiece: 18

@@ -19,7 +19,7 @@
 - id: minced-pork-veal
   name: { da: Hakket gris og kalv, en: Minced pork and veal }
   foodDbCode: '1612' # Pork, mince, 10-15% fat, raw
-  isApproximation: true
+  isApproximation: true # The pork and veal record (1070) has 15-20% fat; packs are leaner.
   per100g: { kcal: 168.929, protein: 18.853, carb: 0, fibre: 0, addedSugar: 0, fat: 10.391 }
   origin: meat
   rawCategory: mince
@@ -38,7 +38,7 @@
 - id: chicken-breast
   name: { da: Kyllingebrystfilet, en: Chicken breast }
   foodDbCode: '795' # Chicken, flesh only, raw
-  isApproximation: true
+  isApproximation: true # The only raw breast record (907) includes the skin.
   per100g: { kcal: 127.907, protein: 19.299, carb: 0, fibre: 0, addedSugar: 0, fat: 5.635 }
   origin: meat
   rawCategory: meat
@@ -81,7 +81,7 @@
 - id: duck-breast
   name: { da: Andebryst, en: Duck breast }
   foodDbCode: '1037' # Chicken, hen, flesh and skin, raw
-  isApproximation: true
+  isApproximation: true # Duck records are skinless (738) or the whole bird with 39% fat (101).
   per100g: { kcal: 213.65, protein: 17.137, carb: 0.613, fibre: 0, addedSugar: 0, fat: 15.85 }
   origin: meat
   rawCategory: meat
@@ -93,7 +93,7 @@
 - id: duck-leg
   name: { da: Andelår, en: Duck legs }
   foodDbCode: '1037' # Chicken, hen, flesh and skin, raw
-  isApproximation: true
+  isApproximation: true # Duck records are skinless (728) or the whole bird with 39% fat (101).
   per100g: { kcal: 213.65, protein: 17.137, carb: 0.613, fibre: 0, addedSugar: 0, fat: 15.85 }
   edibleFraction: 0.7
   origin: meat
@@ -193,6 +193,7 @@
   rawCategory: fish
   proteinGroup: fish
   gramsPerPiece: 125
+  minimumWeightG: 600 # A small side; portions are sold in packs.
   regularPack: { packSize: 400, unit: g, priceOre: 6396 }
 
 - id: white-fish
