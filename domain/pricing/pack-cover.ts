@@ -112,20 +112,21 @@ export function findCheapestCover({ packLots, weightLot }: Supply, needGrams: nu
       recordCover(costOre, lotIndex, 0);
       return;
     }
-    const lot = packLots[lotIndex];
-    const minOrePerGram = Math.min(lot?.orePerGram ?? Infinity, weightLot?.orePerGram ?? Infinity);
-    if (costOre + (remainingGrams - GRAM_TOLERANCE) * minOrePerGram >= best.costOre) return;
-    if (lot) {
-      const coveringCount = Math.ceil((remainingGrams - GRAM_TOLERANCE) / lot.packGrams);
-      for (let count = Math.min(coveringCount, lot.maxPackCount); count >= 0; count--) {
-        packCounts[lotIndex] = count;
-        const nextGrams = remainingGrams - count * lot.packGrams;
-        coverRemainder(lotIndex + 1, nextGrams, costOre + count * lot.priceOre);
-      }
-    } else if (weightLot) {
+    if (weightLot) {
       const wholeGrams = Math.ceil(remainingGrams - GRAM_TOLERANCE);
       const weightGrams = Math.max(wholeGrams, weightLot.minimumGrams);
       recordCover(costOre + calculateWeightCost(weightLot, weightGrams), lotIndex, weightGrams);
+    }
+    // No later lot has a lower unit price. Where weighing has, the cover above is at least as cheap
+    // as any mix of weighed goods and further packs.
+    const lot = packLots[lotIndex];
+    if (!lot || costOre + (remainingGrams - GRAM_TOLERANCE) * lot.orePerGram >= best.costOre)
+      return;
+    const coveringCount = Math.ceil((remainingGrams - GRAM_TOLERANCE) / lot.packGrams);
+    for (let count = Math.min(coveringCount, lot.maxPackCount); count >= 0; count--) {
+      packCounts[lotIndex] = count;
+      const nextGrams = remainingGrams - count * lot.packGrams;
+      coverRemainder(lotIndex + 1, nextGrams, costOre + count * lot.priceOre);
     }
   }
 

@@ -81,6 +81,24 @@ test('calculatePurchase buys at least minimumWeightG of goods sold by weight', (
   expect(lines).toMatchObject([{ needQty: 600, purchasedQty: 1000, lineOre: 4000 }]);
 });
 
+test('calculatePurchase takes a pack when the minimum weight costs more despite a lower rate', () => {
+  const { lines } = priceNeed(400, [{ priceOre: 2000, soldByWeight: true }], {
+    minimumWeightG: 1000,
+  });
+  expect(lines).toMatchObject([{ offer: null, lineOre: 3000 }]);
+});
+
+test('calculatePurchase adds weighed goods to a cheaper pack', () => {
+  const offers = [
+    { id: 'weighed', priceOre: 2000, soldByWeight: true },
+    { id: 'pack', priceOre: 1500 },
+  ];
+  expect(priceNeed(600, offers).lines).toMatchObject([
+    { lineOre: 1500 },
+    { purchasedQty: 100, lineOre: 400 },
+  ]);
+});
+
 test('calculatePurchase finds the same total as an exhaustive search', async () => {
   const packArbitrary = fc.record({
     packSize: fc.integer({ min: 200, max: 1500 }),

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import type { StoreId } from '../../schemas/store';
 import { improveAssignment, type SearchResult } from './local-search';
@@ -18,6 +19,9 @@ const ROUNDS = [
   { storeSetCount: 1, iterationCount: 90 },
 ];
 
+/** An iteration visits every candidate, so a problem with more than this gets fewer iterations. */
+const FULL_EFFORT_CANDIDATE_COUNT = 3000;
+
 /** Returns every subset of `storeIds` that has `storeCount` stores. */
 export function listStoreSets(storeIds: readonly StoreId[], storeCount: number): StoreId[][] {
   if (storeCount === 0) return [[]];
@@ -35,11 +39,13 @@ export function searchStoreSets(
   storeSets: readonly StoreId[][],
 ): StoreSearchResult {
   const random = xoroshiro128plus(SEED);
+  const candidateCount = sumBy(problem.variables, ({ candidates }) => candidates.length);
+  const effort = Math.min(1, FULL_EFFORT_CANDIDATE_COUNT / candidateCount);
   let best: StoreSearchResult = { storeIds: [], assignment: [], score: Infinity };
   let results = storeSets.map((storeIds) => ({ ...best, storeIds }));
   for (const { storeSetCount, iterationCount } of ROUNDS) {
     const contenders = sortBy(results, 'score').slice(0, storeSetCount);
-    const iterationShare = Math.floor(iterationCount / contenders.length);
+    const iterationShare = Math.floor((effort * iterationCount) / contenders.length);
     results = contenders.map(({ storeIds, assignment }) => {
       priceProblem(problem, storeIds);
       // The best week of any store set is often a better start than this set's own.
