@@ -11,6 +11,7 @@ import { createApiClient } from './services/api/api-client';
 import { createFirebaseAuthService } from './services/auth/firebase-auth-service';
 import { createUnconnectedBilling } from './services/billing/unconnected-billing';
 import { createLocalNotifier } from './services/notifier/local-notifier';
+import { registerPriceAlertTask } from './services/price-alerts/price-alert-task';
 import type { Services } from './services/services';
 import { getIsOnline } from './stores/network-store';
 
@@ -34,4 +35,5 @@ const services: Services = {
   legalUrls: { terms: config.TERMS_URL, privacy: config.PRIVACY_URL },
 };
 
+registerPriceAlertTask(services);
 registerRootComponent(() => <App services={services} />);

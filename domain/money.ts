@@ -27,9 +27,14 @@ export function formatPrice(amountOre: number): string {
   return `${formatAmount(amountOre)} kr.`;
 }
 
-/** Formats 84250 as `843 kr.`, for totals and estimates. */
-export function formatWholePrice(amountOre: number): string {
+/** Formats 84250 as `843`. */
+export function formatWholeAmount(amountOre: number): string {
   const wholeKroner = roundOre(Math.abs(amountOre) / 100);
   const sign = amountOre < 0 && wholeKroner > 0 ? '−' : '';
-  return `${sign}${formatThousands(wholeKroner)} kr.`;
+  return `${sign}${formatThousands(wholeKroner)}`;
+}
+
+/** Formats 84250 as `843 kr.`, for totals and estimates. */
+export function formatWholePrice(amountOre: number): string {
+  return `${formatWholeAmount(amountOre)} kr.`;
 }

@@ -28,6 +28,11 @@ export function calculateUnitPriceOre(
   );
 }
 
+/** Returns the estimated regular price in the unit that the ingredient's alert uses. */
+export function calculateRegularUnitPriceOre(ingredient: Ingredient): number {
+  return calculateUnitPriceOre(ingredient, ingredient.regularPack, ingredient.regularPack.unit);
+}
+
 export function evaluatePriceAlert(
   alert: PriceAlert,
   ingredient: Ingredient,

@@ -63,6 +63,10 @@ export function getWeekId(date: string): string {
   return `${day.isoWeekYear()}-W${String(day.isoWeek()).padStart(2, '0')}`;
 }
 
+export function getWeekNumber(weekId: string): number {
+  return Number(weekId.split('-W')[1]);
+}
+
 export function getCurrentWeekId(nowMs: number): string {
   return getWeekId(getLocalDate(nowMs));
 }

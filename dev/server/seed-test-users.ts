@@ -3,6 +3,7 @@ import { DEFAULT_STUDENT_BUDGET_ORE } from '@sparegryde/domain/schemas/planning-
 import type { Services } from '@sparegryde/server/services/services';
 import { getTestEmail } from '../test-users';
 import { createAccount, SAMPLE_ADULTS } from './create-account';
+import { seedHistory } from './seed-history';
 
 /** Creates the test logins, unless an earlier run has. */
 export async function seedTestUsers(services: Services): Promise<void> {
@@ -10,7 +11,7 @@ export async function seedTestUsers(services: Services): Promise<void> {
   if (users.length > 0) return;
 
   await createAccount(services, { email: getTestEmail('free') });
-  await createAccount(services, { email: getTestEmail('pro'), tier: 'pro' });
+  const proUserId = await createAccount(services, { email: getTestEmail('pro'), tier: 'pro' });
   await createAccount(services, {
     email: getTestEmail('student'),
     tier: 'student',
@@ -34,4 +35,5 @@ export async function seedTestUsers(services: Services): Promise<void> {
     ownerUserId,
   });
   await createAccount(services, { email: getTestEmail('operator'), isOperator: true });
+  await seedHistory(services, [proUserId, ownerUserId]);
 }

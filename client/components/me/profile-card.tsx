@@ -1,0 +1,45 @@
+import type { Streak } from '@sparegryde/domain/streak';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsCompact } from '../../hooks/use-is-compact';
+import type { ResourceState } from '../../hooks/use-resource';
+import { useProfile } from '../../stores/profile-store';
+import { Card } from '../ui/card';
+import { Text } from '../ui/text';
+import { StreakCount, StreakHint } from './streak-status';
+
+export function ProfileCard({ streak }: { streak: ResourceState<Streak> }): ReactElement {
+  const { t } = useTranslation('me');
+  const { displayName, email, tier, persons } = useProfile();
+  const isCompact = useIsCompact();
+  const name = displayName || (email ?? '');
+  const [initial] = name.toUpperCase();
+  const streakCount = streak.data && <StreakCount streak={streak.data} isInline={isCompact} />;
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <View
+          aria-hidden
+          className="h-14 w-14 items-center justify-center rounded-full bg-primary-container"
+        >
+          <Text variant="heading" color="primary">
+            {initial}
+          </Text>
+        </View>
+        <View accessible className="flex-1">
+          <Text variant="subheading" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="secondary">
+            {t(`profile.tier.${tier}`)} · {t('profile.persons', { count: persons.length })}
+          </Text>
+        </View>
+        {!isCompact && streakCount}
+      </View>
+      {isCompact && streakCount}
+      <StreakHint streak={streak} />
+    </Card>
+  );
+}
