@@ -69,3 +69,28 @@ test('call rejects with unauthenticated when the user signs out during the reque
     code: 'unauthenticated',
   });
 });
+
+const UNAUTHENTICATED_BODY = { error: { code: 'unauthenticated', message: 'Test' } };
+
+test('call repeats a request with a refreshed token when the first token is refused', async () => {
+  const auth = createFakeAuth(TEST_USER);
+  auth.getIdToken = async (forceRefresh) => (forceRefresh ? 'new-token' : 'expired-token');
+  const adapter = createAdapter(200, buildProfile());
+  adapter.mockImplementationOnce(createAdapter(401, UNAUTHENTICATED_BODY));
+
+  await createClient({ auth, adapter }).call(getProfileEndpoint, {});
+
+  expect(adapter.mock.lastCall?.[0].headers.Authorization).toBe('Bearer new-token');
+  expect(auth.getCurrentUser()).toEqual(TEST_USER);
+});
+
+test('call signs out when the refreshed token is refused too', async () => {
+  const auth = createFakeAuth(TEST_USER);
+  const client = createClient({ auth, adapter: createAdapter(401, UNAUTHENTICATED_BODY) });
+
+  await expect(client.call(getProfileEndpoint, {})).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
+
+  expect(auth.getCurrentUser()).toBeNull();
+});

@@ -1,0 +1,48 @@
+import type { Profile } from '@sparegryde/domain/api/profile';
+import { screen } from '@testing-library/react-native';
+import {
+  buildFamilyProfile,
+  buildSubscriberProfile,
+  pressButton,
+  TEST_EXPIRY_MS,
+} from '../../testing/account';
+import { buildProfile } from '../../testing/profile-builder';
+import { renderScreen } from '../../testing/render-screen';
+import { SubscriptionScreen } from './subscription-screen';
+
+const LAPSED_PROFILE: Profile = { ...buildSubscriberProfile(), tier: 'free' };
+const GRANT_EXPIRY_MS = Date.parse('2027-02-04T00:00:00+01:00');
+
+test.each([
+  ['free', 'Three dinners a week', buildProfile()],
+  ['paid', 'Paid until 3 February 2027', buildSubscriberProfile()],
+  ['trial', 'Trial ends 3 February 2027', buildSubscriberProfile({ trialEndsAt: TEST_EXPIRY_MS })],
+  [
+    'granted',
+    'Yours until 3 February 2027',
+    buildSubscriberProfile({ period: null, expiresAt: GRANT_EXPIRY_MS }),
+  ],
+  ['lapsed', 'Pro ended 3 February 2027', LAPSED_PROFILE],
+  ['member', "Through Jonas's subscription", buildFamilyProfile('member')],
+])('SubscriptionScreen describes the status %s as "%s"', async (_kind, detail, profile) => {
+  await renderScreen(SubscriptionScreen, { profile });
+
+  expect(screen.getByText(detail)).toBeOnTheScreen();
+});
+
+test('SubscriptionScreen opens the paywall to renew a lapsed subscription', async () => {
+  const { onNavigate } = await renderScreen(SubscriptionScreen, { profile: LAPSED_PROFILE });
+
+  await pressButton('Renew subscription');
+
+  expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
+});
+
+test('SubscriptionScreen warns a family member who also pays for a subscription', async () => {
+  const { subscription } = buildSubscriberProfile();
+  await renderScreen(SubscriptionScreen, {
+    profile: { ...buildFamilyProfile('member'), subscription },
+  });
+
+  expect(screen.getByText(/also have a subscription of your own/)).toBeOnTheScreen();
+});
