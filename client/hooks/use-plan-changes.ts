@@ -10,6 +10,7 @@ import {
 import { formatPrice } from '@sparegryde/domain/money';
 import type { DishPosition, WeekAdjustments } from '@sparegryde/domain/schemas/week-plan';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 import { showErrorToast, showInfoToast, showToast, showUndoToast } from '../components/ui/toast';
 import { getErrorCode } from '../services/app-error';
 import { playSuccessHaptic } from '../services/haptics';
@@ -37,6 +38,8 @@ export function usePlanChanges(weekId: string): PlanChanges {
     try {
       const response = await request;
       updatePlanWeek(weekId, response.week);
+      // An earlier toast's undo refers to a revision that this change has replaced.
+      toast.dismiss();
       return response;
     } catch (error) {
       // A conflict means that the cached plan is no longer the stored one.

@@ -11,7 +11,7 @@ export const plan = defineTranslations({
     offline: 'Your plan and its recipes still work.',
     stale: "We couldn't update your plan, so this is the saved one.",
     summary: {
-      savings: 'Saves about {{amount}}',
+      savings: 'About {{amount}} saved',
       perPortion: '/portion',
       freeScope: 'Three dinners',
       shortcut: 'Week: {{total}}',
@@ -136,7 +136,7 @@ export const plan = defineTranslations({
     offline: 'Madplanen og opskrifterne virker stadig.',
     stale: 'Vi kunne ikke opdatere madplanen, så du ser den gemte.',
     summary: {
-      savings: 'Spar ca. {{amount}}',
+      savings: 'Ca. {{amount}} sparet',
       perPortion: '/portion',
       freeScope: 'Tre retter',
       shortcut: 'Ugen: {{total}}',

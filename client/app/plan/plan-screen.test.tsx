@@ -27,7 +27,7 @@ describe('PlanScreen with a full plan', () => {
 
     const savings = formatWholePrice(fullPlan.baselineOre - fullPlan.totalOre);
     expect(await screen.findByText(formatWholePrice(fullPlan.totalOre))).toBeOnTheScreen();
-    expect(screen.getByText(`Saves about ${savings}`)).toBeOnTheScreen();
+    expect(screen.getByText(`About ${savings} saved`)).toBeOnTheScreen();
   });
 
   test("shows Monday's dinner as Tuesday's leftover and packed lunch", async () => {

@@ -41,6 +41,10 @@ export function DinnerCard({
   const { slot, dish, recipe, session } = meal;
   const isCookSlot = slot.role === 'cook';
   const lunchSlot = session?.slots.find((other) => other.meal === 'lunch' && other.day > slot.day);
+  const freezerText =
+    isCookSlot &&
+    dish.freezerPortions > 0 &&
+    t('card.freezerPortions', { count: dish.freezerPortions });
   const details = compact([
     t('card.kcal', { kcal: Math.round(dish.nutrition.kcal) }),
     isCookSlot && !preparedStorage && formatDuration(calculateRecipeDurationMin(recipe)),
@@ -49,6 +53,7 @@ export function DinnerCard({
       session &&
       t('card.cookedOn', { day: getDayName(session.day) }),
     lunchSlot && t('card.alsoLunch', { day: getDayName(lunchSlot.day) }),
+    isCompact && freezerText,
   ]);
 
   return (
@@ -89,12 +94,7 @@ export function DinnerCard({
         </View>
         <View className="absolute inset-x-3 top-3 flex-row flex-wrap justify-between gap-1">
           <RoleBadge meal={meal} preparedStorage={preparedStorage} />
-          {isCookSlot && dish.freezerPortions > 0 && (
-            <Badge
-              icon="snowflake"
-              label={t('card.freezerPortions', { count: dish.freezerPortions })}
-            />
-          )}
+          {freezerText && !isCompact && <Badge icon="snowflake" label={freezerText} />}
         </View>
       </Pressable>
       {controls}

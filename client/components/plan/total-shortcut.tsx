@@ -3,7 +3,6 @@ import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useIsCompact } from '../../hooks/use-is-compact';
 import { Badge } from '../ui/badge';
 
 interface TotalShortcutProps {
@@ -15,7 +14,6 @@ interface TotalShortcutProps {
 export function TotalShortcut({ totalOre, scrollViewRef }: TotalShortcutProps): ReactElement {
   const { t } = useTranslation('plan');
   const isMotionReduced = useReducedMotion();
-  const isCompact = useIsCompact();
   const total = formatWholePrice(totalOre);
   return (
     <Pressable
@@ -27,7 +25,7 @@ export function TotalShortcut({ totalOre, scrollViewRef }: TotalShortcutProps): 
       <Badge
         tone="success"
         icon="format-vertical-align-top"
-        label={isCompact ? total : t('summary.shortcut', { total })}
+        label={t('summary.shortcut', { total })}
         className="py-1"
       />
     </Pressable>

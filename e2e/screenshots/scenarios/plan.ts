@@ -92,7 +92,7 @@ export const captureDishPreferences: Scenario = async ({ backend, openApp, captu
   await user.call(setFeedbackEndpoint, { recipeId: 'cod-in-mustard-sauce', skipCount: 2 });
   const page = await openApp(user.email);
   await page.getByRole('tab', { name: localize({ da: 'Mig', en: 'Me' }) }).click();
-  await getButton(page, localize({ da: 'Favoritter og skjulte', en: 'Liked and hidden' })).click();
+  await getButton(page, localize({ da: 'Dine retter', en: 'Your dishes' })).click();
   await page.getByText('Minestrone').last().waitFor();
   await capture(page, 'dish-preferences');
 };
