@@ -16,6 +16,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
+    roots: ['<rootDir>', '<rootDir>/../dev/client'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/testing/jest-setup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

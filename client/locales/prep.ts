@@ -175,7 +175,7 @@ export const prep = defineTranslations({
     noPlan: {
       title: 'Ingen madplan endnu',
       message: 'Dine prep-aftener dukker op her, så snart ugen har en madplan.',
-      action: 'Gå til Plan',
+      action: 'Gå til madplanen',
     },
     nothingToCook: {
       title: 'Intet at lave denne aften',

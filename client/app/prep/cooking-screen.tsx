@@ -51,8 +51,9 @@ export function CookingScreen({ session }: { session: PrepSession }): ReactEleme
 
   const isNextStepDue = phase.kind === 'waiting' && (phase.nextStepAt ?? Infinity) <= nowMs;
   useEffect(() => {
-    if (isNextStepDue) dispatchSessionAction(session, { type: 'advance' }, clock.now());
-  }, [clock, isNextStepDue, session]);
+    // The render's time is used, since the step that is due then may be blocked a moment later.
+    if (isNextStepDue) dispatchSessionAction(session, { type: 'advance' }, nowMs);
+  }, [isNextStepDue, nowMs, session]);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0 });

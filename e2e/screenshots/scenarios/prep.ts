@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@sparegryde/domain/prep/timer';
 import type { LocalizedText } from '@sparegryde/domain/schemas/common';
 import { getTimestamp } from '@sparegryde/domain/week';
 import type { Locator, Page } from 'playwright-core';
 import { setOffline, setServerDown } from '../../support/browser';
 import type { Scenario, ScenarioContext } from '../scenario';
 
-const MINUTE_MS = 60_000;
+const MAX_WAIT_COUNT = 30;
 const COMPLETE_STEP = { da: '^Færdig, ', en: '^Done, ' };
 const FINISH_NIGHT = { da: '^Afslut, og', en: '^Finish and' };
 
@@ -107,7 +108,8 @@ export const capturePrepNight: Scenario = async (context) => {
   await capture(page, 'prep-alarm');
 
   await setOffline(page, true);
-  while (!(await getButton(FINISH_NIGHT).isVisible())) {
+  for (let waitCount = 0; waitCount < MAX_WAIT_COUNT; waitCount += 1) {
+    if (await getButton(FINISH_NIGHT).isVisible()) break;
     await completeAvailableSteps(prepPage);
     await advanceClock(15);
   }
@@ -147,10 +149,10 @@ export const capturePrepWithoutPlan: Scenario = async (context) => {
   const paidUser = await backend.createUser({ tier: 'pro' });
   const { page, getButton, openTab } = await openPrepPage(context, paidUser.email);
   await openTab();
-  await getButton({ da: '^Gå til Plan', en: '^Go to Plan' }).waitFor();
+  await getButton({ da: '^Gå til madplanen', en: '^Go to Plan' }).waitFor();
   await capture(page, 'prep-no-plan');
 
-  await page.getByRole('tab', { name: 'Plan' }).click();
+  await page.getByRole('tab').first().click();
   await setServerDown(page, true);
   await openTab();
   await getButton({ da: '^Prøv igen', en: '^Try again' }).waitFor();
