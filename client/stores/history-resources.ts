@@ -1,13 +1,11 @@
 import { getArchivedPlanEndpoint, getHistoryEndpoint } from '@sparegryde/domain/api/history';
 import { createResource } from './resource';
 
-/** The key is the household's id, so that a new member never sees their former household's weeks. */
 export const historyResource = createResource({
   name: 'history',
   schemaVersion: 1,
   schema: getHistoryEndpoint.responseSchema,
   load: (api) => api.call(getHistoryEndpoint, {}),
-  maxEntryCount: 1,
 });
 
 /** The key is a week id. Plans are large and every cache is read at startup, so few are kept. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { INITIAL_LIST_CACHE } from '../services/shopping/sync-state';
-import { archivedPlanResource } from './history-resources';
+import { archivedPlanResource, historyResource } from './history-resources';
 import { inviteResource } from './invite-resource';
 import { planWeeksResource } from './plan-store';
 import { useListCacheStore } from './shopping-stores';
@@ -20,6 +20,7 @@ export function clearOtherHouseholdData(householdId: string): void {
   if (cachedHouseholdId === householdId) return;
   if (cachedHouseholdId !== null) {
     planWeeksResource.clear();
+    historyResource.clear();
     archivedPlanResource.clear();
     inviteResource.clear();
     useListCacheStore.setState(INITIAL_LIST_CACHE);

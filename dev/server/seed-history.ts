@@ -75,16 +75,13 @@ export async function seedHistory(services: Services, userIds: readonly string[]
     const content = { rows: getSampleRows(weekId), rowErrors: [], duplicateRows: [] };
     await importFlyerContent(pastServices, weekId, content, SAMPLE_SETTINGS.storeIds);
 
-    await Promise.all(
-      userIds.map(async (userId) => {
-        const context = await createUserContext(pastServices, userId);
-        await loadWeek(context, weekId);
-        if (weeksAgo !== INACTIVE_WEEKS_AGO) await tickWholeList(context, weekId);
-      }),
-    );
+    // Concurrent plan transactions wait for each other's locks in the Firestore emulator.
+    for (const userId of userIds) {
+      const context = await createUserContext(pastServices, userId);
+      await loadWeek(context, weekId);
+      if (weeksAgo !== INACTIVE_WEEKS_AGO) await tickWholeList(context, weekId);
+    }
   }
 
-  await Promise.all(
-    userIds.map(async (userId) => seedAlerts(await createUserContext(services, userId))),
-  );
+  for (const userId of userIds) await seedAlerts(await createUserContext(services, userId));
 }

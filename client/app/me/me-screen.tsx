@@ -11,7 +11,7 @@ import { useResource } from '../../hooks/use-resource';
 import { useServices } from '../../services/services';
 import { historyResource } from '../../stores/history-resources';
 import { priceAlertsResource } from '../../stores/price-alert-resources';
-import { profileResource, useIsPaid, useProfile } from '../../stores/profile-store';
+import { profileResource, useIsPaid } from '../../stores/profile-store';
 import { streakResource } from '../../stores/streak-resource';
 
 interface MeLayoutProps extends PropsWithChildren {
@@ -37,7 +37,7 @@ function MeLayout({ onRefresh, children }: MeLayoutProps): ReactElement {
 }
 
 function PaidMeScreen(): ReactElement {
-  const history = useResource(historyResource, useProfile().householdId);
+  const history = useResource(historyResource);
   const priceAlerts = useResource(priceAlertsResource);
   const triggeredAlerts = priceAlerts.data?.alerts.filter(({ isTriggered }) => isTriggered) ?? [];
 

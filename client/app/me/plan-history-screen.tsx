@@ -12,7 +12,7 @@ import { Screen } from '../../components/ui/screen';
 import { Section } from '../../components/ui/section';
 import { useResource } from '../../hooks/use-resource';
 import { historyResource } from '../../stores/history-resources';
-import { useIsPaid, useProfile } from '../../stores/profile-store';
+import { useIsPaid } from '../../stores/profile-store';
 
 function WeekList({ weeks }: { weeks: WeekSummary[] }): ReactElement {
   const { t } = useTranslation('me');
@@ -42,11 +42,7 @@ function WeekList({ weeks }: { weeks: WeekSummary[] }): ReactElement {
 
 function PlanHistory(): ReactElement {
   const { t } = useTranslation('me');
-  const { householdId } = useProfile();
-  const { data, error, isLoading, isRefreshing, refresh } = useResource(
-    historyResource,
-    householdId,
-  );
+  const { data, error, isLoading, isRefreshing, refresh } = useResource(historyResource);
 
   return (
     <Screen

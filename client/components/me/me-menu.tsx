@@ -1,38 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { KEPT_PLAN_COUNT } from '@sparegryde/domain/history';
 import { MAX_MEMBER_COUNT } from '@sparegryde/domain/schemas/household';
-import { getLocalDate } from '@sparegryde/domain/week';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDateFormat } from '../../hooks/use-date-format';
-import { useServices } from '../../services/services';
 import { useIsPaid, useProfile } from '../../stores/profile-store';
+import { useSubscriptionText } from '../paywall/use-subscription-text';
 import { Icon } from '../ui/icon';
 import { MenuGroup } from '../ui/menu-group';
 import { MenuRow } from '../ui/menu-row';
 
-function useSubscriptionText(): string {
-  const { t } = useTranslation('me');
-  const { tier, subscription, isHouseholdOwner } = useProfile();
-  const { formatDateWithYear } = useDateFormat();
-  const nowMs = useServices().clock.now();
-
-  if (tier === 'family' && !isHouseholdOwner) return t('menu.subscriptionShared');
-  if (subscription === null) return t('menu.subscriptionHint');
-  const { expiresAt, trialEndsAt } = subscription;
-  const formatDay = (atMs: number): string => formatDateWithYear(getLocalDate(atMs));
-  if (tier === 'free') return t('menu.subscriptionEnded', { date: formatDay(expiresAt) });
-  if (trialEndsAt !== null && nowMs < trialEndsAt) {
-    return t('menu.subscriptionTrial', { date: formatDay(trialEndsAt) });
-  }
-  return t('menu.subscriptionActive', { date: formatDay(expiresAt) });
-}
-
 export function MeMenu({ triggeredAlertCount }: { triggeredAlertCount: number }): ReactElement {
   const { t } = useTranslation(['me', 'settings', 'about']);
   const navigation = useNavigation();
-  const { tier, members, isStudentVerified } = useProfile();
-  const subscriptionText = useSubscriptionText();
+  const { tier, subscription, members, isStudentVerified } = useProfile();
+  const subscriptionText = useSubscriptionText().detail;
+  const hasNeverSubscribed = tier === 'free' && subscription === null;
   const lockIcon = useIsPaid() ? undefined : <Icon name="lock-outline" color="text-muted" />;
 
   return (
@@ -84,7 +66,7 @@ export function MeMenu({ triggeredAlertCount }: { triggeredAlertCount: number })
           icon="crown-outline"
           title={t('menu.subscription')}
           subtitle={subscriptionText}
-          onPress={() => navigation.navigate('Paywall')}
+          onPress={() => navigation.navigate(hasNeverSubscribed ? 'Paywall' : 'Subscription')}
         />
         <MenuRow
           icon="school-outline"

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import type { ResourceState } from '../../hooks/use-resource';
 import { useProfile } from '../../stores/profile-store';
+import { Avatar } from '../ui/avatar';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { StreakCount, StreakHint } from './streak-status';
@@ -14,20 +15,12 @@ export function ProfileCard({ streak }: { streak: ResourceState<Streak> }): Reac
   const { displayName, email, tier, persons } = useProfile();
   const isCompact = useIsCompact();
   const name = displayName || (email ?? '');
-  const [initial] = name.toUpperCase();
   const streakCount = streak.data && <StreakCount streak={streak.data} isInline={isCompact} />;
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <View
-          aria-hidden
-          className="h-14 w-14 items-center justify-center rounded-full bg-primary-container"
-        >
-          <Text variant="heading" color="primary">
-            {initial}
-          </Text>
-        </View>
+        <Avatar name={name} size="large" />
         <View accessible className="flex-1">
           <Text variant="subheading" numberOfLines={2}>
             {name}

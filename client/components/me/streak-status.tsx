@@ -11,23 +11,24 @@ import { Text } from '../ui/text';
 
 interface StreakCountProps {
   streak: Streak;
-  /** Puts the best streak beside the current one instead of under it. */
+  /** Spells out the current streak, with the best one beside it instead of under it. */
   isInline: boolean;
 }
 
 export function StreakCount({ streak, isInline }: StreakCountProps): ReactElement {
   const { t } = useTranslation('me');
+  const currentText = t('streak.label', { count: streak.current });
   const bestText = t('streak.best', { count: streak.best });
   return (
     <View
       accessible
-      aria-label={`${t('streak.label', { count: streak.current })}, ${bestText}`}
+      aria-label={`${currentText}, ${bestText}`}
       className={isInline ? 'flex-row flex-wrap items-center gap-x-3' : 'items-center'}
     >
-      <View className="flex-row items-center">
+      <View className="max-w-full flex-row items-center gap-0.5">
         <Icon name="fire" size={26} color={streak.current > 0 ? 'primary' : 'text-muted'} />
-        <Text variant="heading" isTabular>
-          {streak.current}
+        <Text variant={isInline ? 'bodyStrong' : 'heading'} isTabular className="shrink">
+          {isInline ? currentText : streak.current}
         </Text>
       </View>
       <Text variant="caption">{bestText}</Text>

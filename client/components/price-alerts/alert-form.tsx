@@ -11,11 +11,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useLanguage } from '../../hooks/use-language';
 import { useSaveAndClose } from '../../hooks/use-save-and-close';
+import { IngredientTile } from '../artwork/ingredient-tile';
 import { Button } from '../ui/button';
+import { Card } from '../ui/card';
 import { Chip, ChipGroup } from '../ui/chip';
 import { FormTextField } from '../ui/form-text-field';
+import { IconButton } from '../ui/icon-button';
 import { OfflineBanner } from '../ui/offline-banner';
 import { Screen } from '../ui/screen';
+import { Section } from '../ui/section';
 import { Text } from '../ui/text';
 import { UnsavedChangesSheet } from '../ui/unsaved-changes-sheet';
 import { PriceReferenceCard } from './price-reference-card';
@@ -32,8 +36,7 @@ interface AlertFormProps {
   onChangeIngredient?: () => void;
 }
 
-export function AlertForm(props: AlertFormProps): ReactElement {
-  const { ingredient, alert } = props;
+export function AlertForm({ ingredient, alert, onChangeIngredient }: AlertFormProps): ReactElement {
   const { t } = useTranslation('me');
   const language = useLanguage();
   const { saveAlert, removeAlert } = useAlertActions();
@@ -67,6 +70,15 @@ export function AlertForm(props: AlertFormProps): ReactElement {
     <Screen
       title={t('editor.title')}
       hasBackButton
+      actions={
+        alert && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('editor.remove')}
+            onPress={() => removeAction.run(alert)}
+          />
+        )
+      }
       footer={
         <Button
           label={t('editor.save')}
@@ -77,7 +89,20 @@ export function AlertForm(props: AlertFormProps): ReactElement {
       }
     >
       <OfflineBanner message={t('editor.offline')} />
-      <PriceReferenceCard {...props} />
+      <Card className="flex-row items-center gap-3 py-3">
+        <IngredientTile ingredientId={ingredient.id} />
+        <Text role="heading" variant="subheading" className="flex-1">
+          {ingredient.name[language]}
+        </Text>
+        {onChangeIngredient && (
+          <IconButton
+            variant="plain"
+            icon="swap-horizontal"
+            label={t('editor.changeItem')}
+            onPress={onChangeIngredient}
+          />
+        )}
+      </Card>
       <FormTextField
         control={control}
         name="target"
@@ -90,29 +115,22 @@ export function AlertForm(props: AlertFormProps): ReactElement {
         onSubmitEditing={() => submit()}
         className="pt-1"
       />
-      <ChipGroup>
-        {DISCOUNT_PERCENTS.map((percent) => (
-          <Chip
-            key={percent}
-            label={t('editor.discount', { percent })}
-            accessibilityLabel={t('editor.discountLabel', { percent })}
-            onPress={() => setDiscount(percent)}
-          />
-        ))}
-      </ChipGroup>
+      <Section title={t('editor.discounts')}>
+        <ChipGroup>
+          {DISCOUNT_PERCENTS.map((percent) => (
+            <Chip
+              key={percent}
+              label={t('editor.discount', { percent })}
+              accessibilityLabel={t('editor.discountLabel', { percent })}
+              onPress={() => setDiscount(percent)}
+            />
+          ))}
+        </ChipGroup>
+      </Section>
+      <PriceReferenceCard ingredient={ingredient} alert={alert} />
       <Text variant="caption" className="px-1">
         {t('editor.frequency')} {t('alerts.delay')}
       </Text>
-      {alert && (
-        <Button
-          variant="text"
-          icon="trash-can-outline"
-          label={t('editor.remove')}
-          isLoading={removeAction.isPending}
-          isDisabled={saveAction.isPending}
-          onPress={() => removeAction.run(alert)}
-        />
-      )}
       <UnsavedChangesSheet
         hasChanges={formState.isDirty && !saveAction.isSaved && !removeAction.isSaved}
       />

@@ -12,11 +12,11 @@ import {
   getAlertName,
 } from '../../services/price-alerts/alert-texts';
 import { useServices } from '../../services/services';
+import { IngredientTile } from '../artwork/ingredient-tile';
 import { Badge } from '../ui/badge';
 import { PriceTag } from '../ui/price-tag';
 import { ROW_CLASSES } from '../ui/row-content';
 import { Text } from '../ui/text';
-import { IngredientTile } from './ingredient-tile';
 
 function TargetBadge({ alert }: { alert: PriceAlertStatus }): ReactElement {
   const { t } = useTranslation('me');

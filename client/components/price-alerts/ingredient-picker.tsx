@@ -8,6 +8,7 @@ import { twMerge } from 'tailwind-merge';
 import { useLanguage } from '../../hooks/use-language';
 import { useResource } from '../../hooks/use-resource';
 import { alertSuggestionsResource } from '../../stores/price-alert-resources';
+import { IngredientTile } from '../artwork/ingredient-tile';
 import { searchIngredients } from '../household/search-ingredients';
 import { Chip, ChipGroup } from '../ui/chip';
 import { Divider } from '../ui/divider';
@@ -16,7 +17,6 @@ import { MenuRow } from '../ui/menu-row';
 import { Screen } from '../ui/screen';
 import { SearchField } from '../ui/search-field';
 import { Section } from '../ui/section';
-import { IngredientTile } from './ingredient-tile';
 
 const MAX_SUGGESTION_COUNT = 8;
 const LIST_PADDING = { paddingHorizontal: 16, paddingBottom: 24 };

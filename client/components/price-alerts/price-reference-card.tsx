@@ -7,25 +7,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHousehold } from '../../hooks/use-household';
-import { useLocalizedText } from '../../hooks/use-language';
 import { useResource } from '../../hooks/use-resource';
 import { formatOffer, formatUnitPrice } from '../../services/price-alerts/alert-texts';
 import { useServices } from '../../services/services';
 import { dealsResource } from '../../stores/deals-store';
-import { IconButton } from '../ui/icon-button';
 import { MenuGroup } from '../ui/menu-group';
-import { ROW_CLASSES } from '../ui/row-content';
 import { Text, type TextColor } from '../ui/text';
-import { IngredientTile } from './ingredient-tile';
 
 interface PriceRowProps {
   label: string;
   price: string | null;
   color?: TextColor;
-  details: string[];
+  description: string;
 }
 
-function PriceRow({ label, price, color, details }: PriceRowProps): ReactElement {
+function PriceRow({ label, price, color, description }: PriceRowProps): ReactElement {
   return (
     <View accessible className="px-4 py-3">
       <View className="flex-row flex-wrap justify-between gap-x-3">
@@ -34,11 +30,7 @@ function PriceRow({ label, price, color, details }: PriceRowProps): ReactElement
           {price}
         </Text>
       </View>
-      {details.map((detail) => (
-        <Text key={detail} variant="secondary">
-          {detail}
-        </Text>
-      ))}
+      <Text variant="secondary">{description}</Text>
     </View>
   );
 }
@@ -46,17 +38,11 @@ function PriceRow({ label, price, color, details }: PriceRowProps): ReactElement
 interface PriceReferenceCardProps {
   ingredient: Ingredient;
   alert: PriceAlertStatus | undefined;
-  onChangeIngredient?: () => void;
 }
 
 /** The prices that a target can be compared with. */
-export function PriceReferenceCard({
-  ingredient,
-  alert,
-  onChangeIngredient,
-}: PriceReferenceCardProps): ReactElement {
+export function PriceReferenceCard({ ingredient, alert }: PriceReferenceCardProps): ReactElement {
   const { t } = useTranslation('me');
-  const localize = useLocalizedText();
   const { settings } = useHousehold();
   const today = getLocalDate(useServices().clock.now());
   const deals = useResource(dealsResource).data?.deals;
@@ -68,34 +54,20 @@ export function PriceReferenceCard({
 
   return (
     <MenuGroup>
-      <View className={ROW_CLASSES}>
-        <IngredientTile ingredientId={ingredient.id} />
-        <Text role="heading" variant="subheading" className="flex-1">
-          {localize(ingredient.name)}
-        </Text>
-        {onChangeIngredient && (
-          <IconButton
-            variant="plain"
-            icon="swap-horizontal"
-            label={t('editor.changeItem')}
-            onPress={onChangeIngredient}
-          />
-        )}
-      </View>
       <PriceRow
         label={t('editor.regularPrice')}
         price={formatUnitPrice(calculateRegularUnitPriceOre(ingredient), unit)}
-        details={[t('editor.estimate')]}
+        description={t('editor.estimate')}
       />
       {bestOffer !== undefined && (
         <PriceRow
           label={t('editor.bestPrice')}
           price={bestOffer && formatUnitPrice(bestOffer.unitPriceOre, unit)}
           color="success"
-          details={
+          description={
             bestOffer
-              ? [bestOffer.productName, formatOffer(bestOffer, today)]
-              : [t('alerts.noOffer')]
+              ? `${bestOffer.productName}\n${formatOffer(bestOffer, today)}`
+              : t('alerts.noOffer')
           }
         />
       )}

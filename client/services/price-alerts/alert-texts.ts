@@ -23,20 +23,19 @@ export function formatUnitPrice(unitPriceOre: number, unit: PackUnit): string {
   return i18n.t(`unitPrice.${unit}`, { ns: 'deals', amount: formatAmount(unitPriceOre) });
 }
 
-/** Formats `Netto · 400 g for 35,00 kr. · until 15 Jan`. */
+/** Formats two lines: `400 g for 35,00 kr.` and `Netto · until 15 Jan`. */
 export function formatOffer(offer: AlertOffer, today: string): string {
   const language = getLanguage();
   const { formatShortDate } = createDateFormat(language);
   const t = i18n.getFixedT(language, ['me', 'deals']);
   const size = formatPackSize(offer.packSize, offer.unit, language);
-  return [
+  const terms = [
     getStore(offer.storeId).name,
     offer.loyaltyOnly && t('deals:badges.appPrice'),
-    t('alerts.packPrice', { size, price: formatPrice(offer.priceOre) }),
     offer.validFrom > today
       ? t('deals:validity.from', { day: formatShortDate(offer.validFrom) })
       : t('deals:validity.until', { day: formatShortDate(offer.validTo) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  const packPrice = t('alerts.packPrice', { size, price: formatPrice(offer.priceOre) });
+  return `${packPrice}\n${terms.filter(Boolean).join(' · ')}`;
 }

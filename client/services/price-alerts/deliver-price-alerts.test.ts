@@ -21,7 +21,7 @@ test('deliverPriceAlerts shows a pending alert with its offer', async () => {
   expect(services.notifier.schedule).toHaveBeenCalledWith(
     'price-alert/carrot',
     TEST_NOW_MS,
-    { title: 'On offer: Carrots', body: 'Netto · 500 g for 5,00 kr. · until 15 Jan' },
+    { title: 'On offer: Carrots', body: '500 g for 5,00 kr.\nNetto · until 15 Jan' },
     { kind: 'priceAlerts', data: { ingredientId: 'carrot' } },
   );
 });

@@ -3,6 +3,7 @@ import type { LocalizedText } from '@sparegryde/domain/schemas/common';
 import type { Locator, Page } from 'playwright-core';
 import { setOffline, setServerDown } from '../../support/browser';
 import { getDinnerCards, openDish } from '../../support/plan-page';
+import { loadPlan } from '../../support/plans';
 import { TEST_START_MS } from '../../support/test-backend';
 import type { Scenario, ScenarioContext } from '../scenario';
 
@@ -34,6 +35,7 @@ export const captureSeededMe: Scenario = async (context) => {
   const user = await backend.createUser({ tier: 'family' });
   await backend.importFlyers();
   await seedHistory(backend.services, [user.userId]);
+  await loadPlan(user);
   const { page, getButton, waitForText } = await openMe(context, user.email);
   await waitForText({ da: 'Sparet på tilbud', en: 'Saved with deals' });
   await capture(page, 'me');
@@ -65,6 +67,13 @@ export const captureSeededMe: Scenario = async (context) => {
   await setOffline(page, true);
   await getButton({ da: 'Gem prisalarm', en: 'Save alert' }).click();
   await capture(page, 'alert-editor-invalid-offline');
+
+  await setOffline(page, false);
+  await page.getByRole('textbox').fill('4 kr');
+  await getButton({ da: 'Gem prisalarm', en: 'Save alert' }).click();
+  await waitForText({ da: 'Over dine 4,00', en: 'Above your 4,00' });
+  await setOffline(page, true);
+  await capture(page, 'alerts-offline');
 };
 
 export const captureEmptyMe: Scenario = async (context) => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IngredientIcon } from '../artwork/ingredient-icon';
+import { IngredientIcon } from './ingredient-icon';
 
 export function IngredientTile({ ingredientId }: { ingredientId: string }): ReactElement {
   return (
