@@ -1,8 +1,11 @@
-/** Replaces the functions of expo-notifications that reach native code. Permission is granted. */
+/** Replaces expo-notifications, which cannot load under the Android preset. Permission is granted. */
 export function createExpoNotificationsMock(): object {
   const permission = { granted: true, status: 'granted' };
   return {
-    ...jest.requireActual('expo-notifications'),
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    AndroidImportance: { DEFAULT: 5, MAX: 7 },
+    AndroidAudioUsage: { ALARM: 4 },
+    AndroidNotificationVisibility: { PUBLIC: 1 },
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(async () => null),
     requestPermissionsAsync: jest.fn(async () => permission),

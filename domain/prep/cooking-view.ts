@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy.js';
+import sortBy from 'lodash/sortBy.js';
 import type { PrepSession } from '../schemas/prep-session';
-import { getPrepStep, listPrepSteps, type PrepStep } from './prep-steps';
+import { getPrepStep, isHeatedWait, listPrepSteps, type PrepStep } from './prep-steps';
 import { projectSession, type Projection } from './projection';
 import { listStepTimers, type StepTimer } from './session-timers';
 import { getRemainingMs, isTimerExpired } from './timer';
@@ -16,6 +17,7 @@ export type CookingPhase =
 export interface CookingView extends Projection {
   phase: CookingPhase;
   runningTimers: StepTimer[];
+  /** Food on the heat comes first. */
   expiredTimers: StepTimer[];
 }
 
@@ -57,6 +59,9 @@ export function describeCooking(session: PrepSession, nowMs: number): CookingVie
     ...projection,
     phase: getPhase(session, projection, runningTimers, nowMs),
     runningTimers,
-    expiredTimers: stepTimers.filter(({ timer }) => isTimerExpired(timer, nowMs)),
+    expiredTimers: sortBy(
+      stepTimers.filter(({ timer }) => isTimerExpired(timer, nowMs)),
+      ({ step }) => !isHeatedWait(step),
+    ),
   };
 }

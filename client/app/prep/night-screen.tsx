@@ -21,6 +21,7 @@ import { Screen } from '../../components/ui/screen';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { useDateFormat } from '../../hooks/use-date-format';
 import { useDayNames } from '../../hooks/use-day-names';
+import { useStableValue } from '../../hooks/use-stable-value';
 import { useTimerPermissionRequest } from '../../hooks/use-timer-permission-request';
 import { useServices } from '../../services/services';
 import {
@@ -59,9 +60,11 @@ export function NightScreen({
   const night = selectedNight ?? getDefaultNight(weekId, today, isFirstNightDone);
   const session = usePrepSession(weekId, night);
   const isDone = session?.state === 'done';
+  // Every focus reloads the plan, and an unchanged one is not worth scheduling again.
+  const week = useStableValue({ plan, cookedRecipeIds });
   const overview = useMemo(
-    () => (isDone ? null : createNightOverview(plan, night, cookedRecipeIds)),
-    [cookedRecipeIds, isDone, night, plan],
+    () => (isDone ? null : createNightOverview(week.plan, night, week.cookedRecipeIds)),
+    [isDone, night, week],
   );
 
   function startNight({ dishes, timeline }: NightOverview): void {

@@ -34,7 +34,7 @@ export function AlarmCard({
       <View accessible role="alert" className="gap-1.5">
         <View className="flex-row items-center gap-3">
           <StepImage step={step} size={36} />
-          <Text variant="subheading" color="primary" className="flex-1">
+          <Text variant="bodyStrong" color="primary" className="min-w-0 flex-1 font-bold">
             {t('timer.expiredTitle', { name: getTimerName(stepTimer) })}
           </Text>
         </View>

@@ -93,8 +93,8 @@ export function TimerRow({ stepTimers, nowMs, onChange }: TimerRowProps): ReactE
           }
         >
           <Card className="items-center gap-3">
-            <TimerRing timer={openTimer.timer} nowMs={nowMs} size={120}>
-              <StepImage step={openTimer.step} size={84} isRound />
+            <TimerRing timer={openTimer.timer} nowMs={nowMs} size={100}>
+              <StepImage step={openTimer.step} size={68} isRound />
             </TimerRing>
             <Text role="timer" variant="display" isTabular>
               {formatCountdown(getRemainingMs(openTimer.timer, nowMs))}

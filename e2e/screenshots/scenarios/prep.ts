@@ -158,3 +158,21 @@ export const capturePrepWithoutPlan: Scenario = async (context) => {
   await getButton({ da: '^Prøv igen', en: '^Try again' }).waitFor();
   await capture(page, 'prep-error');
 };
+
+export const captureDishTimer: Scenario = async (context) => {
+  const { backend, capture, localize } = context;
+  await backend.importFlyers();
+  const user = await backend.createUser({ tier: 'pro' });
+  const { page, getButton, openTab } = await openPrepPage(context, user.email);
+
+  await openTab();
+  await page
+    .getByText(localize({ da: 'Aftensmad · ', en: 'Dinner · ' }))
+    .locator('visible=true')
+    .last()
+    .click();
+  await page.getByRole('radio', { name: localize({ da: 'Trin', en: 'Steps' }) }).click();
+  await getButton({ da: '^Start timer', en: '^Start timer' }).click();
+  await page.getByRole('timer').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture(page, 'prep-dish-timer');
+};
