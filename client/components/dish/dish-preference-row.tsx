@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../hooks/use-date-format';
 import { useDishFeedback } from '../../hooks/use-dish-feedback';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useLocalizedText } from '../../hooks/use-language';
 import { DishImage } from '../artwork/dish-image';
 import { IconButton } from '../ui/icon-button';
@@ -22,6 +23,7 @@ export function DishPreferenceRow({ feedback, kind }: DishPreferenceRowProps): R
   const name = useLocalizedText()(feedback.name);
   const { toggleLike, restore } = useDishFeedback(recipeId);
   const isLike = kind === 'like';
+  const isCompact = useIsCompact();
   return (
     <MenuRow
       title={name}
@@ -30,7 +32,11 @@ export function DishPreferenceRow({ feedback, kind }: DishPreferenceRowProps): R
           ? undefined
           : t('preferences.hiddenUntil', { date: formatDate(getLocalDate(hiddenUntil)) })
       }
-      leading={<DishImage recipeId={recipeId} mealType="dinner" className="h-14 w-14 rounded-xl" />}
+      leading={
+        !isCompact && (
+          <DishImage recipeId={recipeId} mealType="dinner" className="h-14 w-14 rounded-xl" />
+        )
+      }
       trailing={
         <IconButton
           variant="tonal"
