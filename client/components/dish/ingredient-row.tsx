@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
-import { IngredientIcon } from '../artwork/ingredient-icon';
+import { IngredientTile } from '../artwork/ingredient-tile';
 import { Text } from '../ui/text';
 
 interface IngredientRowProps extends PropsWithChildren {
@@ -21,9 +21,7 @@ export function IngredientRow({
 }: IngredientRowProps): ReactElement {
   return (
     <View accessible className="flex-row items-center gap-3 px-4 py-2.5">
-      <View className="h-11 w-11 items-center justify-center rounded-xl bg-surface-muted">
-        <IngredientIcon ingredientId={ingredientId} size={30} />
-      </View>
+      <IngredientTile ingredientId={ingredientId} />
       <View className="flex-1 gap-0.5">
         <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
