@@ -94,6 +94,28 @@ export function calculateWeightCost(lot: WeightLot, weightGrams: number): number
 }
 
 /**
+ * Returns the price of `grams` if packs could be split, from the lots at `startIndex` and later and
+ * from an unlimited source at `maxOrePerGram`.
+ */
+function calculateLowerBound(
+  packLots: readonly PackLot[],
+  startIndex: number,
+  grams: number,
+  maxOrePerGram: number,
+): number {
+  let costOre = 0;
+  let remainingGrams = grams;
+  for (const lot of packLots.slice(startIndex)) {
+    if (lot.orePerGram >= maxOrePerGram) break;
+    const lotGrams = lot.packGrams * lot.maxPackCount;
+    if (lotGrams >= remainingGrams) return costOre + remainingGrams * lot.orePerGram;
+    costOre += lotGrams * lot.orePerGram;
+    remainingGrams -= lotGrams;
+  }
+  return costOre + remainingGrams * maxOrePerGram;
+}
+
+/**
  * Returns the cheapest combination of whole packs and weighed goods that covers `needGrams`, by
  * branch and bound over the pack lots. `costOre` is Infinity when the supply cannot cover it.
  */
@@ -117,11 +139,18 @@ export function findCheapestCover({ packLots, weightLot }: Supply, needGrams: nu
       const weightGrams = Math.max(wholeGrams, weightLot.minimumGrams);
       recordCover(costOre + calculateWeightCost(weightLot, weightGrams), lotIndex, weightGrams);
     }
-    // No later lot has a lower unit price. Where weighing has, the cover above is at least as cheap
-    // as any mix of weighed goods and further packs.
     const lot = packLots[lotIndex];
-    if (!lot || costOre + (remainingGrams - GRAM_TOLERANCE) * lot.orePerGram >= best.costOre)
-      return;
+    if (!lot) return;
+    // When weighing is as cheap as this lot, the cover above beats any mix with further packs.
+    const mixedOrePerGram =
+      weightLot && weightLot.orePerGram > lot.orePerGram ? weightLot.orePerGram : Infinity;
+    const minCostOre = calculateLowerBound(
+      packLots,
+      lotIndex,
+      remainingGrams - GRAM_TOLERANCE,
+      mixedOrePerGram,
+    );
+    if (costOre + minCostOre >= best.costOre) return;
     const coveringCount = Math.ceil((remainingGrams - GRAM_TOLERANCE) / lot.packGrams);
     for (let count = Math.min(coveringCount, lot.maxPackCount); count >= 0; count--) {
       packCounts[lotIndex] = count;

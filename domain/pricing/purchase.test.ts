@@ -1,11 +1,16 @@
 import * as fc from 'fast-check';
-import min from 'lodash/min.js';
+import partition from 'lodash/partition.js';
+import range from 'lodash/range.js';
 import { expect, test } from 'vitest';
+import { roundOre } from '../money';
 import type { Ingredient } from '../schemas/ingredient';
 import type { Offer } from '../schemas/offer';
 import { createTestIngredient, createTestOffer } from '../testing/builders';
+import { createOfferArbitrary } from '../testing/plan-arbitraries';
 import { createPriceOptions } from './price-options';
 import { calculatePurchase, type Purchase } from './purchase';
+
+const MINIMUM_WEIGHT_G = 1000;
 
 /** The regular pack is 500 g for 30,00 kr. */
 function priceNeed(
@@ -76,14 +81,14 @@ test('calculatePurchase charges goods sold by weight for the weight needed', () 
 
 test('calculatePurchase buys at least minimumWeightG of goods sold by weight', () => {
   const { lines } = priceNeed(600, [{ priceOre: 2000, soldByWeight: true }], {
-    minimumWeightG: 1000,
+    minimumWeightG: MINIMUM_WEIGHT_G,
   });
   expect(lines).toMatchObject([{ needQty: 600, purchasedQty: 1000, lineOre: 4000 }]);
 });
 
 test('calculatePurchase takes a pack when the minimum weight costs more despite a lower rate', () => {
   const { lines } = priceNeed(400, [{ priceOre: 2000, soldByWeight: true }], {
-    minimumWeightG: 1000,
+    minimumWeightG: MINIMUM_WEIGHT_G,
   });
   expect(lines).toMatchObject([{ offer: null, lineOre: 3000 }]);
 });
@@ -99,32 +104,47 @@ test('calculatePurchase adds weighed goods to a cheaper pack', () => {
   ]);
 });
 
-test('calculatePurchase finds the same total as an exhaustive search', async () => {
-  const packArbitrary = fc.record({
-    packSize: fc.integer({ min: 200, max: 1500 }),
-    priceOre: fc.integer({ min: 500, max: 9000 }),
-  });
-  function searchExhaustively(
-    grams: number,
-    packs: { packSize: number; priceOre: number }[],
-  ): number {
-    if (grams <= 0) return 0;
-    const totals = packs.map(
-      (pack, index) =>
-        pack.priceOre + searchExhaustively(grams - pack.packSize, packs.slice(index)),
+/** Tries every pack count of every pack offer, and weighs what is left. */
+function searchExhaustively(
+  grams: number,
+  offers: readonly Offer[],
+  weighedOffers: readonly Offer[],
+): number {
+  if (grams <= 0) return 0;
+  const [offer, ...otherOffers] = offers;
+  if (!offer) {
+    const weightGrams = Math.max(grams, MINIMUM_WEIGHT_G);
+    return Math.min(
+      ...weighedOffers.map(({ priceOre, packSize }) =>
+        roundOre((weightGrams * priceOre) / packSize),
+      ),
     );
-    return min(totals) ?? Infinity;
   }
+  const maxCount = Math.min(
+    Math.ceil(grams / offer.packSize),
+    offer.purchaseLimit?.maxPackCount ?? Infinity,
+  );
+  const getTotal = (count: number): number =>
+    count * offer.priceOre +
+    searchExhaustively(grams - count * offer.packSize, otherOffers, weighedOffers);
+  return Math.min(...range(maxCount + 1).map(getTotal));
+}
+
+test('calculatePurchase finds the same total as an exhaustive search', async () => {
+  const offersArbitrary = fc.array(createOfferArbitrary([createTestIngredient()]), {
+    maxLength: 4,
+  });
   const property = fc.property(
-    fc.integer({ min: 1, max: 3000 }),
-    fc.array(packArbitrary, { maxLength: 3 }),
-    (needGrams, packs) => {
-      const expectedOre = searchExhaustively(needGrams, [
-        ...packs,
-        { packSize: 500, priceOre: 3000 },
-      ]);
-      expect(priceNeed(needGrams, packs).totalOre).toBe(expectedOre);
+    fc.integer({ min: 1, max: 4000 }),
+    offersArbitrary,
+    (needGrams, randomOffers) => {
+      const offers = randomOffers.map((offer): Offer => ({ ...offer, storeId: 'netto' }));
+      const [weighedOffers, packOffers] = partition(offers, 'soldByWeight');
+      const regularPack = createTestOffer({ packSize: 500, priceOre: 3000 });
+      expect(priceNeed(needGrams, offers, { minimumWeightG: MINIMUM_WEIGHT_G }).totalOre).toBe(
+        searchExhaustively(needGrams, [...packOffers, regularPack], weighedOffers),
+      );
     },
   );
-  await fc.assert(property, { seed: 1, numRuns: 300 });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
 });
