@@ -65,7 +65,7 @@ export const paywall = defineTranslations({
       locked: 'With a subscription you get',
       lapsed: 'Your plans, lists and savings are kept. They unlock again when you renew.',
       cancellation:
-        'It renews automatically. To cancel, open Subscriptions in the App Store or Google Play.',
+        'It renews automatically unless you cancel under Subscriptions in the App Store or Google Play.',
       ownPurchase:
         'You also have a subscription of your own. Cancel it in the App Store or Google Play if you no longer need it.',
       subscribe: 'See subscriptions',
@@ -136,7 +136,7 @@ export const paywall = defineTranslations({
       trial: 'Prøveperioden slutter {{date}}',
       paid: 'Betalt til {{date}}',
       granted: 'Gælder til og med {{date}}',
-      lapsed: '{{tier}} udløb {{date}}',
+      lapsed: 'Abonnementet {{tier}} udløb {{date}}',
     },
     subscription: {
       title: 'Abonnement',
@@ -144,7 +144,7 @@ export const paywall = defineTranslations({
       locked: 'Med et abonnement får du',
       lapsed: 'Dine madplaner, lister og besparelser er gemt. De låses op igen, når du fornyer.',
       cancellation:
-        'Det fornyes automatisk. Du opsiger under Abonnementer i App Store eller Google Play.',
+        'Det fornyes automatisk, medmindre du opsiger under Abonnementer i App Store eller Google Play.',
       ownPurchase:
         'Du har også dit eget abonnement. Opsig det i App Store eller Google Play, hvis du ikke har brug for det.',
       subscribe: 'Se abonnementer',

@@ -1,14 +1,11 @@
 import { TEST_PASSWORD } from '@sparegryde/dev/test-users';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
+import { pressButton } from '../support/account-page';
 import { createUniqueEmail } from '../support/auth-emulator';
 import { getDinnerCards, openDish, readDishName, waitForPlan } from '../support/plan-page';
 import { openScopedApp } from '../support/scoped-app';
 import { startScopedBackend } from '../support/scoped-backend';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function signUp(page: Page): Promise<void> {
   await pressButton(page, 'Create a free account');

@@ -17,6 +17,7 @@ import { Notice } from '../../components/ui/notice';
 import { Screen } from '../../components/ui/screen';
 import { SegmentedControl } from '../../components/ui/segmented-control';
 import { Text } from '../../components/ui/text';
+import { useIsCompact } from '../../hooks/use-is-compact';
 import { useRequest } from '../../hooks/use-request';
 import { useColors } from '../../hooks/use-theme';
 import type { BillingOffer } from '../../services/billing/billing';
@@ -39,6 +40,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const { billing } = useServices();
   const colors = useColors();
   const profile = useProfile();
+  const isCompact = useIsCompact();
   const hasFooter = useWindowDimensions().fontScale <= MAX_FOOTER_FONT_SCALE;
   const currentPurchase = getCurrentPurchase(profile);
   const [tierId, setTierId] = useState<PaidTier>(route.params?.tierId ?? getInitialTier(profile));
@@ -66,7 +68,8 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
   return (
     <Screen title={t('title')} hasBackButton footer={hasFooter && purchasePanel}>
-      <MealShowcase />
+      {/* The stacked cards of the compact layout need the top of the screen. */}
+      {!isCompact && <MealShowcase />}
       {!profile.isHouseholdOwner && (
         <Notice
           message={t(profile.tier === 'family' ? 'member.covered' : 'member.uncovered', {
@@ -114,6 +117,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       </View>
       {endsMemberAccess && <Notice tone="warning" message={t('membersLoseAccess')} />}
       {!hasFooter && purchasePanel}
+      {isCompact && <MealShowcase />}
       <PaidFeatureList title={t('featuresTitle')} />
       <RestoreButton onRestored={closeIfFocused} />
       <Text variant="caption" className="text-center">

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 
 export interface Command {
   label: string;
-  run: () => Promise<unknown> | void;
+  run: () => unknown;
 }
 
 interface CommandGroupProps {
