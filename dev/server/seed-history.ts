@@ -75,7 +75,6 @@ export async function seedHistory(services: Services, userIds: readonly string[]
     const content = { rows: getSampleRows(weekId), rowErrors: [], duplicateRows: [] };
     await importFlyerContent(pastServices, weekId, content, SAMPLE_SETTINGS.storeIds);
 
-    // Concurrent plan transactions wait for each other's locks in the Firestore emulator.
     for (const userId of userIds) {
       const context = await createUserContext(pastServices, userId);
       await loadWeek(context, weekId);

@@ -72,8 +72,7 @@ await runWithLifecycle(async (lifecycle) => {
   console.log('Importing flyers and starting Expo…');
   const expo = await startExpo(path.join(dataDirectory, 'expo.log'), isLan, lifecycle.signal);
   lifecycle.onStop(expo.stop);
-  await seedData(stateStore);
-  await warmUpFunctions();
+  await Promise.all([seedData(stateStore), warmUpFunctions()]);
   lifecycle.signal.throwIfAborted();
   printInstructions(dataDirectory, isLan);
 

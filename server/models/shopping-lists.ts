@@ -8,6 +8,7 @@ import type { WeekPlan } from '@sparegryde/domain/schemas/week-plan';
 import { applyPlan } from '@sparegryde/domain/shopping/basis';
 import { applyCarryOver } from '@sparegryde/domain/shopping/carry-over';
 import { createEmptyList, removeEditor } from '@sparegryde/domain/shopping/merge';
+import { addWeeks } from '@sparegryde/domain/week';
 import sortBy from 'lodash/sortBy.js';
 import { defineCollection, readQuery, type Database, type Transaction } from './collection';
 
@@ -25,12 +26,24 @@ export function findShoppingList(
 export async function listShoppingLists(
   database: Database,
   householdId: string,
-  transaction?: Transaction,
 ): Promise<StoredShoppingList[]> {
   return sortBy(
-    await shoppingListCollection.findAllBy(database, 'householdId', householdId, transaction),
+    await shoppingListCollection.findAllBy(database, 'householdId', householdId),
     'weekId',
   );
+}
+
+/** Only last week's list is still in use, so older ones are searched outside the transaction. */
+async function findPreviousList(
+  database: Database,
+  { householdId, weekId }: ListAddress,
+  transaction: Transaction,
+): Promise<StoredShoppingList | undefined> {
+  const lastWeekAddress = { householdId, weekId: addWeeks(weekId, -1) };
+  const lastWeekList = await findShoppingList(database, lastWeekAddress, transaction);
+  if (lastWeekList) return lastWeekList;
+  const lists = await listShoppingLists(database, householdId);
+  return lists.findLast((list) => list.weekId < weekId);
 }
 
 /** Returns an unsaved list that holds what the household's latest earlier list passes on. */
@@ -39,8 +52,7 @@ export async function createShoppingList(
   address: ListAddress,
   transaction: Transaction,
 ): Promise<StoredShoppingList> {
-  const lists = await listShoppingLists(database, address.householdId, transaction);
-  const previousList = lists.filter(({ weekId }) => weekId < address.weekId).at(-1);
+  const previousList = await findPreviousList(database, address, transaction);
   const list = { ...createEmptyList(address), revision: 1 };
   return previousList ? applyCarryOver(list, previousList) : list;
 }

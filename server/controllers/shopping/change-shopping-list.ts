@@ -5,12 +5,11 @@ import { applyCarryOver } from '@sparegryde/domain/shopping/carry-over';
 import { isTick } from '@sparegryde/domain/shopping/entries';
 import { mergeChanges } from '@sparegryde/domain/shopping/merge';
 import { listShoppingWeekIds } from '@sparegryde/domain/shopping/weeks';
-import { getPlanningWeekId } from '@sparegryde/domain/week';
+import { addWeeks, countWeeksBetween, getPlanningWeekId } from '@sparegryde/domain/week';
 import type { Transaction } from '../../models/collection';
 import {
   createShoppingList,
   findShoppingList,
-  listShoppingLists,
   saveShoppingList,
 } from '../../models/shopping-lists';
 import { recordActiveWeek } from '../../models/streaks';
@@ -37,10 +36,13 @@ async function listUpdatedLaterLists(
   changedList: StoredShoppingList,
   transaction: Transaction,
 ): Promise<StoredShoppingList[]> {
-  if (changedList.weekId >= getPlanningWeekId(nowMs)) return [];
-  const lists = await listShoppingLists(database, changedList.householdId, transaction);
+  const { householdId } = changedList;
+  const laterWeekCount = countWeeksBetween(changedList.weekId, getPlanningWeekId(nowMs));
   const updatedLists: StoredShoppingList[] = [];
-  for (const list of lists.filter(({ weekId }) => weekId > changedList.weekId)) {
+  for (let weekOffset = 1; weekOffset <= laterWeekCount; weekOffset += 1) {
+    const weekId = addWeeks(changedList.weekId, weekOffset);
+    const list = await findShoppingList(database, { householdId, weekId }, transaction);
+    if (!list) continue;
     const updatedList = applyCarryOver(list, updatedLists.at(-1) ?? changedList);
     if (updatedList === list) break;
     updatedLists.push(updatedList);
