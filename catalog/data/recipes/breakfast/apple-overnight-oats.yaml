@@ -20,8 +20,8 @@ ingredients:
 steps:
   - id: grate-apples
     text:
-      da: Riv æblerne groft med skræl, helt ind til kernehuset.
-      en: Coarsely grate the apples, skin on, down to the core.
+      da: Skyl æblerne, og riv dem groft med skræl, helt ind til kernehuset.
+      en: Rinse the apples and coarsely grate them, skin on, down to the core.
     activeMin: 3
     ingredientIds: [apple]
   - id: mix-oats

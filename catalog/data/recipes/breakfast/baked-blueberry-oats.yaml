@@ -37,8 +37,8 @@ steps:
     ingredientIds: [oats, baking-powder, cinnamon, salt]
   - id: fill-dish
     text:
-      da: Smør et fad med olien, og hæld grøden i, så den er ca. 3 cm høj. Tryk blåbærrene let ned i overfladen.
-      en: Grease a baking dish with the oil and pour in the oats about 3 cm deep. Press the blueberries lightly into the top.
+      da: Smør et ovnfast fad med olien, og hæld grøden i, så den står ca. 3 cm højt. Skyl blåbærrene, hvis de er friske, og tryk dem let ned i overfladen.
+      en: Grease a baking dish with the oil and pour in the oats about 3 cm deep. Rinse the blueberries if fresh and press them lightly into the top.
     activeMin: 2
     dependsOn: [add-oats]
     ingredientIds: [blueberries, rapeseed-oil]
@@ -59,5 +59,5 @@ steps:
     passiveMin: 10
     dependsOn: [bake-oats]
 reheating:
-  da: Spis den kold, eller varm stykkerne i mikroovnen, til de er rygende varme. Frys dem enkeltvis.
-  en: Eat cold, or microwave the squares until piping hot. Freeze them individually.
+  da: Spis grøden kold, eller varm stykkerne i mikroovnen, til de er rygende varme. Frys dem enkeltvis, og tø dem op i køleskabet.
+  en: Eat cold, or microwave the squares until piping hot. Freeze them individually and thaw in the fridge.

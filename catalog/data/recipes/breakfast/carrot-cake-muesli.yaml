@@ -34,8 +34,8 @@ steps:
     ingredientIds: [oats, rye-flakes, walnuts, raisins, cinnamon, cardamom]
   - id: toss-muesli
     text:
-      da: Vend guleroden i myslien, og fordel den i skåle.
-      en: Toss the carrot through the muesli and divide between bowls.
+      da: Vend de revne gulerødder i myslien, og fordel den i skåle.
+      en: Toss the grated carrot through the muesli and divide between bowls.
     activeMin: 1
     dependsOn: [grate-carrots, mix-flakes]
   - id: pour-oat-drink

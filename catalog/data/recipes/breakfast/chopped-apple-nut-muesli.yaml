@@ -24,13 +24,13 @@ steps:
     ingredientIds: [almonds]
   - id: dice-apples
     text:
-      da: Fjern kernehusene, og hak æblerne i helt små tern med skræl.
-      en: Core the apples and chop them very small, skin on.
+      da: Skyl æblerne, fjern kernehusene, og skær æblerne i helt små tern med skræl.
+      en: Rinse and core the apples and chop them very small, skin on.
     activeMin: 3
     ingredientIds: [apple]
   - id: add-orange
     text:
-      da: Halvér appelsinen. Pres den ene halvdel over æblerne, og skræl den anden, og skær den i små stykker.
+      da: Halvér appelsinen, og pres den ene halvdel over æblerne. Skræl den anden, og skær den i små stykker.
       en: Halve the orange. Squeeze one half over the apples, then peel and chop the other.
     activeMin: 2
     dependsOn: [dice-apples]
@@ -43,5 +43,5 @@ steps:
     dependsOn: [chop-almonds, add-orange]
     ingredientIds: [desiccated-coconut, cinnamon]
 reheating:
-  da: Spises kold. Frugten kan stå tildækket i køleskabet natten over; vend nødderne i om morgenen.
-  en: Eat cold. The fruit keeps overnight, covered, in the fridge; stir in the nuts in the morning.
+  da: Spises kold. Frugten kan stå tildækket i køleskabet natten over; vend mandler og kokos i om morgenen.
+  en: Eat cold. The fruit keeps overnight, covered, in the fridge; stir in the almonds and coconut in the morning.

@@ -30,26 +30,26 @@ steps:
     ingredientIds: [cottage-cheese, egg, oats, banana, baking-powder]
   - id: simmer-strawberries
     text:
-      da: Nip jordbærrene, hvis de er friske. Bring dem i kog med vand og vanilje, og lad dem boble i 6 minutter.
-      en: Hull the strawberries if fresh. Bring them to the boil with the water and vanilla and let them bubble for 6 minutes.
-    activeMin: 5
+      da: Skyl og nip jordbærrene, hvis de er friske. Bring dem i kog med vand og vanilje, og lad dem småkoge i 6 minutter.
+      en: Rinse and hull the strawberries if fresh. Bring them to the boil with the water and vanilla and simmer for 6 minutes.
+    activeMin: 7
     passiveMin: 6
     equipment: pot
     ingredientIds: [strawberries, water, vanilla-powder]
   - id: fry-pancakes
     text:
-      da: Sæt klatter på 8 cm på en pande med lidt af olien. Steg ved middel varme i 2-3 minutter på hver side, til de er gyldne og faste.
-      en: Spoon 8 cm rounds into a pan with a little of the oil. Fry over a medium heat for 2–3 minutes a side, until golden and set.
-    activeMin: 16
+      da: Varm lidt af olien på en pande, og sæt dejen på i klatter på 8 cm. Steg dem ad flere omgange ved middel varme i 2-3 minutter på hver side, til de er gyldne og faste.
+      en: Heat a little of the oil in a pan and spoon in 8 cm rounds of batter. Fry in batches over a medium heat for 2–3 minutes a side, until golden and set.
+    activeMin: 20
     equipment: pan
     dependsOn: [blend-batter]
     ingredientIds: [rapeseed-oil]
   - id: portion-pancakes
     text:
-      da: Mos jordbærrene let, og fordel pandekagerne med kompotten ved siden af.
-      en: Lightly crush the strawberries and portion out the pancakes with the compote on the side.
+      da: Mos jordbærrene let, og server eller pak pandekagerne med kompotten for sig.
+      en: Lightly crush the strawberries and serve or pack the pancakes with the compote kept separate.
     activeMin: 2
     dependsOn: [simmer-strawberries, fry-pancakes]
 reheating:
-  da: Varm pandekagerne på brødristeren eller en tør pande, til de er rygende varme. Frys kompotten for sig.
-  en: Reheat the pancakes in the toaster or a dry pan until piping hot. Freeze the compote separately.
+  da: Frys pandekager og kompot hver for sig, og tø dem op i køleskabet. Varm pandekagerne på brødristeren eller en tør pande, til de er rygende varme.
+  en: Freeze the pancakes and compote separately and thaw in the fridge. Reheat the pancakes in the toaster or a dry pan until piping hot.

@@ -2,8 +2,8 @@ name:
   da: Knækbrød med flødeost og radiser
   en: Cream cheese and radish crispbread
 description:
-  da: Sprødt på sprødt med peberrørt flødeost, radiser og agurk, og clementiner til.
-  en: Crunch upon crunch, with peppery cream cheese, radishes and cucumber, and clementines on the side.
+  da: Sprødt knækbrød med pebret flødeost, radiser og agurk og clementiner til.
+  en: Crunchy crispbread with peppery cream cheese, radishes and cucumber, and clementines on the side.
 servingsBase: 2
 preparation: assemble
 freezable: false
@@ -19,8 +19,8 @@ ingredients:
 steps:
   - id: slice-vegetables
     text:
-      da: Skyl radiser og agurk, og skær dem i tynde skiver.
-      en: Rinse the radishes and cucumber and slice them thinly.
+      da: Nip top og rod af radiserne. Skyl radiser og agurk, og skær dem i tynde skiver.
+      en: Top and tail the radishes. Rinse the radishes and cucumber and slice them thinly.
     activeMin: 3
     ingredientIds: [radish, cucumber]
   - id: season-cheese

@@ -14,7 +14,7 @@ ingredients:
   - { ingredientId: bell-pepper, qty: 1, unit: pcs }
   - { ingredientId: kidney-beans, qty: 400, unit: g }
   - { ingredientId: egg, qty: 8, unit: pcs }
-  - { ingredientId: tortilla, qty: 4, unit: pcs }
+  - { ingredientId: tortilla, qty: 6, unit: pcs }
   - { ingredientId: grated-cheese, qty: 80, unit: g }
   - { ingredientId: rapeseed-oil, qty: 2, unit: tsp }
   - { ingredientId: cumin, qty: 1, unit: tsp }
@@ -23,16 +23,16 @@ ingredients:
 steps:
   - id: fry-pepper
     text:
-      da: Skær peberfrugten i små tern, og steg den blød i halvdelen af olien.
-      en: Finely dice the pepper and soften it in half of the oil.
-    activeMin: 6
+      da: Skyl peberfrugten, fjern kernerne, og skær den i små tern. Steg ternene bløde i halvdelen af olien.
+      en: Rinse, deseed and finely dice the pepper and soften it in half of the oil.
+    activeMin: 7
     equipment: pan
     ingredientIds: [bell-pepper, rapeseed-oil]
     ingredientShares: { rapeseed-oil: 0.5 }
   - id: crush-beans
     text:
-      da: Skyl bønnerne, steg dem med på panden sammen med spidskommen, og mos dem groft. Kom fyldet i en skål.
-      en: Rinse the beans, add them to the pan with the cumin and crush them roughly. Tip into a bowl.
+      da: Skyl bønnerne, og lad dem dryppe af. Steg dem med på panden sammen med spidskommen, og mos dem groft. Kom fyldet i en skål, og tør panden af.
+      en: Rinse and drain the beans, fry them in the same pan with the cumin and crush them roughly. Tip into a bowl and wipe out the pan.
     activeMin: 4
     equipment: pan
     dependsOn: [fry-pepper]
@@ -48,9 +48,9 @@ steps:
     ingredientShares: { rapeseed-oil: 0.5 }
   - id: roll-wraps
     text:
-      da: Fordel bønner, røræg og ost på tortillaerne. Fold enderne ind, rul stramt, og pak dem enkeltvis, hvis de skal gemmes.
-      en: Divide the beans, egg and cheese between the tortillas. Fold in the ends, roll tightly and wrap individually if storing.
-    activeMin: 4
+      da: Fordel bønner, røræg og ost på tortillaerne. Fold enderne ind, og rul stramt. Lad ruller, der skal gemmes, dampe af, og pak dem enkeltvis.
+      en: Divide the beans, egg and cheese between the tortillas. Fold in the ends and roll tightly. Let any that you are storing cool, then wrap them individually.
+    activeMin: 5
     dependsOn: [scramble-eggs]
     ingredientIds: [tortilla, grated-cheese]
 reheating:

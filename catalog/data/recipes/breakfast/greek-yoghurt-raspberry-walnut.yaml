@@ -2,7 +2,7 @@ name:
   da: Yoghurt med hindbær og valnødder
   en: Raspberry and walnut yoghurt
 description:
-  da: Knuste hindbær trukket gennem tyk yoghurt, med rigeligt af nødder på toppen.
+  da: Tyk yoghurt med striber af moste hindbær og rigeligt med nødder på toppen.
   en: Crushed raspberries rippled through thick yoghurt, with plenty of nuts on top.
 servingsBase: 2
 preparation: assemble
@@ -23,7 +23,7 @@ steps:
     ingredientIds: [raspberries, vanilla-powder]
   - id: ripple-yoghurt
     text:
-      da: Fordel yoghurten i skåle, og træk bærmosen igennem med en ske.
+      da: Fordel yoghurten i skåle, og vend bærmosen let i, så den danner striber.
       en: Divide the yoghurt between bowls and ripple the crushed berries through it.
     activeMin: 1
     dependsOn: [crush-raspberries]

@@ -46,5 +46,5 @@ steps:
     activeMin: 2
     dependsOn: [cut-fruit, rinse-spinach, blend-peanuts]
 reheating:
-  da: Drikkes kold og helst med det samme. Ryst den godt, hvis den har stået i køleskabet.
-  en: Drink cold, ideally straight away. Shake well if it has been standing in the fridge.
+  da: Drikkes kold samme dag, helst med det samme. Ryst den godt, hvis den har stået i køleskabet.
+  en: Drink cold on the day, ideally straight away. Shake well if it has been standing in the fridge.

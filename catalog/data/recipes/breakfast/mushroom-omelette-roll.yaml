@@ -20,30 +20,30 @@ ingredients:
   - { ingredientId: salt, qty: 0.5, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.5, unit: tsp }
 steps:
+  - id: fry-mushrooms
+    text:
+      da: Rens champignoner og porre, skær dem i tynde skiver, og skyl porreringene. Steg det hele med timianen i halvdelen af olien, til væden er fordampet.
+      en: Clean and thinly slice the mushrooms and leek and rinse the leek rings. Fry with the thyme in half of the oil until the liquid has evaporated.
+    activeMin: 12
+    equipment: pan
+    ingredientIds: [mushroom, leek, rapeseed-oil, dried-thyme]
+    ingredientShares: { rapeseed-oil: 0.5 }
   - id: whisk-eggs
     text:
-      da: Pisk æg, mælk, salt og peber sammen. Beklæd en bradepande med bagepapir op ad siderne, smør det med halvdelen af olien, og hæld æggene i.
-      en: Whisk the eggs, milk, salt and pepper. Line the base and sides of a roasting tin with baking paper, brush with half of the oil and pour in the eggs.
+      da: Pisk æg, mælk, salt og peber. Beklæd en bradepande med bagepapir op ad siderne, smør det med halvdelen af olien, og hæld æggene ud i et lag på højst 1 cm.
+      en: Whisk the eggs, milk, salt and pepper. Line the base and sides of a roasting tin with baking paper, brush with half of the oil and pour in the eggs, at most 1 cm deep.
     activeMin: 4
     ingredientIds: [egg, milk, salt, black-pepper, rapeseed-oil]
     ingredientShares: { rapeseed-oil: 0.5 }
   - id: bake-omelette
     text:
-      da: Bag omeletten i ca. 12 minutter, til overfladen netop er stivnet.
-      en: Bake the omelette for about 12 minutes, until the surface has just set.
+      da: Bag omeletten i ca. 15 minutter, til overfladen netop er stivnet.
+      en: Bake the omelette for about 15 minutes, until the surface has just set.
     activeMin: 1
-    passiveMin: 12
+    passiveMin: 15
     equipment: oven
     ovenTemperatureC: 180
-    dependsOn: [whisk-eggs]
-  - id: fry-mushrooms
-    text:
-      da: Skær champignoner og porre i tynde skiver, og skyl porren. Steg dem med timianen i resten af olien, til al væde er væk.
-      en: Thinly slice the mushrooms and leek and rinse the leek. Fry with the thyme in the remaining oil until all the liquid has gone.
-    activeMin: 11
-    equipment: pan
-    ingredientIds: [mushroom, leek, rapeseed-oil, dried-thyme]
-    ingredientShares: { rapeseed-oil: 0.5 }
+    dependsOn: [fry-mushrooms, whisk-eggs]
   - id: melt-cheese
     text:
       da: Fordel champignonfyldet og osten på omeletten, og bag i 4 minutter mere, til osten er smeltet.
@@ -52,7 +52,7 @@ steps:
     passiveMin: 4
     equipment: oven
     ovenTemperatureC: 180
-    dependsOn: [bake-omelette, fry-mushrooms]
+    dependsOn: [bake-omelette]
     ingredientIds: [grated-cheese]
   - id: roll-omelette
     text:

@@ -2,7 +2,7 @@ name:
   da: Stenalderbrød med æble
   en: Nut and seed loaf with apple
 description:
-  da: Tæt, sprødt brød af kerner, mandler og æg, med tynde æbleskiver på toppen.
+  da: Tæt og knasende brød af kerner, mandler og æg med tynde æbleskiver på toppen.
   en: A dense, crunchy loaf of seeds, almonds and egg, topped with thin slices of apple.
 servingsBase: 6
 preparation: batch
@@ -35,8 +35,8 @@ steps:
     ingredientIds: [egg, sunflower-seeds, pumpkin-seeds, chia-seeds, water, salt]
   - id: bake-loaf
     text:
-      da: Hæld dejen i en lille brødform med bagepapir, og bag i ca. 45 minutter, til brødet er gyldent og fast.
-      en: Pour into a small lined loaf tin and bake for about 45 minutes, until golden and firm.
+      da: Hæld dejen i en brødform med bagepapir, så den står ca. 5 cm højt. Bag i ca. 45 minutter, til brødet er gyldent, og en kødnål kommer ren ud.
+      en: Pour into a lined loaf tin, about 5 cm deep. Bake for about 45 minutes, until golden and a skewer comes out clean.
     activeMin: 2
     passiveMin: 45
     equipment: oven
@@ -51,11 +51,11 @@ steps:
     dependsOn: [bake-loaf]
   - id: slice-loaf
     text:
-      da: Skær brødet i skiver. Læg tynde skiver æble på, når det skal spises.
-      en: Slice the loaf. Top with thin slices of apple when you are ready to eat.
+      da: Skær brødet i skiver. Når det skal spises, skyller du æblerne, fjerner kernehusene og lægger tynde æbleskiver på.
+      en: Slice the loaf. When you are ready to eat, rinse, core and thinly slice the apples and lay them on top.
     activeMin: 3
     dependsOn: [cool-loaf]
     ingredientIds: [apple]
 reheating:
-  da: Frys brødet i skiver, og rist dem direkte fra frost. Skær først æblet, når du skal spise.
-  en: Freeze the loaf in slices and toast them from frozen. Cut the apple when you are ready to eat.
+  da: Opbevar brødet i køleskabet, eller frys det i skiver, og rist dem direkte fra frost. Skær først æblet, når du skal spise.
+  en: Keep the loaf in the fridge, or freeze it in slices and toast them from frozen. Cut the apple when you are ready to eat.

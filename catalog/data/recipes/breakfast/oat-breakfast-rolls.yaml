@@ -37,8 +37,8 @@ steps:
     ingredientIds: [wholemeal-flour, wheat-flour, salt]
   - id: shape-rolls
     text:
-      da: Sæt dejen i klatter på ca. 6 cm på bagepapir med en våd ske. Drys med resten af grynene, og lad dem efterhæve i 15 minutter.
-      en: With a wet spoon, drop 6 cm mounds of dough onto a lined tray. Sprinkle with the remaining oats and leave to rise for 15 minutes.
+      da: Sæt to klatter dej pr. portion på en plade med bagepapir; brug en våd ske. Drys med resten af grynene, og lad bollerne efterhæve i 15 minutter.
+      en: With a wet spoon, drop two mounds of dough per portion onto a lined tray. Sprinkle with the remaining oats and leave to rise for 15 minutes.
     activeMin: 4
     passiveMin: 15
     dependsOn: [stir-dough]
@@ -62,5 +62,5 @@ steps:
     dependsOn: [bake-rolls]
     ingredientIds: [firm-cheese]
 reheating:
-  da: Frys bollerne uden ost. Lun dem ved 180 °C i 10 minutter fra frost, eller flæk dem optøede, og rist dem.
-  en: Freeze the rolls without the cheese. Warm from frozen at 180 °C for 10 minutes, or thaw, split and toast them.
+  da: Frys bollerne uden ost. Lun dem fra frost i ca. 15 minutter ved 180 °C, eller tø dem op, og flæk og rist dem.
+  en: Freeze the rolls without the cheese. Warm from frozen for about 15 minutes at 180 °C, or thaw, split and toast them.

@@ -20,15 +20,15 @@ ingredients:
 steps:
   - id: dice-apples
     text:
-      da: Fjern kernehusene, og skær æblerne i små tern med skræl.
-      en: Core the apples and dice them small, skin on.
+      da: Skyl æblerne, fjern kernehusene, og skær æblerne i små tern med skræl.
+      en: Rinse and core the apples and dice them small, skin on.
     activeMin: 4
     ingredientIds: [apple]
   - id: stew-apples
     text:
-      da: Damp æblerne med kanelen og en sjat af vandet under låg i 8 minutter, til de er bløde.
-      en: Cook the apples with the cinnamon and a splash of the water, covered, for 8 minutes until soft.
-    activeMin: 2
+      da: Bring æblerne i kog med kanelen og en god sjat af vandet, og damp dem under låg ved svag varme i 8 minutter, til de er bløde.
+      en: Bring the apples to the boil with the cinnamon and a good splash of the water. Cover and cook gently for 8 minutes, until soft.
+    activeMin: 3
     passiveMin: 8
     equipment: pot
     dependsOn: [dice-apples]
@@ -38,7 +38,7 @@ steps:
     text:
       da: Bring havregryn, mælk, salt og resten af vandet i kog under omrøring, og lad grøden småkoge i 3 minutter.
       en: Bring the oats, milk, salt and remaining water to the boil, stirring, and simmer for 3 minutes.
-    activeMin: 8
+    activeMin: 11
     equipment: pot
     ingredientIds: [oats, milk, water, salt]
     ingredientShares: { water: 0.86 }

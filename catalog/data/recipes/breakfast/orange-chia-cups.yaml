@@ -2,7 +2,7 @@ name:
   da: Chiagrød med appelsin og kiwi
   en: Orange and kiwi chia cups
 description:
-  da: Chiafrø sat i friskpresset appelsinsaft, med kiwi og cashewnødder på toppen.
+  da: Kold chiagrød på friskpresset appelsinsaft med kiwi og cashewnødder på toppen.
   en: Chia seeds set in freshly squeezed orange juice, topped with kiwi and cashews.
 servingsBase: 2
 preparation: assemble
@@ -25,8 +25,8 @@ steps:
     ingredientIds: [orange, water]
   - id: add-chia
     text:
-      da: Pisk chiafrø og vanilje i saften, og lad det stå i 3 minutter.
-      en: Whisk the chia seeds and vanilla into the juice and leave for 3 minutes.
+      da: Blend chiafrø og vanilje med saften i et halvt minut, så frøene knuses, og grøden hurtigt tykner. Lad den stå i 3 minutter.
+      en: Blend the chia seeds and vanilla with the juice for half a minute, so that the seeds break up and thicken quickly. Leave for 3 minutes.
     activeMin: 1
     passiveMin: 3
     dependsOn: [juice-oranges]
@@ -39,10 +39,10 @@ steps:
     ingredientIds: [kiwi, cashews]
   - id: fill-jars
     text:
-      da: Rør grøden igennem, fordel den i glas, og læg kiwi på. Stil glassene tildækket i køleskabet natten over, og server med nødderne.
-      en: Stir, divide between jars and top with the kiwi. Cover and refrigerate overnight, then serve with the nuts.
+      da: Rør grøden igennem, og fordel den i glas, når den er tyk. Top med kiwi og nødder. Den kan spises straks eller stå tildækket i køleskabet til næste morgen.
+      en: Stir and, once thick, divide between jars. Top with the kiwi and nuts. Eat straight away, or cover and refrigerate until the next morning.
     activeMin: 1
     dependsOn: [add-chia, cut-toppings]
 reheating:
-  da: Spises kold inden for to dage. Drys nødderne over lige inden, så de er sprøde.
+  da: Spises kold inden for to dage. Drys først nødderne over ved servering, så de er sprøde.
   en: Eat cold within two days. Add the nuts just before eating so they stay crunchy.

@@ -28,29 +28,29 @@ steps:
     text:
       da: Udsten og hak dadlerne. Kog dem op med quinoa, vand, kardemomme og salt, og lad det simre under låg i 15 minutter.
       en: Stone and chop the dates. Bring to the boil with the quinoa, water, cardamom and salt, cover and simmer for 15 minutes.
-    activeMin: 6
+    activeMin: 9
     passiveMin: 15
     equipment: pot
     dependsOn: [rinse-quinoa]
     ingredientIds: [dates, water, cardamom, salt]
   - id: dice-pears
     text:
-      da: Fjern kernehusene. Riv halvdelen af pærerne groft, og skær resten i tern.
-      en: Core the pears. Coarsely grate half of them and dice the rest.
+      da: Skyl pærerne, og fjern kernehusene. Riv halvdelen af pærerne groft, og skær resten i tern.
+      en: Rinse and core the pears. Coarsely grate half of them and dice the rest.
     activeMin: 4
     ingredientIds: [pear]
   - id: add-pears
     text:
-      da: Rør alle pærerne i, og lad grøden simre ved svag varme i 8 minutter, til den er blød og tyk.
-      en: Stir in all the pears and simmer gently for 8 minutes, until soft and thick.
+      da: Rør både revne pærer og pæretern i, og lad grøden simre uden låg ved svag varme i 8 minutter, til den er blød og tyk.
+      en: Stir in the grated and diced pear and simmer gently, uncovered, for 8 minutes, until soft and thick.
     activeMin: 1
     passiveMin: 8
     equipment: pot
     dependsOn: [simmer-quinoa, dice-pears]
   - id: add-hazelnuts
     text:
-      da: Hak nødderne. Rør grøden kraftigt igennem, så den bliver cremet, fordel den, og drys nødderne over.
-      en: Chop the hazelnuts. Beat the porridge until creamy, portion it out and scatter over the nuts.
+      da: Hak nødderne. Rør grøden kraftigt igennem, så den bliver cremet, og fordel den i skåle eller bøtter. Drys nødderne over ved servering.
+      en: Chop the hazelnuts. Beat the porridge until creamy and divide it between bowls or tubs. Scatter with the nuts when serving.
     activeMin: 3
     dependsOn: [add-pears]
     ingredientIds: [hazelnuts]

@@ -33,9 +33,9 @@ steps:
     ingredientIds: [orange]
   - id: simmer-bread
     text:
-      da: Tilsæt rosiner og kanel, og bring det i kog under omrøring. Lad grøden simre under låg ved svageste varme i 12 minutter.
-      en: Add the raisins and cinnamon and bring to the boil, stirring. Cover and simmer on the lowest heat for 12 minutes.
-    activeMin: 5
+      da: Kom rosiner og kanel i det udblødte brød, og bring det i kog under omrøring. Lad grøden simre under låg ved svageste varme i 12 minutter.
+      en: Add the raisins and cinnamon to the soaked bread and bring to the boil, stirring. Cover and simmer on the lowest heat for 12 minutes.
+    activeMin: 9
     passiveMin: 12
     equipment: pot
     dependsOn: [soak-bread]
@@ -48,5 +48,5 @@ steps:
     dependsOn: [prepare-orange, simmer-bread]
     ingredientIds: [milk]
 reheating:
-  da: Varm øllebrøden med en sjat vand under omrøring, til den er rygende varm. Frys den uden mælk, og hæld mælken på ved bordet.
-  en: Reheat with a splash of water, stirring, until piping hot. Freeze it without the milk, which is poured on at the table.
+  da: Frys øllebrøden uden mælk, og tø den op i køleskabet. Varm den med en sjat vand under omrøring, til den er rygende varm, og hæld mælken på ved bordet.
+  en: Freeze the porridge without the milk and thaw it in the fridge. Reheat with a splash of water, stirring, until piping hot, and pour on the milk at the table.

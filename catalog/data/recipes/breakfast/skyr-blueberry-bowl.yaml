@@ -2,7 +2,7 @@ name:
   da: Skyrskål med blåbær og mandler
   en: Skyr bowl with blueberries
 description:
-  da: Tyk vaniljeskyr med bær, banan og knas, der mætter til frokost.
+  da: Tyk vaniljeskyr med bær, banan og knas, der holder dig mæt til frokost.
   en: Thick vanilla skyr with berries, banana and crunch to last you until lunch.
 servingsBase: 2
 preparation: assemble

@@ -23,17 +23,17 @@ ingredients:
 steps:
   - id: soften-onion
     text:
-      da: Hak løgene fint, og steg dem bløde i to tredjedele af olien. Rør røget paprika i til sidst.
-      en: Finely chop the onions and soften in two thirds of the oil. Stir in the smoked paprika at the end.
-    activeMin: 7
+      da: Pil løgene, hak dem fint, og steg dem bløde i to tredjedele af olien. Rør røget paprika i til sidst.
+      en: Peel and finely chop the onions and soften in two thirds of the oil. Stir in the smoked paprika at the end.
+    activeMin: 8
     equipment: pot
     ingredientIds: [onion, rapeseed-oil, smoked-paprika]
     ingredientShares: { rapeseed-oil: 0.67 }
   - id: simmer-beans
     text:
-      da: Skyl bønnerne, og tilsæt dem med tomater, vand og tre fjerdedele af saltet. Lad dem simre i 15 minutter, til sovsen er tyk.
-      en: Rinse the beans and add them with the tomatoes, water and three quarters of the salt. Simmer for 15 minutes until thick.
-    activeMin: 3
+      da: Skyl bønnerne, og kom dem i gryden med tomater, vand og tre fjerdedele af saltet. Bring det i kog, og lad det simre uden låg ved svag varme i 15 minutter, til sovsen er tyk.
+      en: Rinse the beans and add them with the tomatoes, water and three quarters of the salt. Bring to the boil and simmer gently, uncovered, for 15 minutes, until thick.
+    activeMin: 6
     passiveMin: 15
     equipment: pot
     dependsOn: [soften-onion]
@@ -41,16 +41,16 @@ steps:
     ingredientShares: { salt: 0.75 }
   - id: scramble-eggs
     text:
-      da: Pisk æggene med resten af saltet, og rør dem i resten af olien ved svag varme, til de netop er stivnet.
-      en: Whisk the eggs with the remaining salt and scramble in the remaining oil over a low heat until just set.
+      da: Pisk æggene med en fjerdedel af saltet, og rør dem på en pande i en tredjedel af olien ved svag varme, til de netop er stivnet.
+      en: Whisk the eggs with a quarter of the salt and scramble in a frying pan in a third of the oil over a low heat until just set.
     activeMin: 5
     equipment: pan
     ingredientIds: [egg, rapeseed-oil, salt]
     ingredientShares: { rapeseed-oil: 0.33, salt: 0.25 }
   - id: portion-beans
     text:
-      da: Smag bønnerne til med eddike og peber, og fordel dem med rørægget.
-      en: Season the beans with the vinegar and pepper and portion them out with the egg.
+      da: Smag bønnerne til med eddike og peber, og anret dem med rørægget på tallerkener eller i bøtter.
+      en: Season the beans with the vinegar and pepper and divide them between plates or tubs with the egg.
     activeMin: 2
     dependsOn: [simmer-beans, scramble-eggs]
     ingredientIds: [vinegar, black-pepper]

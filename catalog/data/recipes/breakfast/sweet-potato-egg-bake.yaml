@@ -21,31 +21,31 @@ ingredients:
 steps:
   - id: grate-vegetables
     text:
-      da: Skræl de søde kartofler, og riv dem groft. Hak løget.
-      en: Peel and coarsely grate the sweet potatoes. Chop the onion.
-    activeMin: 6
+      da: Skræl de søde kartofler, og riv dem groft. Pil og hak løget.
+      en: Peel and coarsely grate the sweet potatoes. Peel and chop the onion.
+    activeMin: 8
     ingredientIds: [sweet-potato, onion]
   - id: fry-vegetables
     text:
-      da: Steg kartoffel og løg i olien med røget paprika i 5 minutter. Steg ærterne med de sidste 2 minutter.
+      da: Steg søde kartofler og løg i olien med røget paprika i 5 minutter. Tilsæt ærterne, og steg 2 minutter mere.
       en: Fry the sweet potato and onion in the oil with the smoked paprika for 5 minutes. Add the peas and fry for 2 minutes more.
-    activeMin: 7
+    activeMin: 8
     equipment: pan
     dependsOn: [grate-vegetables]
     ingredientIds: [olive-oil, smoked-paprika, peas]
   - id: whisk-eggs
     text:
-      da: Pisk æggene med salt og peber, og vend grøntsagerne i. Hæld det hele i et fad med bagepapir, så det er ca. 3 cm højt.
+      da: Pisk æggene med salt og peber, og vend grøntsagerne i. Hæld massen i et ovnfast fad med bagepapir, så den står ca. 3 cm højt.
       en: Whisk the eggs with the salt and pepper and fold in the vegetables. Pour into a lined baking dish, about 3 cm deep.
     activeMin: 3
     dependsOn: [fry-vegetables]
     ingredientIds: [egg, salt, black-pepper]
   - id: bake-eggs
     text:
-      da: Bag æggekagen i ca. 25 minutter, til den er helt fast i midten.
-      en: Bake for about 25 minutes, until fully set in the centre.
+      da: Bag æggekagen i ca. 30 minutter, til den er helt fast i midten.
+      en: Bake for about 30 minutes, until fully set in the centre.
     activeMin: 1
-    passiveMin: 25
+    passiveMin: 30
     equipment: oven
     ovenTemperatureC: 180
     dependsOn: [whisk-eggs]

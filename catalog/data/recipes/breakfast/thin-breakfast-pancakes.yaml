@@ -38,9 +38,9 @@ steps:
     ingredientShares: { milk: 0.5 }
   - id: fry-pancakes
     text:
-      da: Smør en varm pande med lidt af olien, og bag tynde pandekager i ca. 1 minut på hver side. Smør panden igen undervejs.
-      en: Wipe a hot pan with a little of the oil and fry thin pancakes for about 1 minute a side, oiling the pan again as needed.
-    activeMin: 22
+      da: Smør en varm pande med lidt af olien, og bag tre tynde pandekager pr. portion, ca. 1 minut på hver side. Rør i dejen, og smør panden igen undervejs.
+      en: Wipe a hot pan with a little of the oil and fry three thin pancakes per portion, about 1 minute a side. Stir the batter and oil the pan again as you go.
+    activeMin: 26
     equipment: pan
     dependsOn: [rest-batter]
     ingredientIds: [rapeseed-oil]
@@ -52,5 +52,5 @@ steps:
     dependsOn: [fry-pancakes]
     ingredientIds: [banana]
 reheating:
-  da: Frys pandekagerne uden banan med bagepapir imellem. Varm dem på en tør pande, til de er rygende varme.
-  en: Freeze the pancakes without the banana, with baking paper between them. Reheat in a dry pan until piping hot.
+  da: Frys pandekagerne uden banan og med bagepapir imellem. Tø dem op i køleskabet, og varm dem på en tør pande, til de er rygende varme.
+  en: Freeze the pancakes without the banana, with baking paper between them. Thaw in the fridge and reheat in a dry pan until piping hot.

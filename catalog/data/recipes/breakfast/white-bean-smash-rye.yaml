@@ -34,8 +34,8 @@ steps:
     ingredientIds: [olive-oil, vinegar, salt]
   - id: slice-tomatoes
     text:
-      da: Skær tomaterne i skiver.
-      en: Slice the tomatoes.
+      da: Skyl tomaterne, og skær dem i skiver.
+      en: Rinse and slice the tomatoes.
     activeMin: 1
     ingredientIds: [tomato]
   - id: top-bread
@@ -46,5 +46,5 @@ steps:
     dependsOn: [mash-beans, slice-tomatoes]
     ingredientIds: [rye-bread, dried-oregano, black-pepper]
 reheating:
-  da: Spises kold. Bønnemosen holder to dage i køleskabet; smør først brødet, når du skal spise.
+  da: Spises koldt. Bønnemosen holder to dage i køleskabet; smør først brødet, når du skal spise.
   en: Eat cold. The bean mash keeps for two days in the fridge; spread the bread when you are ready to eat.

@@ -32,8 +32,8 @@ steps:
     ingredientIds: [brown-sugar, cinnamon]
   - id: dice-pears
     text:
-      da: Fjern kernehusene, og skær pærerne i tern.
-      en: Core and dice the pears.
+      da: Skyl pærerne, fjern kernehusene, og skær pærerne i tern.
+      en: Rinse, core and dice the pears.
     activeMin: 2
     ingredientIds: [pear]
   - id: fill-bowls

@@ -17,8 +17,8 @@ ingredients:
 steps:
   - id: prepare-fruit
     text:
-      da: Skrab avocadokødet ud af skallen. Skræl bananen, og bræk den i stykker.
-      en: Scoop the avocado flesh from the skin. Peel the banana and break it into pieces.
+      da: Halvér avocadoerne, fjern stenene, og skrab kødet ud. Skræl bananen, og bræk den i stykker.
+      en: Halve and stone the avocados and scoop out the flesh. Peel the banana and break it into pieces.
     activeMin: 2
     ingredientIds: [avocado, banana]
   - id: blend-mousse
@@ -41,5 +41,5 @@ steps:
     activeMin: 1
     dependsOn: [blend-mousse, chop-nuts]
 reheating:
-  da: Spises kold. Dæk glassene tæt til i køleskabet, så moussen ikke mørkner.
-  en: Eat cold. Cover the glasses tightly in the fridge to stop the mousse darkening.
+  da: Spises kold, senest dagen efter. Dæk glassene tæt til i køleskabet, så moussen ikke mørkner.
+  en: Eat cold, by the next day at the latest. Cover the glasses tightly in the fridge to stop the mousse darkening.

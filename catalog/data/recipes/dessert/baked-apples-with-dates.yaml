@@ -17,7 +17,7 @@ ingredients:
 steps:
   - id: hollow-apples
     text:
-      da: Skyl og halver æblerne, og grav kernehusene ud med en teske. Læg dem i et ovnfast fad med snitfladen opad.
+      da: Skyl og halvér æblerne, og grav kernehusene ud med en teske. Læg dem i et ovnfast fad med snitfladen opad.
       en: Rinse and halve the apples and scoop out the cores with a teaspoon. Lay them cut side up in an ovenproof dish.
     activeMin: 5
     ingredientIds: [apple]
@@ -39,11 +39,11 @@ steps:
     ingredientIds: [water]
   - id: baste-apples
     text:
-      da: Dryp æblerne med saften fra fadet, og lad dem hvile i 5 minutter.
-      en: Spoon the juices from the dish over the apples and leave them to rest for 5 minutes.
+      da: Tag fadet ud, dryp æblerne med saften fra bunden, og lad dem hvile i 5 minutter.
+      en: Take the dish out, spoon the juices over the apples and leave them to rest for 5 minutes.
     activeMin: 1
     passiveMin: 5
     dependsOn: [bake-apples]
 reheating:
-  da: Spis dem kolde, eller varm dem tildækket i 12 minutter ved 180 °C, til de er rygende varme.
-  en: Eat cold, or heat, covered, for 12 minutes at 180 °C until piping hot.
+  da: Spis æblerne kolde, eller varm dem tildækket i 12 minutter ved 180 °C, til de er rygende varme. Frosne æbler tøs op i køleskabet; de bliver blødere og er bedst varme.
+  en: Eat cold, or heat, covered, for 12 minutes at 180 °C until piping hot. Thaw frozen apples in the fridge; they will be softer and are best hot.

@@ -1,7 +1,7 @@
 name: { da: Bananis med peanuts, en: Banana and peanut ice cream }
 description:
-  da: Cremet is af modne bananer med kakao og salte peanuts, uden ismaskine.
-  en: Creamy ice cream made from ripe bananas, with cocoa and salted peanuts and no machine.
+  da: Ispinde af modne bananer med kakao og salte peanuts, helt uden ismaskine.
+  en: Ice lollies of ripe bananas with cocoa and salted peanuts, and no machine needed.
 servingsBase: 4
 preparation: batch
 freezable: true
@@ -12,7 +12,7 @@ ingredients:
   - { ingredientId: banana, qty: 6, unit: pcs, note: { da: godt modne, en: very ripe } }
   - { ingredientId: cocoa-powder, qty: 2, unit: tbsp }
   - { ingredientId: vanilla-powder, qty: 0.25, unit: tsp }
-  - { ingredientId: peanuts, qty: 60, unit: g }
+  - { ingredientId: peanuts, qty: 60, unit: g, note: { da: saltede, en: salted } }
 steps:
   - id: chop-peanuts
     text:

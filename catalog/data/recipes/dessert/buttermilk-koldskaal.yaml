@@ -38,8 +38,8 @@ steps:
     ingredientIds: [buttermilk]
   - id: finish
     text:
-      da: Hak mandlerne. Hæld koldskålen i skåle, og drys mandlerne over lige før servering.
-      en: Chop the almonds. Pour the soup into bowls and scatter with the almonds just before serving.
+      da: Hak mandlerne, helt fint til små børn. Hæld koldskålen i skåle, og drys mandlerne over lige før servering.
+      en: Chop the almonds, very finely for small children. Pour the soup into bowls and scatter with the almonds just before serving.
     activeMin: 2
     dependsOn: [add-buttermilk]
     ingredientIds: [almonds]

@@ -29,8 +29,8 @@ steps:
     dependsOn: [mix-pudding]
   - id: prepare-mango
     text:
-      da: Skræl mangoerne, og skær kødet fra stenen i små tern. Mos halvdelen med limesaften, og vend resten i.
-      en: Peel the mangoes and cut the flesh from the stones in small dice. Mash half with the lime juice and fold in the rest.
+      da: Skræl mangoerne, skær kødet fra stenene, og del det i små tern. Mos halvdelen med limesaften, og vend resten i.
+      en: Peel the mangoes, cut the flesh from the stones and dice it small. Mash half with the lime juice and fold in the rest.
     activeMin: 6
     ingredientIds: [mango, lime]
   - id: finish

@@ -19,14 +19,14 @@ ingredients:
 steps:
   - id: cut-apples
     text:
-      da: Skræl æblerne, fjern kernehusene, og skær dem i små stykker.
+      da: Skræl æblerne, fjern kernehusene, og skær æblerne i små stykker.
       en: Peel and core the apples and cut them into small pieces.
     activeMin: 7
     ingredientIds: [apple]
   - id: stew-apples
     text:
-      da: Bring æbler, vand og vanilje i kog, og lad det simre under låg ved svag varme i 15 minutter.
-      en: Bring the apples, water and vanilla to the boil, then cover and simmer gently for 15 minutes.
+      da: Bring æbler, vand og vanilje i kog, og lad det simre under låg ved svag varme i 15 minutter, til æblerne er helt møre.
+      en: Bring the apples, water and vanilla to the boil, then cover and simmer gently for 15 minutes, until completely soft.
     activeMin: 3
     passiveMin: 15
     equipment: pot
@@ -59,5 +59,5 @@ steps:
     activeMin: 3
     dependsOn: [cool-apples, toast-crumbs, whip-cream]
 reheating:
-  da: Spises kold. Læg lagene sammen lige før servering, så raspen er sprød.
-  en: Eat cold. Layer it just before serving so that the crumbs stay crisp.
+  da: Spises kold. Opbevar grød og flødeskum på køl og raspen tørt. Pisk skummet kort igennem, og læg lagene sammen lige før servering.
+  en: Eat cold. Keep the apples and cream in the fridge and the crumbs dry. Whisk the cream briefly and layer just before serving.

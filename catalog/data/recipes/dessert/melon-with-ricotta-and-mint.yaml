@@ -16,13 +16,13 @@ ingredients:
 steps:
   - id: cut-melon
     text:
-      da: Vask og halver melonen. Fjern kerner og skræl, og skær kødet i mundrette stykker.
+      da: Vask og halvér melonen. Fjern kerner og skræl, og skær kødet i mundrette stykker.
       en: Wash and halve the melon. Remove the seeds and rind and cut the flesh into bite-sized pieces.
     activeMin: 3
     ingredientIds: [melon]
   - id: seed-pomegranate
     text:
-      da: Halver granatæblet, og bank kernerne ud med en ske. Pil de hvide hinder fra.
+      da: Halvér granatæblet, og bank kernerne ud med en ske. Pil de hvide hinder fra.
       en: Halve the pomegranate and knock out the seeds with a spoon. Pick out any white membrane.
     activeMin: 3
     ingredientIds: [pomegranate]

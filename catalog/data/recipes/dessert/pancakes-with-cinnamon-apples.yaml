@@ -27,7 +27,7 @@ steps:
     ingredientIds: [wheat-flour, milk, egg, cardamom, salt]
   - id: cut-apples
     text:
-      da: Skyl æblerne, fjern kernehusene, og skær dem i tynde både.
+      da: Skyl æblerne, fjern kernehusene, og skær æblerne i tynde både.
       en: Rinse and core the apples and cut them into thin wedges.
     activeMin: 4
     ingredientIds: [apple]
@@ -56,5 +56,5 @@ steps:
     activeMin: 2
     dependsOn: [fry-pancakes]
 reheating:
-  da: Varm de optøede pandekager på en pande under låg eller 8 minutter ved 180 °C, til de er rygende varme.
-  en: Heat the thawed pancakes in a covered pan, or for 8 minutes at 180 °C, until piping hot.
+  da: Tø frosne pandekager op i køleskabet. Varm dem på en pande under låg eller 8 minutter ved 180 °C, til de er rygende varme.
+  en: Thaw frozen pancakes in the fridge. Heat in a covered pan, or for 8 minutes at 180 °C, until piping hot.

@@ -19,8 +19,8 @@ ingredients:
 steps:
   - id: arrange-plums
     text:
-      da: Smør et ovnfast fad. Skyl, halver og udsten blommerne, og læg dem tæt i fadet med snitfladen opad.
-      en: Butter an ovenproof dish. Rinse, halve and stone the plums and pack them into the dish, cut side up.
+      da: Skyl, halvér og udsten blommerne. Smør et ovnfast fad, der lige kan rumme dem i ét lag, og læg dem i med snitfladen opad.
+      en: Rinse, halve and stone the plums. Butter an ovenproof dish that just holds them in one layer and lay them in it, cut side up.
     activeMin: 5
     ingredientIds: [plum, butter]
   - id: whisk-eggs
@@ -47,11 +47,11 @@ steps:
     dependsOn: [arrange-plums, mix-batter]
   - id: rest-clafoutis
     text:
-      da: Lad clafoutisen hvile i 10 minutter, før du skærer den ud. Den falder lidt sammen, og det skal den.
-      en: Let the clafoutis rest for 10 minutes before cutting it. It is meant to sink a little.
+      da: Tag clafoutisen ud, og lad den hvile i 10 minutter, før du skærer den ud. Den falder lidt sammen, og det skal den.
+      en: Take the clafoutis out and let it rest for 10 minutes before cutting it. It is meant to sink a little.
     activeMin: 1
     passiveMin: 10
     dependsOn: [bake-clafoutis]
 reheating:
-  da: Spis den kold, eller varm den 10 minutter ved 180 °C, til den er rygende varm.
-  en: Eat cold, or heat for 10 minutes at 180 °C until piping hot.
+  da: Opbevares i køleskabet. Spis den kold, eller varm den 10 minutter ved 180 °C, til den er rygende varm.
+  en: Keep in the fridge. Eat cold, or heat for 10 minutes at 180 °C until piping hot.

@@ -14,22 +14,22 @@ ingredients:
   - { ingredientId: water, qty: 200, unit: ml }
   - { ingredientId: sugar, qty: 55, unit: g }
   - { ingredientId: vanilla-powder, qty: 0.25, unit: tsp }
-  - { ingredientId: cornflour, qty: 3, unit: tbsp }
+  - { ingredientId: cornflour, qty: 4, unit: tbsp }
   - { ingredientId: cream, qty: 150, unit: ml }
 steps:
   - id: boil-berries
     text:
-      da: Nip friske jordbær. Bring alle bærrene i kog med vaniljen og tre fjerdedele af vandet, og lad dem småkoge i 4 minutter.
-      en: Hull any fresh strawberries. Bring all the berries to the boil with the vanilla and three quarters of the water, then simmer for 4 minutes.
-    activeMin: 7
+      da: Skyl og nip jordbærrene, hvis de er friske. Bring alle bærrene i kog med vaniljen og tre fjerdedele af vandet, og lad dem småkoge i 4 minutter.
+      en: Rinse and hull the strawberries if fresh. Bring all the berries to the boil with the vanilla and three quarters of the water, then simmer for 4 minutes.
+    activeMin: 9
     passiveMin: 4
     equipment: pot
     ingredientIds: [strawberries, mixed-berries, water, vanilla-powder]
     ingredientShares: { water: 0.75 }
   - id: mix-cornflour
     text:
-      da: Rør majsstivelsen ud i resten af det kolde vand.
-      en: Stir the cornflour into the rest of the cold water.
+      da: Rør majsstivelsen ud i en fjerdedel af det kolde vand.
+      en: Stir the cornflour into a quarter of the cold water.
     activeMin: 1
     ingredientIds: [cornflour, water]
     ingredientShares: { water: 0.25 }
@@ -53,8 +53,8 @@ steps:
     ingredientShares: { sugar: 0.1 }
   - id: finish
     text:
-      da: Sæt grøden i køleskabet, til den er kold. Hæld først fløden over ved bordet.
-      en: Refrigerate the pudding until cold. Pour the cream over only at the table.
+      da: Sæt grøden i køleskabet i mindst 2 timer, til den er helt kold. Hæld først fløden over ved bordet.
+      en: Refrigerate the pudding for at least 2 hours, until completely cold. Pour the cream over only at the table.
     activeMin: 1
     dependsOn: [cool]
     ingredientIds: [cream]

@@ -20,8 +20,8 @@ ingredients:
 steps:
   - id: cut-fruit
     text:
-      da: Skyl rabarberne, skær top og bund af, og del dem i stykker på 2 cm. Fjern æblernes kernehuse, og skær dem i tern.
-      en: Rinse and trim the rhubarb and cut it into 2 cm pieces. Core and dice the apples.
+      da: Skyl rabarber og æbler. Skær top og bund af rabarberne, og del dem i stykker på 2 cm. Skær æblerne i tern uden kernehus.
+      en: Rinse the rhubarb and apples. Trim the rhubarb and cut it into 2 cm pieces. Core and dice the apples.
     activeMin: 6
     ingredientIds: [rhubarb, apple]
   - id: fill-dish
@@ -34,8 +34,8 @@ steps:
     ingredientShares: { sugar: 0.5 }
   - id: rub-crumble
     text:
-      da: Smuldr smørret sammen med havregryn, mel, kardemomme og resten af sukkeret til grove krummer.
-      en: Rub the butter into the oats, flour, cardamom and the rest of the sugar to make coarse crumbs.
+      da: Smuldr smørret sammen med havregryn, mel, kardemomme og halvdelen af sukkeret til grove krummer.
+      en: Rub the butter into the oats, flour, cardamom and half of the sugar to make coarse crumbs.
     activeMin: 4
     ingredientIds: [oats, wheat-flour, butter, cardamom, sugar]
     ingredientShares: { sugar: 0.5 }
@@ -56,5 +56,5 @@ steps:
     passiveMin: 10
     dependsOn: [bake-crumble]
 reheating:
-  da: Varm den optøede crumble utildækket i 15 minutter ved 180 °C, til den er rygende varm og sprød igen.
-  en: Heat the thawed crumble, uncovered, for 15 minutes at 180 °C, until piping hot and crisp again.
+  da: Tø frossen crumble op i køleskabet. Varm den utildækket i 15 minutter ved 180 °C, til den er rygende varm og sprød igen.
+  en: Thaw frozen crumble in the fridge. Heat, uncovered, for 15 minutes at 180 °C, until piping hot and crisp again.

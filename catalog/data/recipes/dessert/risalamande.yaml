@@ -29,41 +29,50 @@ steps:
     ingredientShares: { water: 0.75 }
   - id: simmer-rice
     text:
-      da: Læg låg på, og lad grøden simre ved svageste varme i 35 minutter, til risene er møre. Rør i den et par gange.
-      en: Cover and simmer over the lowest heat for 35 minutes, until the rice is tender. Stir a few times.
+      da: Læg låg på, og lad grøden simre ved svageste varme i 15 minutter.
+      en: Cover and simmer over the lowest heat for 15 minutes.
     activeMin: 1
-    passiveMin: 35
+    passiveMin: 15
     equipment: pot
     dependsOn: [start-rice]
+  - id: stir-rice
+    text:
+      da: Rør grøden godt igennem helt til bunden, og lad den simre videre under låg i 20 minutter, til risene er møre.
+      en: Stir the rice well, right to the bottom, then cover and simmer for 20 minutes more, until tender.
+    activeMin: 1
+    passiveMin: 20
+    equipment: pot
+    dependsOn: [simmer-rice]
   - id: chill-rice
     text:
       da: Rør halvdelen af sukkeret i. Bred grøden tyndt ud i et fad, og sæt den i køleskabet i 40 minutter, til den er helt kold.
       en: Stir in half of the sugar. Spread the rice thinly in a dish and refrigerate for 40 minutes, until completely cold.
     activeMin: 2
     passiveMin: 40
-    dependsOn: [simmer-rice]
+    dependsOn: [stir-rice]
     ingredientIds: [sugar]
     ingredientShares: { sugar: 0.5 }
   - id: boil-sauce
     text:
-      da: Rør majsstivelsen ud i resten af vandet. Bring det i kog med bærrene og resten af sukkeret, og kog i 2 minutter under omrøring.
-      en: Stir the cornflour into the rest of the water. Bring to the boil with the berries and the remaining sugar and cook for 2 minutes, stirring.
+      da: Rør majsstivelsen ud i en fjerdedel af vandet. Bring det i kog med bærrene og halvdelen af sukkeret, og kog i 2 minutter under omrøring.
+      en: Stir the cornflour into a quarter of the water. Bring to the boil with the berries and half of the sugar and cook for 2 minutes, stirring.
     activeMin: 7
     equipment: pot
     ingredientIds: [mixed-berries, sugar, cornflour, water]
     ingredientShares: { sugar: 0.5, water: 0.25 }
   - id: whip-cream
     text:
-      da: Hak mandlerne groft, og pisk fløden til et let skum.
-      en: Roughly chop the almonds and whip the cream to soft peaks.
+      da: Hak mandlerne groft, men helt fint til små børn. Pisk fløden til et let skum.
+      en: Roughly chop the almonds, or very finely for small children. Whip the cream to soft peaks.
     activeMin: 5
+    dependsOn: [chill-rice]
     ingredientIds: [almonds, cream]
   - id: fold
     text:
       da: Vend mandler og flødeskum i den kolde grød. Server eller gem den med saucen ved siden af.
       en: Fold the almonds and cream into the cold rice. Serve or store it with the sauce on the side.
     activeMin: 2
-    dependsOn: [chill-rice, boil-sauce, whip-cream]
+    dependsOn: [boil-sauce, whip-cream]
 reheating:
   da: Spises kold, senest dagen efter. Varm kun saucen, til den er rygende varm.
   en: Eat cold, by the next day at the latest. Heat only the sauce, until piping hot.

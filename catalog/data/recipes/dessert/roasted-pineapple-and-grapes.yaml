@@ -18,7 +18,7 @@ ingredients:
 steps:
   - id: cut-fruit
     text:
-      da: Skær top, skræl og stok fra ananassen, og del den i både på 2 cm. Skyl druerne, og halver dem på langs.
+      da: Skær top, skræl og stok fra ananassen, og del den i både på 2 cm. Skyl druerne, og halvér dem på langs.
       en: Top, peel and core the pineapple and cut it into 2 cm wedges. Rinse the grapes and halve them lengthways.
     activeMin: 7
     ingredientIds: [pineapple, grapes]
@@ -34,14 +34,14 @@ steps:
     ingredientIds: [butter, cinnamon]
   - id: mix-skyr
     text:
-      da: Rør skyren blød med vaniljen.
-      en: Stir the skyr with the vanilla until soft.
+      da: Rør skyren glat med vaniljen.
+      en: Stir the vanilla into the skyr until smooth.
     activeMin: 1
     ingredientIds: [skyr, vanilla-powder]
   - id: finish
     text:
-      da: Vend frugten i saften fra fadet. Server eller gem den med skyren ved siden af.
-      en: Turn the fruit in the juices from the dish. Serve or store it with the skyr on the side.
+      da: Tag fadet ud, og vend frugten i saften. Server eller gem den med skyren ved siden af.
+      en: Take the dish out and turn the fruit in its juices. Serve or store it with the skyr on the side.
     activeMin: 2
     dependsOn: [roast-fruit, mix-skyr]
 reheating:

@@ -23,8 +23,8 @@ steps:
     ingredientIds: [dates]
   - id: blend-cream
     text:
-      da: Blend hytteost, dadler og vanilje i et par minutter, til der ikke er flere gryn.
-      en: Blend the cottage cheese, dates and vanilla for a couple of minutes, until no curds remain.
+      da: Blend hytteost, dadler og vanilje i et par minutter, til cremen er helt glat.
+      en: Blend the cottage cheese, dates and vanilla for a couple of minutes, until completely smooth.
     activeMin: 3
     dependsOn: [chop-dates]
     ingredientIds: [cottage-cheese, vanilla-powder]
@@ -36,8 +36,8 @@ steps:
     ingredientIds: [orange]
   - id: finish
     text:
-      da: Fordel cremen i glas. Top med appelsin, knækkede valnødder og kanel.
-      en: Spoon the cream into glasses. Top with the orange, broken walnuts and cinnamon.
+      da: Fordel cremen i glas. Top med appelsin, bræk valnødderne ud over, og drys med kanel.
+      en: Spoon the cream into glasses. Top with the orange, break the walnuts over it and dust with the cinnamon.
     activeMin: 2
     dependsOn: [blend-cream, cut-orange]
     ingredientIds: [walnuts, cinnamon]

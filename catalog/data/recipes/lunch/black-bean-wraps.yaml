@@ -23,13 +23,13 @@ ingredients:
 steps:
   - id: mash-beans
     text:
-      da: Skyl og dræn bønnerne, og mos dem med olie, spidskommen, røget paprika, eddike og salt.
+      da: Skyl bønnerne, lad dem dryppe af, og mos dem med olie, spidskommen, røget paprika, eddike og salt.
       en: Rinse and drain the beans and mash with the oil, cumin, smoked paprika, vinegar and salt.
     activeMin: 3
     ingredientIds: [black-beans, olive-oil, cumin, smoked-paprika, vinegar, salt]
   - id: prepare-vegetables
     text:
-      da: Dræn majsen. Skyl salaten, dup den tør, og snit den.
+      da: Hæld lagen fra majsen. Skyl salaten, dup den tør, og snit den.
       en: Drain the sweetcorn. Wash, dry and shred the lettuce.
     activeMin: 3
     ingredientIds: [sweetcorn, lettuce]
@@ -47,5 +47,5 @@ steps:
     activeMin: 2
     dependsOn: [fill-tortillas]
 reheating:
-  da: Spises kold. Opbevares på køl indtil frokost.
+  da: Spises kolde. Opbevares på køl indtil frokost.
   en: Eat cold. Keep chilled until lunch.

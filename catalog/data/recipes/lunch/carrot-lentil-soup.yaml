@@ -38,15 +38,23 @@ steps:
     equipment: pot
     dependsOn: [prepare-vegetables]
     ingredientIds: [rapeseed-oil, cumin, paprika]
-  - id: simmer-soup
+  - id: boil-soup
     text:
-      da: Tilsæt skyllede linser, vand og bouillon. Bring i kog, og lad suppen simre under låg, til gulerødderne er helt møre.
-      en: Add the rinsed lentils, water and stock cubes. Bring to the boil, cover and simmer until the carrots are very tender.
+      da: Skyl linserne, og kom dem i gryden med vand og bouillon. Bring suppen i kog under låg.
+      en: Rinse the lentils and add them to the pot with the water and stock cubes. Cover and bring to the boil.
     activeMin: 2
-    passiveMin: 28
+    passiveMin: 10
     equipment: pot
     dependsOn: [fry-vegetables]
     ingredientIds: [lentils, water, vegetable-stock-cube]
+  - id: simmer-soup
+    text:
+      da: Rør i suppen, skru ned, og lad den simre under låg i 20 minutter, til gulerødderne er helt møre.
+      en: Stir the soup, turn down the heat and simmer, covered, for 20 minutes, until the carrots are very tender.
+    activeMin: 1
+    passiveMin: 20
+    equipment: pot
+    dependsOn: [boil-soup]
   - id: blend-soup
     text:
       da: Blend suppen glat, smag til med eddike, salt og peber, og fordel den i portioner.
@@ -55,5 +63,5 @@ steps:
     dependsOn: [simmer-soup]
     ingredientIds: [vinegar, salt, black-pepper]
 reheating:
-  da: Varm suppen i en gryde under omrøring, til den er rygende varm, og spæd med vand, hvis den er blevet for tyk.
-  en: Stir the soup over a medium heat until piping hot, adding water if it has thickened.
+  da: Tø frosne portioner op i køleskabet. Varm suppen i en gryde under omrøring, til den er rygende varm, og spæd med vand, hvis den er blevet for tyk.
+  en: Thaw frozen portions in the fridge. Reheat the soup in a pan, stirring, until piping hot, adding water if it has thickened.

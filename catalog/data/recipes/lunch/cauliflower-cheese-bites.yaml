@@ -24,9 +24,9 @@ ingredients:
 steps:
   - id: chop-cauliflower
     text:
-      da: Kør mandlerne til groft mel i en foodprocessor, og hæld dem i en skål. Hak derefter blomkålen, til den ligner ris.
-      en: Grind the almonds coarsely in a food processor and tip into a bowl. Then pulse the cauliflower until it resembles rice.
-    activeMin: 7
+      da: Kør mandlerne til groft mel i en foodprocessor, og hæld dem i en skål. Skyl blomkålen, del den i buketter, og hak dem i maskinen, til de ligner ris.
+      en: Grind the almonds coarsely in a food processor and tip into a bowl. Rinse the cauliflower, break it into florets and pulse until it resembles rice.
+    activeMin: 8
     ingredientIds: [cauliflower, almonds]
   - id: mix-bites
     text:
@@ -37,8 +37,8 @@ steps:
     ingredientIds: [egg, grated-cheese, paprika, salt, black-pepper]
   - id: bake-bites
     text:
-      da: Sæt små, faste toppe på bagepapir, og bag dem i ca. 25 minutter, til de er gyldne og faste.
-      en: Spoon small, compact mounds onto baking paper and bake for about 25 minutes, until golden and firm.
+      da: Sæt massen i små toppe på en plade med bagepapir, og tryk dem godt sammen. Bag i ca. 25 minutter, til de er gyldne og faste.
+      en: Spoon small mounds onto a lined tray and press them together firmly. Bake for about 25 minutes, until golden and firm.
     activeMin: 6
     passiveMin: 25
     equipment: oven
@@ -46,18 +46,25 @@ steps:
     dependsOn: [mix-bites]
   - id: simmer-dip
     text:
-      da: Kog tomaterne med olie og oregano uden låg til en tyk dip.
-      en: Simmer the tomatoes with the oil and oregano, uncovered, to a thick dip.
-    activeMin: 2
+      da: Bring tomaterne i kog med olie og oregano, og lad dem småkoge uden låg i 12 minutter til en tyk dip.
+      en: Bring the tomatoes to the boil with the oil and oregano and simmer, uncovered, for 12 minutes, to a thick dip.
+    activeMin: 3
     passiveMin: 12
     equipment: pot
     ingredientIds: [canned-tomatoes, olive-oil, dried-oregano]
+  - id: cool-bites
+    text:
+      da: Tag hapserne ud, og lad dem sætte sig på pladen i 10 minutter.
+      en: Take the bites out and let them firm up on the tray for 10 minutes.
+    activeMin: 1
+    passiveMin: 10
+    dependsOn: [bake-bites]
   - id: pack-bites
     text:
-      da: Lad hapserne køle af på pladen, og pak dem med dippen i en lille bøtte.
-      en: Let the bites cool on the tray and pack them with the dip in a small pot.
+      da: Løsn hapserne fra papiret, og pak dem. Kom dippen i en lille bøtte for sig.
+      en: Ease the bites off the paper and pack them, with the dip in a small pot of its own.
     activeMin: 2
-    dependsOn: [bake-bites, simmer-dip]
+    dependsOn: [simmer-dip, cool-bites]
 reheating:
   da: Tø op i køleskabet. Spis dem kolde, eller varm dem ved 200 °C i ca. 8 minutter, til de er rygende varme.
   en: Thaw in the fridge. Eat cold, or reheat at 200 °C for about 8 minutes until piping hot.

@@ -21,8 +21,8 @@ ingredients:
 steps:
   - id: shred-vegetables
     text:
-      da: Snit kålen meget fint. Riv æblet groft, og pres lidt af saften fra.
-      en: Shred the cabbage very finely. Coarsely grate the apple and squeeze out some of the juice.
+      da: Skyl kål og æble. Snit kålen meget fint. Riv æblet groft ind til kernehuset, og pres lidt af saften fra.
+      en: Rinse the cabbage and apple. Shred the cabbage very finely. Coarsely grate the apple down to the core and squeeze out some of the juice.
     activeMin: 4
     ingredientIds: [white-cabbage, apple]
   - id: dress-slaw

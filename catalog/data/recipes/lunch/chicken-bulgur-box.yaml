@@ -26,8 +26,8 @@ ingredients:
 steps:
   - id: cut-ingredients
     text:
-      da: Skær squash og peberfrugter i tern. Skær derefter kyllingen i tern på 3 cm.
-      en: Dice the courgette and peppers, then cut the chicken into 3 cm cubes.
+      da: Skyl squash og peberfrugter, fjern kernerne fra peberfrugterne, og skær det hele i tern. Skær til sidst kyllingen i tern på 3 cm.
+      en: Rinse the courgette and peppers, deseed the peppers and dice both. Last of all, cut the chicken into 3 cm cubes.
     activeMin: 8
     ingredientIds: [courgette, bell-pepper, chicken-breast]
   - id: roast-chicken
@@ -42,10 +42,10 @@ steps:
     ingredientIds: [olive-oil, paprika, ground-coriander, salt, black-pepper]
   - id: cook-bulgur
     text:
-      da: Bring vand, tomatpuré og bouillon i kog. Rør bulguren i, og lad den simre under låg ved svag varme, til væden er suget op.
-      en: Bring the water, tomato purée and stock cube to the boil. Stir in the bulgur, cover and simmer gently until the liquid is absorbed.
-    activeMin: 2
-    passiveMin: 16
+      da: Bring vand, tomatpuré og bouillon i kog. Rør bulguren i, og lad den simre under låg ved svag varme i 12 minutter, til væden er suget op.
+      en: Bring the water, tomato purée and stock cube to the boil. Stir in the bulgur, cover and simmer gently for 12 minutes, until the liquid is absorbed.
+    activeMin: 5
+    passiveMin: 12
     equipment: pot
     ingredientIds: [bulgur, tomato-paste, water, vegetable-stock-cube]
   - id: fill-boxes

@@ -27,22 +27,22 @@ ingredients:
 steps:
   - id: chop-vegetables
     text:
-      da: Hak løget, og skær peberfrugten i små tern.
-      en: Chop the onion and finely dice the pepper.
+      da: Pil og hak løget. Skyl peberfrugten, fjern kernerne, og skær den i små tern.
+      en: Peel and chop the onion. Rinse, deseed and finely dice the pepper.
     activeMin: 4
     ingredientIds: [onion, bell-pepper]
   - id: brown-chicken
     text:
-      da: Brun kyllingen i olien, til intet er rosa. Steg løg, peberfrugt, spidskommen, røget paprika, salt og peber med.
-      en: Brown the chicken in the oil until no pink remains. Add the onion, pepper, cumin, smoked paprika, salt and black pepper and fry together.
-    activeMin: 8
+      da: Brun kyllingen i olien, til kødet ikke længere er rosa. Tilsæt løg, peberfrugt, spidskommen, røget paprika, salt og peber, og steg, til løget er blødt.
+      en: Brown the chicken in the oil until no pink remains. Add the onion, pepper, cumin, smoked paprika, salt and black pepper and fry until the onion is soft.
+    activeMin: 10
     equipment: pan
     dependsOn: [chop-vegetables]
     ingredientIds: [minced-chicken, rapeseed-oil, cumin, smoked-paprika, salt, black-pepper]
   - id: simmer-filling
     text:
-      da: Tilsæt skyllede bønner, tomatpuré og vand, og lad det koge ind til et tykt fyld.
-      en: Add the rinsed beans, tomato purée and water and simmer down to a thick filling.
+      da: Skyl bønnerne, og kom dem på panden med tomatpuré og vand. Lad det simre ved svag varme i 8 minutter, til fyldet er tykt.
+      en: Rinse the beans and add them to the pan with the tomato purée and water. Simmer gently for 8 minutes, until thick.
     activeMin: 2
     passiveMin: 8
     equipment: pan
@@ -50,8 +50,8 @@ steps:
     ingredientIds: [kidney-beans, tomato-paste, water]
   - id: cool-filling
     text:
-      da: Bred fyldet ud på et fad, så det hurtigt damper af.
-      en: Spread the filling on a tray so that it cools quickly.
+      da: Bred fyldet ud på et fad, og lad det dampe af i 10 minutter.
+      en: Spread the filling on a tray and let it cool for 10 minutes.
     activeMin: 1
     passiveMin: 10
     dependsOn: [simmer-filling]

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - id: chop-vegetables
     text:
-      da: Skræl og riv guleroden fint, og hak kålen meget fint.
-      en: Peel and finely grate the carrot and chop the cabbage very finely.
+      da: Skræl guleroden, og riv den fint. Skyl kålen, og hak den meget fint.
+      en: Peel and finely grate the carrot. Rinse the cabbage and chop it very finely.
     activeMin: 4
     ingredientIds: [carrot, white-cabbage]
   - id: mix-remoulade
@@ -35,8 +35,8 @@ steps:
     ingredientIds: [mayonnaise, curry-powder, vinegar]
   - id: top-bread
     text:
-      da: Skær torskerognen i tykke skiver, og læg dem på rugbrødet.
-      en: Slice the cod roe thickly and lay it on the rye bread.
+      da: Tag torskerognen ud af dåsen, dup den tør, og læg den på rugbrødet i tykke skiver.
+      en: Turn the cod roe out of its tin, pat it dry and lay it on the rye bread in thick slices.
     activeMin: 2
     ingredientIds: [cod-roe, rye-bread]
   - id: pack-lunch
@@ -47,5 +47,5 @@ steps:
     dependsOn: [mix-remoulade, top-bread]
     ingredientIds: [lemon]
 reheating:
-  da: Spises kold. Opbevares på køl indtil frokost.
+  da: Spises koldt. Opbevares på køl indtil frokost.
   en: Eat cold. Keep chilled until lunch.

@@ -28,14 +28,14 @@ steps:
     ingredientIds: [cottage-cheese, black-pepper]
   - id: cut-vegetables
     text:
-      da: Skær tomater og agurk i mundrette stykker.
-      en: Cut the tomatoes and cucumber into bite-sized pieces.
+      da: Skyl tomater og agurk, og skær dem i mundrette stykker.
+      en: Rinse the tomatoes and cucumber and cut them into bite-sized pieces.
     activeMin: 3
     ingredientIds: [tomato, cucumber]
   - id: dress-avocado
     text:
-      da: Skær avocadoen i tern, og vend den med olie, eddike og salt, så den holder farven.
-      en: Dice the avocado and toss it with the oil, vinegar and salt so that it keeps its colour.
+      da: Fjern sten og skal fra avocadoen, og skær den i tern. Vend ternene med olie, eddike og salt, så de holder farven.
+      en: Stone, peel and dice the avocado and toss it with the oil, vinegar and salt so that it keeps its colour.
     activeMin: 3
     ingredientIds: [avocado, olive-oil, vinegar, salt]
   - id: fill-bowls

@@ -20,14 +20,14 @@ ingredients:
 steps:
   - id: slice-radishes
     text:
-      da: Skyl radiserne, og skær dem i tynde skiver.
-      en: Wash the radishes and slice them thinly.
+      da: Skyl radiserne, nip top og rod af, og skær dem i tynde skiver.
+      en: Rinse, top and tail the radishes and slice them thinly.
     activeMin: 2
     ingredientIds: [radish]
   - id: dice-cucumber
     text:
-      da: Flæk agurken, skrab kernerne ud, og skær den i små tern.
-      en: Halve the cucumber, scrape out the seeds and dice it finely.
+      da: Skyl og flæk agurken, skrab kernerne ud, og skær den i små tern.
+      en: Rinse the cucumber, halve it lengthways, scrape out the seeds and dice it finely.
     activeMin: 2
     ingredientIds: [cucumber]
   - id: mix-salad

@@ -17,20 +17,20 @@ ingredients:
   - { ingredientId: plain-yoghurt, qty: 150, unit: g }
   - { ingredientId: curry-powder, qty: 2, unit: tsp }
   - { ingredientId: raisins, qty: 30, unit: g }
-  - { ingredientId: salt, qty: 0.5, unit: tsp }
+  - { ingredientId: salt, qty: 0.25, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
   - { ingredientId: pita, qty: 3, unit: pcs }
 steps:
   - id: crush-chickpeas
     text:
-      da: Skyl og dræn kikærterne, og mos dem groft med en gaffel.
+      da: Skyl kikærterne, lad dem dryppe af, og mos dem groft med en gaffel.
       en: Rinse and drain the chickpeas and crush them roughly with a fork.
     activeMin: 2
     ingredientIds: [chickpeas]
   - id: dice-apple
     text:
-      da: Skær æble og bladselleri i små tern.
-      en: Finely dice the apple and celery.
+      da: Skyl æble og bladselleri, fjern kernehuset, og skær begge dele i små tern.
+      en: Rinse the apple and celery, core the apple and finely dice both.
     activeMin: 3
     ingredientIds: [apple, celery]
   - id: mix-filling
@@ -42,8 +42,8 @@ steps:
     ingredientIds: [plain-yoghurt, curry-powder, raisins, salt, black-pepper]
   - id: pack-pitas
     text:
-      da: Halvér pitabrødene, og åbn dem til lommer. Pak fyldet for sig, og kom det i lige før frokost.
-      en: Halve the pittas and open them into pockets. Pack the filling separately and spoon it in just before lunch.
+      da: Halvér pitabrødene, og åbn dem til lommer; er de stive, så lun dem kort på brødristeren. Pak fyldet for sig, og kom det i lige før frokost.
+      en: Halve the pittas and open them into pockets; if they are stiff, warm them briefly in the toaster. Pack the filling separately and spoon it in just before lunch.
     activeMin: 2
     dependsOn: [mix-filling]
     ingredientIds: [pita]

@@ -29,8 +29,8 @@ steps:
     ingredientIds: [chickpeas]
   - id: cut-vegetables
     text:
-      da: Skær tomater og agurk i grove stykker og løget i tynde ringe.
-      en: Cut the tomatoes and cucumber into chunks and the onion into thin rings.
+      da: Skyl tomater og agurk, og skær dem i grove stykker. Pil løget, og skær det i tynde ringe.
+      en: Rinse the tomatoes and cucumber and cut them into chunks. Peel the onion and slice it into thin rings.
     activeMin: 4
     ingredientIds: [tomato, cucumber, onion]
   - id: dress-chickpeas
@@ -42,8 +42,8 @@ steps:
     ingredientIds: [olive-oil, vinegar, dried-oregano, black-pepper]
   - id: add-feta
     text:
-      da: Læg grøntsager, oliven og store stykker feta øverst. Vend først salaten, når den skal spises.
-      en: Add the vegetables, olives and large pieces of feta on top. Toss only when it is time to eat.
+      da: Læg grøntsager, afdryppede oliven og store stykker feta øverst. Vend først salaten, når den skal spises.
+      en: Add the vegetables, drained olives and large pieces of feta on top. Toss only when it is time to eat.
     activeMin: 2
     dependsOn: [cut-vegetables, dress-chickpeas]
     ingredientIds: [feta, olives]

@@ -2,8 +2,8 @@ name:
   da: Couscous med halloumi og grønt
   en: Halloumi and pepper couscous
 description:
-  da: Stegt halloumi, squash og peberfrugt på couscous rørt grøn med pesto.
-  en: Fried halloumi, courgette and pepper on couscous stirred green with pesto.
+  da: Stegt halloumi, squash og peberfrugt på couscous med grøn pesto.
+  en: Fried halloumi, courgette and pepper on couscous with green pesto.
 servingsBase: 4
 preparation: batch
 freezable: true
@@ -22,16 +22,16 @@ ingredients:
 steps:
   - id: soak-couscous
     text:
-      da: Kom couscoussen i en skål, hæld kogende vand over, og dæk den til.
-      en: Put the couscous in a bowl, pour over boiling water and cover.
+      da: Kog det afmålte vand, og hæld det over couscoussen i en skål. Dæk den til, og lad den trække i 6 minutter.
+      en: Boil the measured water and pour it over the couscous in a bowl. Cover and leave for 6 minutes.
     activeMin: 3
     passiveMin: 6
     ingredientIds: [couscous, water]
   - id: dice-ingredients
     text:
-      da: Skær squash, peberfrugter og halloumi i mundrette tern.
-      en: Cut the courgette, peppers and halloumi into bite-sized cubes.
-    activeMin: 5
+      da: Skyl squash og peberfrugter, og fjern kernerne fra peberfrugterne. Dup halloumien tør, og skær det hele i mundrette tern.
+      en: Rinse the courgette and peppers and deseed the peppers. Pat the halloumi dry and cut everything into bite-sized cubes.
+    activeMin: 6
     ingredientIds: [courgette, bell-pepper, halloumi]
   - id: fry-halloumi
     text:

@@ -22,8 +22,8 @@ ingredients:
 steps:
   - id: massage-kale
     text:
-      da: Skyl og rib grønkålen, hak den fint, og kram den blød med olie og salt.
-      en: Wash, strip and finely chop the kale and scrunch it with the oil and salt until soft.
+      da: Skyl og rib grønkålen, ryst den tør, og hak den fint. Kram den blød med olie og salt.
+      en: Rinse and strip the kale, shake it dry and chop it finely. Scrunch it with the oil and salt until soft.
     activeMin: 4
     ingredientIds: [kale, rapeseed-oil, salt]
   - id: mix-dressing
@@ -34,8 +34,8 @@ steps:
     ingredientIds: [skyr, vinegar, black-pepper]
   - id: dice-cheese
     text:
-      da: Skær ost og æble i små tern.
-      en: Cut the cheese and apple into small cubes.
+      da: Skyl æblet, fjern kernehuset, og skær æble og ost i små tern.
+      en: Rinse and core the apple and cut it and the cheese into small cubes.
     activeMin: 3
     ingredientIds: [firm-cheese, apple]
   - id: toss-salad

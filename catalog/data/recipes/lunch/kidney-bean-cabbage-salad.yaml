@@ -33,15 +33,15 @@ steps:
     ingredientIds: [rapeseed-oil, vinegar, curry-powder, salt, black-pepper]
   - id: shred-cabbage
     text:
-      da: Snit kålen fint, og kram den med dressingen, til den bliver smidig.
-      en: Finely shred the cabbage and scrunch it with the dressing until supple.
+      da: Skyl kålen, snit den fint, og kram den med dressingen, til den bliver smidig.
+      en: Rinse and finely shred the cabbage and scrunch it with the dressing until supple.
     activeMin: 4
     dependsOn: [whisk-dressing]
     ingredientIds: [white-cabbage]
   - id: toss-salad
     text:
-      da: Skær æblerne i tern, og vend dem i kålen sammen med bønnerne.
-      en: Dice the apples and toss them through the cabbage with the beans.
+      da: Skyl æblerne, skær dem i tern uden kernehus, og vend dem i kålen sammen med bønnerne.
+      en: Rinse, core and dice the apples and toss them through the cabbage with the beans.
     activeMin: 3
     dependsOn: [rinse-beans, shred-cabbage]
     ingredientIds: [apple]

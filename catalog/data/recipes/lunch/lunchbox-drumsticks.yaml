@@ -23,25 +23,25 @@ ingredients:
 steps:
   - id: cut-vegetables
     text:
-      da: Skrub kartoflerne, skræl gulerødderne, og skær dem i grove stykker. Vend dem med olie, timian og salt i en bradepande.
-      en: Scrub the potatoes, peel the carrots and cut both into chunks. Toss with oil, the thyme and salt in a roasting tin.
+      da: Skrub kartoflerne, skræl gulerødderne, og skær begge dele i stykker på 3 cm. Vend dem i en bradepande med timian, halvdelen af olien og en tredjedel af saltet.
+      en: Scrub the potatoes, peel the carrots and cut both into 3 cm chunks. Toss in a roasting tin with the thyme, half of the oil and a third of the salt.
     activeMin: 7
     ingredientIds: [potato, carrot, rapeseed-oil, dried-thyme, salt]
     ingredientShares: { rapeseed-oil: 0.5, salt: 0.33 }
   - id: season-chicken
     text:
-      da: Gnid kyllingelårene med olie, paprika, salt og peber, og læg dem oven på grøntsagerne.
-      en: Rub the drumsticks with oil, the paprika, salt and pepper and lay them on the vegetables.
+      da: Dup lårene tørre, og gnid dem med paprika, peber og resten af olien og saltet. Læg dem oven på grøntsagerne, og vask hænderne.
+      en: Pat the drumsticks dry and rub with the paprika, pepper and the remaining oil and salt. Lay them on the vegetables and wash your hands.
     activeMin: 3
     dependsOn: [cut-vegetables]
     ingredientIds: [chicken-thigh, rapeseed-oil, paprika, salt, black-pepper]
     ingredientShares: { rapeseed-oil: 0.5, salt: 0.67 }
   - id: roast-chicken
     text:
-      da: Steg kylling og grønt i ovnen i ca. 42 minutter, til lårene er sprøde og mindst 75 °C inde ved benet.
-      en: Roast the chicken and vegetables for about 42 minutes, until the drumsticks are crisp and at least 75 °C at the bone.
+      da: Steg kylling og grønt i ovnen i ca. 45 minutter, til kartoflerne er møre, og lårene er sprøde og mindst 75 °C inde ved benet.
+      en: Roast for about 45 minutes, until the potatoes are tender and the drumsticks are crisp and at least 75 °C at the bone.
     activeMin: 1
-    passiveMin: 42
+    passiveMin: 45
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [season-chicken]
@@ -53,5 +53,5 @@ steps:
     dependsOn: [roast-chicken]
     ingredientIds: [vinegar]
 reheating:
-  da: Tø op i køleskabet. Spis retten kold, eller varm den ved 180 °C i ca. 20 minutter, til den er rygende varm helt inde ved benet.
-  en: Thaw in the fridge. Eat cold, or reheat at 180 °C for about 20 minutes, until piping hot right to the bone.
+  da: Spis retten kold, eller varm den ca. 20 minutter ved 180 °C, til den er rygende varm helt inde ved benet. Frosne portioner tøs op i køleskabet og skal varmes, da kartoflerne ellers er melede.
+  en: Eat cold, or reheat at 180 °C for about 20 minutes, until piping hot right to the bone. Thaw frozen portions in the fridge and always reheat them, or the potatoes will be grainy.

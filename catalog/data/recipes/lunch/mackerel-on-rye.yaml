@@ -20,14 +20,14 @@ ingredients:
 steps:
   - id: cut-vegetables
     text:
-      da: Skær agurken i skiver. Skræl gulerødderne, og skær dem i stave.
-      en: Slice the cucumber. Peel the carrots and cut them into sticks.
+      da: Skyl agurken, og skær den i skiver. Skræl gulerødderne, og skær dem i stave.
+      en: Rinse and slice the cucumber. Peel the carrots and cut them into sticks.
     activeMin: 3
     ingredientIds: [cucumber, carrot]
   - id: mash-mackerel
     text:
-      da: Mos makrellen let med sin tomatsovs og peberen.
-      en: Lightly mash the mackerel with its tomato sauce and the pepper.
+      da: Mos makrellen let med peber og tomatsovsen fra dåsen.
+      en: Lightly mash the mackerel with the pepper and the tomato sauce from the tin.
     activeMin: 1
     ingredientIds: [canned-mackerel, black-pepper]
   - id: top-bread
@@ -44,5 +44,5 @@ steps:
     activeMin: 1
     dependsOn: [cut-vegetables, top-bread]
 reheating:
-  da: Spises kold. Opbevares på køl indtil frokost.
+  da: Spises kolde. Opbevares på køl indtil frokost.
   en: Eat cold. Keep chilled until lunch.

@@ -13,7 +13,7 @@ ingredients:
   - { ingredientId: white-beans, qty: 400, unit: g }
   - { ingredientId: olive-oil, qty: 1, unit: tbsp }
   - { ingredientId: balsamic-vinegar, qty: 1, unit: tbsp }
-  - { ingredientId: salt, qty: 0.5, unit: tsp }
+  - { ingredientId: salt, qty: 0.25, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
   - { ingredientId: tomato, qty: 400, unit: g }
   - { ingredientId: mozzarella, qty: 250, unit: g }
@@ -21,20 +21,20 @@ ingredients:
 steps:
   - id: dress-beans
     text:
-      da: Skyl og dræn bønnerne, og vend dem med olie, balsamico, salt og peber.
+      da: Skyl bønnerne, lad dem dryppe af, og vend dem med olie, balsamico, salt og peber.
       en: Rinse and drain the beans and toss with the oil, balsamic vinegar, salt and pepper.
     activeMin: 2
     ingredientIds: [white-beans, olive-oil, balsamic-vinegar, salt, black-pepper]
   - id: slice-tomatoes
     text:
-      da: Skær tomaterne i tykke både.
-      en: Cut the tomatoes into thick wedges.
+      da: Skyl tomaterne, og skær dem i tykke både.
+      en: Rinse the tomatoes and cut them into thick wedges.
     activeMin: 2
     ingredientIds: [tomato]
   - id: tear-mozzarella
     text:
-      da: Dup mozzarellaen tør, og riv den i stykker med fingrene.
-      en: Pat the mozzarella dry and tear it into pieces.
+      da: Hæld lagen fra mozzarellaen, dup den tør, og riv den i stykker med fingrene.
+      en: Drain the mozzarella, pat it dry and tear it into pieces.
     activeMin: 2
     ingredientIds: [mozzarella]
   - id: layer-salad

@@ -22,13 +22,13 @@ ingredients:
 steps:
   - id: shred-vegetables
     text:
-      da: Skræl gulerødderne, og riv dem groft. Snit kålen fint.
-      en: Peel and coarsely grate the carrots. Finely shred the cabbage.
+      da: Skræl gulerødderne, og riv dem groft. Skyl kålen, og snit den fint.
+      en: Peel and coarsely grate the carrots. Rinse and finely shred the cabbage.
     activeMin: 5
     ingredientIds: [carrot, white-cabbage]
   - id: mix-spread
     text:
-      da: Rør peanutbutter smidig med eddike, vand, karry og salt.
+      da: Rør peanutbutter, eddike, vand, karry og salt til en glat creme.
       en: Beat the peanut butter with the vinegar, water, curry powder and salt until smooth.
     activeMin: 2
     ingredientIds: [peanut-butter, vinegar, water, curry-powder, salt]
@@ -46,5 +46,5 @@ steps:
     activeMin: 2
     dependsOn: [fill-tortillas]
 reheating:
-  da: Spises kold. Opbevares på køl indtil frokost.
+  da: Spises kolde. Opbevares på køl indtil frokost.
   en: Eat cold. Keep chilled until lunch.

@@ -19,35 +19,43 @@ ingredients:
   - { ingredientId: salt, qty: 0.5, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
 steps:
-  - id: boil-potatoes
+  - id: heat-potatoes
     text:
-      da: Skrub kartoflerne, og kog dem møre i saltet vand.
-      en: Scrub the potatoes and boil them in salted water until tender.
+      da: Skrub kartoflerne, dæk dem med koldt, letsaltet vand, og bring dem i kog under låg.
+      en: Scrub the potatoes, cover them with cold, lightly salted water and bring to the boil with the lid on.
     activeMin: 3
-    passiveMin: 22
+    passiveMin: 7
     equipment: pot
     ingredientIds: [potato]
+  - id: boil-potatoes
+    text:
+      da: Skru ned, og lad kartoflerne småkoge i ca. 15 minutter, til en spids kniv glider let igennem.
+      en: Turn down the heat and simmer the potatoes for about 15 minutes, until a sharp knife slides in easily.
+    activeMin: 1
+    passiveMin: 15
+    equipment: pot
+    dependsOn: [heat-potatoes]
   - id: fry-onions
     text:
-      da: Skær løgene i tynde ringe, og steg dem mørkt gyldne i olien.
-      en: Slice the onions into thin rings and fry in the oil until deep golden.
-    activeMin: 10
+      da: Pil løgene, skær dem i tynde ringe, og steg dem i olien ved middel varme, til de er bløde og gyldenbrune.
+      en: Peel the onions, slice them into thin rings and fry in the oil over a medium heat until soft and deep golden.
+    activeMin: 13
     equipment: pan
     ingredientIds: [onion, rapeseed-oil]
   - id: cool-potatoes
     text:
-      da: Hæld vandet fra, og lad kartoflerne køle af i koldt vand.
-      en: Drain the potatoes and cool them in cold water.
+      da: Hæld vandet fra, og lad kartoflerne køle af i koldt vand i 10 minutter.
+      en: Drain the potatoes and cool them in cold water for 10 minutes.
     activeMin: 1
     passiveMin: 10
     dependsOn: [boil-potatoes]
   - id: top-bread
     text:
-      da: Skær kartoflerne i skiver. Læg dem på rugbrødet med mayonnaise, løg, salt og peber samme dag, som de skal spises.
-      en: Slice the potatoes. Put them on the rye bread with the mayonnaise, onions, salt and pepper on the day they are to be eaten.
+      da: Dup kartoflerne tørre, og skær dem i skiver. Læg dem på rugbrødet med mayonnaise, løg, salt og peber samme dag, som de skal spises.
+      en: Pat the potatoes dry and slice them. Put them on the rye bread with the mayonnaise, onions, salt and pepper on the day they are to be eaten.
     activeMin: 4
     dependsOn: [fry-onions, cool-potatoes]
     ingredientIds: [rye-bread, mayonnaise, salt, black-pepper]
 reheating:
-  da: Spises kold. Opbevar kartofler og løg på køl og brødet for sig, til madderne smøres.
+  da: Spises kolde. Opbevar kartofler og løg på køl og brødet for sig, til madderne smøres.
   en: Eat cold. Keep the potatoes and onions chilled and the bread separate until you assemble the slices.

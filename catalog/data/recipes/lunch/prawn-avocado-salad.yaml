@@ -21,7 +21,11 @@ ingredients:
       ingredientId: prawns,
       qty: 300,
       unit: g,
-      note: { da: kogte og pillede, en: cooked and peeled },
+      note:
+        {
+          da: 'kogte og pillede, i lage eller optøede',
+          en: 'cooked and peeled, in brine or thawed',
+        },
     }
 steps:
   - id: mix-dressing
@@ -30,26 +34,28 @@ steps:
       en: Mix the mayonnaise with most of the lemon juice, the snipped dill and the pepper.
     activeMin: 2
     ingredientIds: [mayonnaise, lemon, dill, black-pepper]
+    ingredientShares: { lemon: 0.67 }
   - id: cut-vegetables
     text:
-      da: Skyl salaten, og riv den i stykker. Skær agurken i halve skiver.
-      en: Wash and tear the lettuce. Cut the cucumber into half-moons.
+      da: Skyl salat og agurk. Ryst salaten tør, og riv den i stykker. Skær agurken i halve skiver.
+      en: Rinse the lettuce and cucumber. Shake the lettuce dry and tear it up. Cut the cucumber into half-moons.
     activeMin: 3
     ingredientIds: [lettuce, cucumber]
   - id: dice-avocados
     text:
-      da: Skær avocadoerne i tern, og vend dem i resten af citronsaften.
-      en: Dice the avocados and toss in the rest of the lemon juice.
+      da: Fjern sten og skal fra avocadoerne, skær kødet i tern, og vend det i resten af citronsaften.
+      en: Stone, peel and dice the avocados and toss in the rest of the lemon juice.
     activeMin: 2
     dependsOn: [mix-dressing]
-    ingredientIds: [avocado]
+    ingredientIds: [avocado, lemon]
+    ingredientShares: { lemon: 0.33 }
   - id: pack-salad
     text:
-      da: Dræn rejerne, og læg dem på salaten med agurk og avocado. Pak dressingen for sig.
+      da: Lad rejerne dryppe af, og læg dem på salaten med agurk og avocado. Pak dressingen for sig.
       en: Drain the prawns and arrange on the lettuce with the cucumber and avocado. Pack the dressing separately.
     activeMin: 2
     dependsOn: [cut-vegetables, dice-avocados]
     ingredientIds: [prawns]
 reheating:
-  da: Spises kold. Opbevares på køl indtil frokost.
-  en: Eat cold. Keep chilled until lunch.
+  da: Spises kold samme dag og opbevares på køl indtil frokost. Tø frosne rejer op i køleskabet natten før.
+  en: Eat cold on the day and keep chilled until lunch. Thaw frozen prawns in the fridge the night before.

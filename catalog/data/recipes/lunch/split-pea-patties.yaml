@@ -21,32 +21,47 @@ ingredients:
   - { ingredientId: salt, qty: 1.25, unit: tsp }
   - { ingredientId: rapeseed-oil, qty: 2, unit: tbsp }
 steps:
-  - id: boil-peas
+  - id: heat-peas
     text:
-      da: Skyl flækærterne, og kog dem i rigeligt vand i ca. 35 minutter, til de er møre, men ikke kogt ud.
-      en: Rinse the split peas and boil in plenty of water for about 35 minutes, until tender but not falling apart.
+      da: Skyl flækærterne, dæk dem med rigeligt vand, og bring dem i kog.
+      en: Rinse the split peas, cover them with plenty of water and bring to the boil.
     activeMin: 2
-    passiveMin: 42
+    passiveMin: 8
     equipment: pot
     ingredientIds: [yellow-split-peas]
+  - id: boil-peas
+    text:
+      da: Skum af, skru ned, og lad ærterne småkoge i ca. 35 minutter, til de er møre, men ikke kogt ud.
+      en: Skim off the foam, turn down the heat and simmer the peas for about 35 minutes, until tender but not falling apart.
+    activeMin: 1
+    passiveMin: 35
+    equipment: pot
+    dependsOn: [heat-peas]
   - id: grate-vegetables
     text:
-      da: Skræl gulerødder og løg, riv dem groft, og pres væden fra.
-      en: Peel and coarsely grate the carrots and onion and squeeze out the liquid.
+      da: Pil løget, og skræl halvdelen af gulerødderne. Riv begge dele groft, og pres væden fra.
+      en: Peel the onion and half of the carrots. Coarsely grate both and squeeze out the liquid.
     activeMin: 6
     ingredientIds: [carrot, onion]
     ingredientShares: { carrot: 0.5 }
+  - id: drain-peas
+    text:
+      da: Hæld ærterne i en sigte, og lad dem dryppe og dampe af i 5 minutter.
+      en: Tip the peas into a sieve and let them drain and steam dry for 5 minutes.
+    activeMin: 1
+    passiveMin: 5
+    dependsOn: [boil-peas]
   - id: mix-patties
     text:
-      da: Dræn ærterne grundigt, lad dem dampe af, og mos dem groft. Rør grøntsager, æg, majsstivelse, karry, spidskommen og salt i.
-      en: Drain the peas thoroughly, let them steam dry and mash roughly. Mix in the vegetables, eggs, cornflour, curry powder, cumin and salt.
-    activeMin: 5
-    dependsOn: [boil-peas, grate-vegetables]
+      da: Mos ærterne groft. Rør først de revne grøntsager i og derefter æg, majsstivelse, karry, spidskommen og salt.
+      en: Roughly mash the peas. Mix in the grated vegetables first, then the eggs, cornflour, curry powder, cumin and salt.
+    activeMin: 4
+    dependsOn: [grate-vegetables, drain-peas]
     ingredientIds: [egg, cornflour, curry-powder, cumin, salt]
   - id: bake-patties
     text:
-      da: Sæt flade deller på bagepapir, pensl med olien, og bag dem i ca. 25 minutter, til de er faste og gyldne.
-      en: Shape flat patties on baking paper, brush with the oil and bake for about 25 minutes, until firm and golden.
+      da: Form 2 cm tykke deller på en plade med bagepapir, pensl med olien, og bag dem i ca. 25 minutter, til de er faste og gyldne.
+      en: Shape patties 2 cm thick on a lined tray, brush with the oil and bake for about 25 minutes, until firm and golden.
     activeMin: 6
     passiveMin: 25
     equipment: oven
@@ -55,8 +70,8 @@ steps:
     ingredientIds: [rapeseed-oil]
   - id: pack-patties
     text:
-      da: Lad dellerne køle af. Skræl resten af gulerødderne, og pak dem som stave ved siden af.
-      en: Let the patties cool. Peel the remaining carrots and pack them as sticks on the side.
+      da: Tag dellerne ud, og lad dem dampe af, før du pakker dem. Skræl resten af gulerødderne, skær dem i stave, og pak dem for sig.
+      en: Take the patties out and let them cool before packing. Peel the remaining carrots, cut them into sticks and pack them separately.
     activeMin: 4
     dependsOn: [bake-patties]
     ingredientIds: [carrot]

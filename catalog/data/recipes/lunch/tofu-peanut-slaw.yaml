@@ -26,8 +26,8 @@ ingredients:
 steps:
   - id: mix-marinade
     text:
-      da: Rør limesaft med sesamolie, chiliflager og salt.
-      en: Mix the lime juice with the sesame oil, chilli flakes and salt.
+      da: Pres limen, og rør saften med sesamolie, chiliflager og salt.
+      en: Squeeze the lime and mix the juice with the sesame oil, chilli flakes and salt.
     activeMin: 2
     ingredientIds: [lime, sesame-oil, chili-flakes, salt]
   - id: marinate-tofu
@@ -39,8 +39,8 @@ steps:
     ingredientIds: [tofu]
   - id: shred-vegetables
     text:
-      da: Snit spidskålen fint. Skræl og riv gulerødderne.
-      en: Finely shred the cabbage. Peel and grate the carrots.
+      da: Skyl spidskålen, og snit den fint. Skræl og riv gulerødderne.
+      en: Rinse and finely shred the cabbage. Peel and grate the carrots.
     activeMin: 4
     ingredientIds: [pointed-cabbage, carrot]
   - id: toss-salad

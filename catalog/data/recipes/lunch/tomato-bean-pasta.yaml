@@ -25,15 +25,15 @@ ingredients:
 steps:
   - id: soften-onions
     text:
-      da: Hak løgene, og steg dem bløde i olien med rosmarin.
-      en: Chop the onions and soften them in the oil with the rosemary.
+      da: Pil og hak løgene, og steg dem bløde i olien med rosmarin i en stor gryde.
+      en: Peel and chop the onions and soften them in the oil with the rosemary in a large pot.
     activeMin: 7
     equipment: pot
     ingredientIds: [onion, olive-oil, dried-rosemary]
   - id: simmer-beans
     text:
-      da: Tilsæt skyllede bønner, tomater, vand og bouillon. Mos nogle af bønnerne, og bring det i kog.
-      en: Add the rinsed beans, tomatoes, water and stock cube. Crush some of the beans and bring to the boil.
+      da: Skyl bønnerne, og tilsæt dem med tomater, vand og bouillon. Mos nogle af bønnerne, læg låg på, og bring det i kog; det tager ca. 10 minutter.
+      en: Rinse the beans and add them with the tomatoes, water and stock cube. Crush some of the beans, cover and bring to the boil, which takes about 10 minutes.
     activeMin: 3
     passiveMin: 10
     equipment: pot
@@ -41,19 +41,19 @@ steps:
     ingredientIds: [white-beans, canned-tomatoes, water, vegetable-stock-cube]
   - id: cook-pasta
     text:
-      da: Kom pastaen i, og lad den småkoge, til den lige er mør. Rør jævnligt, og spæd med vand, hvis den hænger i.
-      en: Add the pasta and simmer until just tender. Stir often, adding water if it starts to stick.
+      da: Kom pastaen i, og lad den småkoge i ca. 11 minutter, til den er mør, men stadig har bid. Rør jævnligt, og spæd med vand, hvis den hænger i.
+      en: Add the pasta and simmer for about 11 minutes, until tender but still with some bite. Stir often, adding water if it starts to stick.
     activeMin: 11
     equipment: pot
     dependsOn: [simmer-beans]
     ingredientIds: [pasta]
   - id: season-pasta
     text:
-      da: Smag til med balsamico, salt og peber, og fordel pastaen i bokse.
-      en: Season with the balsamic vinegar, salt and pepper and divide between boxes.
+      da: Tag gryden af varmen, og smag til med balsamico, salt og peber. Fordel pastaen i bokse, og køl hurtigt ned.
+      en: Take the pot off the heat and season with the balsamic vinegar, salt and pepper. Divide between boxes and chill promptly.
     activeMin: 2
     dependsOn: [cook-pasta]
     ingredientIds: [balsamic-vinegar, salt, black-pepper]
 reheating:
-  da: Varm retten i en gryde med en sjat vand eller i mikroovnen, til den er rygende varm.
-  en: Reheat in a pan with a splash of water, or in the microwave, until piping hot.
+  da: Tø frosne portioner op i køleskabet. Varm retten i en gryde med en sjat vand eller i mikroovnen, til den er rygende varm.
+  en: Thaw frozen portions in the fridge. Reheat in a pan with a splash of water, or in the microwave, until piping hot.

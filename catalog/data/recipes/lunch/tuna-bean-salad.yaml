@@ -22,8 +22,8 @@ ingredients:
 steps:
   - id: marinate-onion
     text:
-      da: Snit løget papirtyndt, og vend det med eddike, salt og peber.
-      en: Slice the onion paper-thin and toss with the vinegar, salt and pepper.
+      da: Pil løget, snit det papirtyndt, og vend det med eddike, salt og peber.
+      en: Peel the onion, slice it paper-thin and toss with the vinegar, salt and pepper.
     activeMin: 2
     ingredientIds: [onion, vinegar, salt, black-pepper]
   - id: drain-tins
@@ -34,8 +34,8 @@ steps:
     ingredientIds: [white-beans, canned-tuna]
   - id: cut-tomatoes
     text:
-      da: Skær tomaterne i mundrette stykker.
-      en: Cut the tomatoes into bite-sized pieces.
+      da: Skyl tomaterne, og skær dem i mundrette stykker.
+      en: Rinse the tomatoes and cut them into bite-sized pieces.
     activeMin: 2
     ingredientIds: [tomato]
   - id: toss-salad

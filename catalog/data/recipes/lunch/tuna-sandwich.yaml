@@ -21,13 +21,13 @@ ingredients:
 steps:
   - id: mix-tuna
     text:
-      da: Dræn tunen godt, og rør den smidig med skyr, mayonnaise og peber.
+      da: Pres vandet fra tunen, og rør den smidig med skyr, mayonnaise og peber.
       en: Drain the tuna well and beat it smooth with the skyr, mayonnaise and pepper.
     activeMin: 3
     ingredientIds: [canned-tuna, skyr, mayonnaise, black-pepper]
   - id: add-sweetcorn
     text:
-      da: Dræn majsen, og vend den i tunen.
+      da: Hæld lagen fra majsen, og vend kornene i tunen.
       en: Drain the sweetcorn and fold it into the tuna.
     activeMin: 1
     dependsOn: [mix-tuna]

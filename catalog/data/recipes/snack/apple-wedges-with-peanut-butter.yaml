@@ -40,5 +40,5 @@ steps:
     dependsOn: [cut-wedges, mix-dip]
     ingredientIds: [cinnamon]
 reheating:
-  da: Spises koldt. Skær æblerne samme dag, så de ikke bliver brune.
+  da: Spises kolde. Skær æblerne samme dag, så de ikke bliver brune.
   en: Eat cold. Cut the apples on the day so that they do not brown.

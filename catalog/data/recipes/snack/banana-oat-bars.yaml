@@ -41,14 +41,14 @@ steps:
     dependsOn: [mix-dough]
   - id: cool-bars
     text:
-      da: Tag formen ud, og lad pladen sætte sig i 15 minutter.
+      da: Tag formen ud, og lad kagen sætte sig i 15 minutter.
       en: Take the tin out and let the slab firm up for 15 minutes.
     activeMin: 1
     passiveMin: 15
     dependsOn: [bake-bars]
   - id: cut-bars
     text:
-      da: Løft pladen op i papiret, og skær den i to barer pr. portion.
+      da: Løft kagen op i papiret, og skær den i to barer pr. portion.
       en: Lift the slab out on the paper and cut it into two bars per portion.
     activeMin: 2
     dependsOn: [cool-bars]

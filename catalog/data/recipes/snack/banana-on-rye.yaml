@@ -40,5 +40,5 @@ steps:
     dependsOn: [top-bread]
     ingredientIds: [cinnamon]
 reheating:
-  da: Smøres samme dag og spises koldt.
+  da: Smøres samme dag og spises kold.
   en: Make on the day and eat cold.

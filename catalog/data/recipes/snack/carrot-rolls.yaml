@@ -48,10 +48,10 @@ steps:
     dependsOn: [knead-dough]
   - id: bake-rolls
     text:
-      da: Bag bollerne ved 200 °C i 20 minutter, til de er gyldne og lyder hule, når du banker på bunden.
-      en: Bake the rolls at 200 °C for 20 minutes, until they are golden and sound hollow when tapped underneath.
+      da: Bag bollerne ved 200 °C i ca. 24 minutter, til de er gyldne og lyder hule, når du banker på bunden.
+      en: Bake the rolls at 200 °C for about 24 minutes, until they are golden and sound hollow when tapped underneath.
     activeMin: 1
-    passiveMin: 20
+    passiveMin: 24
     equipment: oven
     ovenTemperatureC: 200
     dependsOn: [shape-rolls]

@@ -21,7 +21,7 @@ steps:
     ingredientIds: [firm-cheese]
   - id: halve-grapes
     text:
-      da: Skyl druerne, og halver dem på langs. Skær dem i kvarte til små børn.
+      da: Skyl druerne, og halvér dem på langs. Skær dem i kvarte til små børn.
       en: Rinse the grapes and halve them lengthways. Quarter them for small children.
     activeMin: 2
     ingredientIds: [grapes]
@@ -33,8 +33,8 @@ steps:
     ingredientIds: [cucumber]
   - id: thread-skewers
     text:
-      da: Sæt skiftevis ost, druer og agurk på små træspyd, eller læg det hele løst i en bøtte.
-      en: Thread the cheese, grapes and cucumber alternately onto short skewers, or put them loose in a tub.
+      da: Sæt skiftevis ost, druer og agurk på små træspyd. Til små børn lægges det hele løst i en bøtte.
+      en: Thread the cheese, grapes and cucumber alternately onto short skewers. For small children, put them loose in a tub.
     activeMin: 3
     dependsOn: [cut-cheese, halve-grapes, cut-cucumber]
 reheating:

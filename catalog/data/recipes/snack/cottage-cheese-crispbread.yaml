@@ -1,6 +1,6 @@
 name: { da: Knækbrød med hytteost, en: Crispbread with cottage cheese }
 description:
-  da: Groft knækbrød med pebret hytteost og sprøde radiser.
+  da: Rugknækbrød med pebret hytteost og sprøde radiser.
   en: Rye crispbread with peppery cottage cheese and crisp radishes.
 servingsBase: 2
 preparation: assemble

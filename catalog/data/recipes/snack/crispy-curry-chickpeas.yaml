@@ -21,8 +21,8 @@ steps:
     ingredientIds: [chickpeas]
   - id: roast-chickpeas
     text:
-      da: Vend kikærterne med olien, bred dem ud på en bageplade, og rist dem ved 200 °C i 30 minutter.
-      en: Toss the chickpeas with the oil, spread them on a baking tray and roast at 200 °C for 30 minutes.
+      da: Vend kikærterne med olien, bred dem ud i ét lag på en bageplade, og rist dem ved 200 °C i 30 minutter.
+      en: Toss the chickpeas with the oil, spread them in one layer on a baking tray and roast at 200 °C for 30 minutes.
     activeMin: 2
     passiveMin: 30
     equipment: oven
@@ -41,11 +41,11 @@ steps:
     ingredientIds: [curry-powder, salt]
   - id: cool-chickpeas
     text:
-      da: Lad dem køle af på pladen i 10 minutter. De bliver sprødere imens.
-      en: Leave them on the tray for 10 minutes. They crisp up as they cool.
+      da: Tag kikærterne ud, og lad dem køle af på pladen i 10 minutter. De bliver sprødere imens.
+      en: Take the chickpeas out and leave them on the tray for 10 minutes. They crisp up as they cool.
     activeMin: 1
     passiveMin: 10
     dependsOn: [season-chickpeas]
 reheating:
-  da: Er de blevet bløde, så giv dem 5 minutter ved 200 °C.
-  en: If they have softened, give them 5 minutes at 200 °C.
+  da: Opbevares i køleskabet. Er de blevet bløde, så giv dem 5 minutter ved 200 °C.
+  en: Keep in the fridge. If they have softened, give them 5 minutes at 200 °C.

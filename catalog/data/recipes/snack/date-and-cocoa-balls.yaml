@@ -32,7 +32,7 @@ steps:
     ingredientShares: { desiccated-coconut: 0.5 }
   - id: blend-dough
     text:
-      da: Hæld vandet fra dadlerne, og blend dem med i kakaoblandingen. Tilsæt det afmålte vand lidt ad gangen, kun til massen kan formes.
+      da: Hæld vandet fra dadlerne, og blend dem sammen med kakaoblandingen. Tilsæt det afmålte vand lidt ad gangen, men kun indtil massen kan formes.
       en: Drain the dates and blend them into the cocoa mixture. Add the measured water a little at a time, only until the mixture can be shaped.
     activeMin: 3
     dependsOn: [soak-dates, grind-oats]

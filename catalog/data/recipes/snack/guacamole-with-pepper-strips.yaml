@@ -17,7 +17,7 @@ ingredients:
 steps:
   - id: mash-avocados
     text:
-      da: Halver avocadoerne, fjern stenene, og mos kødet groft med en gaffel.
+      da: Halvér avocadoerne, fjern stenene, og mos kødet groft med en gaffel.
       en: Halve and stone the avocados and roughly mash the flesh with a fork.
     activeMin: 2
     ingredientIds: [avocado]

@@ -27,8 +27,8 @@ steps:
     ingredientIds: [chickpeas]
   - id: blend-hummus
     text:
-      da: Pres citronen, og pil hvidløget. Blend begge dele helt glat med kikærter, tahin, vand, spidskommen, salt og halvdelen af olien.
-      en: Juice the lemon and peel the garlic. Blend both with the chickpeas, tahini, water, cumin, salt and half of the oil until completely smooth.
+      da: Pres citronen, og pil hvidløget. Blend saft og hvidløg med kikærter, tahin, vand, spidskommen, salt og halvdelen af olien, til hummussen er helt glat.
+      en: Juice the lemon and peel the garlic. Blend the juice and garlic with the chickpeas, tahini, water, cumin, salt and half of the oil until completely smooth.
     activeMin: 4
     dependsOn: [drain-chickpeas]
     ingredientIds: [tahini, lemon, garlic, water, cumin, salt, olive-oil]
@@ -41,8 +41,8 @@ steps:
     ingredientIds: [carrot]
   - id: finish
     text:
-      da: Fordel hummussen i skåle eller bøtter, og dryp resten af olien over. Gulerodsstavene kommer ved siden af.
-      en: Divide the hummus between bowls or tubs and drizzle with the rest of the oil. Keep the carrot sticks on the side.
+      da: Fordel hummussen i skåle eller bøtter, og dryp resten af olien over. Server eller pak gulerodsstavene ved siden af.
+      en: Divide the hummus between bowls or tubs and drizzle with the rest of the oil. Serve or pack the carrot sticks on the side.
     activeMin: 1
     dependsOn: [blend-hummus, cut-carrots]
     ingredientIds: [olive-oil]

@@ -42,5 +42,5 @@ steps:
     dependsOn: [add-yoghurt]
     ingredientIds: [cardamom]
 reheating:
-  da: Drikkes kold. Ryst eller rør den først.
-  en: Drink cold. Shake or stir it first.
+  da: Drikkes kold samme dag. Opbevar den på køl, og ryst eller rør den først.
+  en: Drink cold on the day. Keep it chilled and shake or stir it first.

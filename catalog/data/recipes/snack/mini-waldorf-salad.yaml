@@ -29,7 +29,7 @@ steps:
     ingredientIds: [celery]
   - id: halve-grapes
     text:
-      da: Skyl druerne, og halver dem på langs.
+      da: Skyl druerne, og halvér dem på langs.
       en: Rinse the grapes and halve them lengthways.
     activeMin: 2
     ingredientIds: [grapes]

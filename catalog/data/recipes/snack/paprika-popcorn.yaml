@@ -22,8 +22,8 @@ steps:
     ingredientIds: [smoked-paprika, salt]
   - id: heat-oil
     text:
-      da: 'Varm olien ved middelhøj varme i en stor gryde med låg. Læg et par majskorn i: Når de popper, er olien klar.'
-      en: 'Heat the oil over a medium-high heat in a large lidded pot. Drop in a few kernels: when they pop, the oil is ready.'
+      da: Varm olien ved middelhøj varme i en stor gryde med låg; majsen skal kunne ligge i ét lag. Læg et par korn i. Når de popper, er olien klar.
+      en: Heat the oil over a medium-high heat in a lidded pot large enough to hold the kernels in one layer. Drop in a few; when they pop, the oil is ready.
     activeMin: 3
     equipment: pot
     ingredientIds: [rapeseed-oil]

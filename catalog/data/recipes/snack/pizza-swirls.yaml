@@ -66,5 +66,5 @@ steps:
     passiveMin: 5
     dependsOn: [bake-swirls]
 reheating:
-  da: Spis dem optøede og kolde, eller varm dem 6–8 minutter ved 180 °C, til de er rygende varme.
-  en: Eat them thawed and cold, or heat for 6–8 minutes at 180 °C until piping hot.
+  da: Tø sneglene op i køleskabet. Spis dem kolde, eller varm dem 6–8 minutter ved 180 °C, til de er rygende varme.
+  en: Thaw the swirls in the fridge. Eat cold, or heat for 6–8 minutes at 180 °C until piping hot.

@@ -1,6 +1,6 @@
 name: { da: Kerneknækbrød, en: Seed crackers }
 description:
-  da: Tynde, sprøde knækbrød af lutter kerner og frø.
+  da: Tynde, sprøde knækbrød fyldt med kerner og frø.
   en: Thin, brittle crackers packed with seeds.
 servingsBase: 8
 preparation: batch
@@ -33,8 +33,8 @@ steps:
     ingredientIds: [water, rapeseed-oil]
   - id: roll-dough
     text:
-      da: Rul massen 2–3 mm tynd mellem to ark bagepapir. Træk den over på en plade, fjern det øverste ark, og rids firkanter.
-      en: Roll the mixture 2–3 mm thick between two sheets of baking paper. Slide it onto a tray, peel off the top sheet and score into squares.
+      da: Rul massen ud til 2–3 mm mellem to ark bagepapir, om nødvendigt ad flere omgange. Træk den over på en plade, fjern det øverste ark, og rids firkanter.
+      en: Roll the mixture 2–3 mm thick between two sheets of baking paper, in batches if needed. Slide it onto a tray, peel off the top sheet and score into squares.
     activeMin: 5
     dependsOn: [soak-seeds]
   - id: bake-crackers

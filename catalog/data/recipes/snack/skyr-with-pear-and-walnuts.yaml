@@ -16,13 +16,13 @@ ingredients:
 steps:
   - id: season-skyr
     text:
-      da: Rør skyren blød med kardemommen.
-      en: Stir the skyr with the cardamom until soft.
+      da: Rør skyren glat med kardemommen.
+      en: Stir the cardamom into the skyr until smooth.
     activeMin: 1
     ingredientIds: [skyr, cardamom]
   - id: cut-pears
     text:
-      da: Skyl pærerne, og fjern kernehuset. Riv halvdelen groft, og skær resten i tern.
+      da: Skyl pærerne, og fjern kernehusene. Riv halvdelen af pærerne groft, og skær resten i tern.
       en: Rinse and core the pears. Coarsely grate half and dice the rest.
     activeMin: 3
     ingredientIds: [pear]
@@ -34,8 +34,8 @@ steps:
     dependsOn: [season-skyr, cut-pears]
   - id: finish
     text:
-      da: Bræk valnødderne i stykker, og drys dem over sammen med pæreternene.
-      en: Break up the walnuts and scatter them on top with the diced pear.
+      da: Bræk valnødderne i stykker, og drys dem over sammen med pæreternene. Til små børn skal nødderne hakkes helt fint.
+      en: Break up the walnuts and scatter them on top with the diced pear. Chop the nuts very finely for small children.
     activeMin: 1
     dependsOn: [fold-pear]
     ingredientIds: [walnuts]

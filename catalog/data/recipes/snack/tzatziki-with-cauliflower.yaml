@@ -37,8 +37,8 @@ steps:
     ingredientIds: [cauliflower]
   - id: finish
     text:
-      da: Fordel tzatzikien i skåle eller bøtter, og top med olie og oregano. Blomkålen kommer ved siden af.
-      en: Divide the tzatziki between bowls or tubs and top with the oil and oregano. Keep the cauliflower on the side.
+      da: Fordel tzatzikien i skåle eller bøtter, og top med olie og oregano. Server eller pak blomkålen ved siden af.
+      en: Divide the tzatziki between bowls or tubs and top with the oil and oregano. Serve or pack the cauliflower on the side.
     activeMin: 1
     dependsOn: [mix-tzatziki, cut-cauliflower]
     ingredientIds: [olive-oil, dried-oregano]
