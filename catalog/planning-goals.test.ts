@@ -4,7 +4,11 @@ import { createPlannerCatalog, getRecipeProfile } from '@sparegryde/domain/plann
 import { ALLERGENS } from '@sparegryde/domain/schemas/ingredient';
 import { GOALS } from '@sparegryde/domain/schemas/person';
 import type { WeekPlan } from '@sparegryde/domain/schemas/week-plan';
-import { createTestPerson, TEST_WEEK_ID } from '@sparegryde/domain/testing/builders';
+import {
+  createTestOffer,
+  createTestPerson,
+  TEST_WEEK_ID,
+} from '@sparegryde/domain/testing/builders';
 import { listDinnerIds, listRecipeIds, requirePlan } from '@sparegryde/domain/testing/plan-queries';
 import { createSampleContext } from '@sparegryde/domain/testing/sample-plan';
 import { addWeeks } from '@sparegryde/domain/week';
@@ -69,3 +73,14 @@ describe.each(COVERAGE_PROFILES.map((requirements) => ({ requirements })))(
     });
   },
 );
+
+test('generatePlan uses a fruit on offer in at most three dishes', () => {
+  const offers = [createTestOffer({ ingredientId: 'apple', packSize: 1000, priceOre: 1000 })];
+  const plan = requirePlan(
+    generatePlan(createSampleContext({ catalog, offers }), createPreferences([], [])),
+  );
+  const appleDishes = plan.recipes.filter((recipe) =>
+    recipe.ingredients.some(({ ingredientId }) => ingredientId === 'apple'),
+  );
+  expect(appleDishes.length).toBeLessThanOrEqual(3);
+});

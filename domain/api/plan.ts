@@ -60,7 +60,10 @@ export const generatePlanEndpoint = defineEndpoint({
   path: '/',
   access: 'user',
   isOwnerOnly: true,
-  requestSchema: weekRequestSchema,
+  requestSchema: weekRequestSchema.extend({
+    /** Asks for dishes other than this revision's. Has no effect once the plan has changed. */
+    rejectedRevision: z.int().positive().optional(),
+  }),
   responseSchema: weekResponseSchema.extend({ isChanged: z.boolean() }),
 });
 

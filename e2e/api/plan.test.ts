@@ -18,6 +18,7 @@ import {
   requirePlan,
 } from '@sparegryde/domain/testing/plan-queries';
 import { findPlan } from '@sparegryde/server/models/plans';
+import intersection from 'lodash/intersection.js';
 import { afterAll, expect, test } from 'vitest';
 import { loadPlan, loadWeek } from '../support/plans';
 import { startTestBackend, TEST_WEEK_ID as weekId } from '../support/test-backend';
@@ -78,6 +79,23 @@ test('generatePlan writes nothing when the inputs are unchanged', async () => {
     isChanged: false,
     week: { plan },
   });
+});
+
+test('generatePlan chooses other dinners when the stored revision is rejected', async () => {
+  const user = await backend.createUser({ tier: 'pro' });
+  const plan = await loadPlan(user);
+  const { week } = await user.call(generatePlanEndpoint, {
+    weekId,
+    rejectedRevision: plan.revision,
+  });
+  expect(intersection(listDinnerIds(requirePlan(week.plan)), listDinnerIds(plan))).toEqual([]);
+});
+
+test('generatePlan has no further effect when the same revision is rejected again', async () => {
+  const user = await backend.createUser();
+  const request = { weekId, rejectedRevision: (await loadPlan(user)).revision };
+  const { week } = await user.call(generatePlanEndpoint, request);
+  expect(await user.call(generatePlanEndpoint, request)).toEqual({ week, isChanged: false });
 });
 
 test('generatePlan drops a dish that was skipped twice', async () => {

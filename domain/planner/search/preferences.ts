@@ -3,6 +3,7 @@ import { hasGoal } from '../exclusions';
 import type { PlanContext } from '../plan-context';
 import type { RecipeProfile } from '../planner-catalog';
 import { NOMINAL_MEAL_KCAL } from '../week-structure';
+import type { GroupRule } from './constraints';
 import type { PortionNeeds } from './cost-model';
 
 /** What is known of a household's taste. */
@@ -36,6 +37,25 @@ const CHILD_FRIENDLY_VALUE_ORE = 400;
 const MISSING_KCAL_COST_ORE = 2;
 /** How much each øre saved on an offer counts, on top of lowering the total. */
 const DEAL_WEIGHT = 1;
+
+/** A fruit or vegetable marks a dish from this weight per portion. */
+const MIN_MARKING_PRODUCE_G = 50;
+const MAX_DISHES_PER_PRODUCE = 2;
+/** Per further dish and person. */
+const REPEATED_PRODUCE_COST_ORE = 1500;
+
+/** Returns the rules that keep one cheap fruit or vegetable from filling the whole week. */
+export function listProduceRules(context: PlanContext, profile: RecipeProfile): GroupRule[] {
+  return profile.portionIngredients
+    .filter(
+      ({ ingredient, grams }) => ingredient.aisle === 'produce' && grams >= MIN_MARKING_PRODUCE_G,
+    )
+    .map(({ ingredient }) => ({
+      key: `produce:${ingredient.id}`,
+      limit: MAX_DISHES_PER_PRODUCE,
+      penaltyOre: REPEATED_PRODUCE_COST_ORE * context.persons.length,
+    }));
+}
 
 function calculateLikeValue({ recipe }: RecipeProfile, preferences: Preferences): number {
   const weight = preferences.weightByRecipeId.get(recipe.id) ?? 0;

@@ -17,7 +17,12 @@ import {
 import type { GoalTally, GroupRule, GroupTally } from './constraints';
 import { createCostModel, registerRecipe, selectStores } from './cost-model';
 import type { CostModel, PortionNeeds } from './cost-model';
-import { calculatePricePreferenceCost, calculateTasteCost, type Preferences } from './preferences';
+import {
+  calculatePricePreferenceCost,
+  calculateTasteCost,
+  listProduceRules,
+  type Preferences,
+} from './preferences';
 
 /** A dish that stays unless it is hidden or breaks a hard goal. */
 export interface KeptDish extends DishChoice {
@@ -95,6 +100,7 @@ export function createSearchProblem(context: PlanContext, request: SearchRequest
   );
   const meals = listPlannedMeals(context, positions);
 
+  const isProduceVaried = request.mode === 'balanced' && !context.settings.isStudent;
   const costModel = createCostModel(context);
   const getNeeds = memoize((profile: RecipeProfile) => registerRecipe(costModel, profile));
   const getGroupTally = memoize(
@@ -122,7 +128,10 @@ export function createSearchProblem(context: PlanContext, request: SearchRequest
         tally,
         margin: calculatePositionMargin(tally.rule, position, profile),
       })),
-      groups: listGroupRules(profile, isDinnerPosition(position)).map(getGroupTally),
+      groups: [
+        ...listGroupRules(profile, isDinnerPosition(position)),
+        ...(isProduceVaried ? listProduceRules(context, profile) : []),
+      ].map(getGroupTally),
       fixedCostOre,
       ownCostOre: fixedCostOre,
     };

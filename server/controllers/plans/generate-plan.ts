@@ -1,17 +1,30 @@
 import type { EndpointRequest, EndpointResponse } from '@sparegryde/domain/api/endpoint';
 import { ApiError } from '@sparegryde/domain/api/errors';
 import type { generatePlanEndpoint } from '@sparegryde/domain/api/plan';
+import type { WeekPlan } from '@sparegryde/domain/schemas/week-plan';
 import type { UserContext } from '../../request-context';
 import { changePlan } from './change-plan';
-import { makePlan } from './current-plan';
+import { findCompliantPlan, makePlan } from './current-plan';
 import { describeWeek } from './describe-week';
-import { getOpenPlanKey } from './plan-inputs';
+import { getOpenPlanKey, type PlanInputs } from './plan-inputs';
+
+/** Avoids the stored plan's dishes in the same way as last week's. */
+function makeDifferentPlan(inputs: PlanInputs, rejectedRevision: number): WeekPlan | null {
+  const { storedPlan, preferences } = inputs;
+  if (!storedPlan) return makePlan(inputs);
+  if (storedPlan.revision !== rejectedRevision) return findCompliantPlan(inputs);
+  const rejectedIds = storedPlan.dishes.map(({ recipeId }) => recipeId);
+  const lastWeekRecipeIds = new Set([...preferences.lastWeekRecipeIds, ...rejectedIds]);
+  return makePlan({ ...inputs, preferences: { ...preferences, lastWeekRecipeIds } });
+}
 
 export async function generatePlan(
   context: UserContext,
-  { weekId }: EndpointRequest<typeof generatePlanEndpoint>,
+  { weekId, rejectedRevision }: EndpointRequest<typeof generatePlanEndpoint>,
 ): Promise<EndpointResponse<typeof generatePlanEndpoint>> {
-  const change = await changePlan(context, getOpenPlanKey(context, weekId), makePlan);
+  const change = await changePlan(context, getOpenPlanKey(context, weekId), (inputs) =>
+    rejectedRevision === undefined ? makePlan(inputs) : makeDifferentPlan(inputs, rejectedRevision),
+  );
   const week = describeWeek(context, change);
   if (week.state !== 'planned') {
     throw new ApiError(week.state, `no plan can be made (weekId=${weekId}, state=${week.state})`);
