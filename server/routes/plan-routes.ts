@@ -12,13 +12,15 @@ import {
   undoPlanChangeEndpoint,
 } from '@sparegryde/domain/api/plan';
 import { adjustWeek } from '../controllers/plans/adjust-week';
-import { cheapestWeek } from '../controllers/plans/cheapest-week';
-import { getFeedback, setFeedback } from '../controllers/plans/feedback';
 import { generatePlan } from '../controllers/plans/generate-plan';
+import { getFeedback } from '../controllers/plans/get-feedback';
 import { getPlans } from '../controllers/plans/get-plans';
 import { getStoreComparison } from '../controllers/plans/get-store-comparison';
+import { getSwapAlternatives } from '../controllers/plans/get-swap-alternatives';
+import { planCheapestWeek } from '../controllers/plans/plan-cheapest-week';
 import { setCooked } from '../controllers/plans/set-cooked';
-import { getSwapAlternatives, swapDish } from '../controllers/plans/swap-dish';
+import { setFeedback } from '../controllers/plans/set-feedback';
+import { swapDish } from '../controllers/plans/swap-dish';
 import { undoPlanChange } from '../controllers/plans/undo-plan-change';
 import { createRoute, type Route } from './route';
 
@@ -27,7 +29,7 @@ export const planRoutes: Route[] = [
   createRoute(generatePlanEndpoint, generatePlan),
   createRoute(getSwapAlternativesEndpoint, getSwapAlternatives),
   createRoute(swapDishEndpoint, swapDish),
-  createRoute(cheapestWeekEndpoint, cheapestWeek),
+  createRoute(cheapestWeekEndpoint, planCheapestWeek),
   createRoute(undoPlanChangeEndpoint, undoPlanChange),
   createRoute(adjustWeekEndpoint, adjustWeek),
   createRoute(compareStoreCountsEndpoint, getStoreComparison),

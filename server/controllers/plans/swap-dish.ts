@@ -1,22 +1,14 @@
 import type { EndpointRequest, EndpointResponse } from '@sparegryde/domain/api/endpoint';
 import { ApiError } from '@sparegryde/domain/api/errors';
-import type { getSwapAlternativesEndpoint, swapDishEndpoint } from '@sparegryde/domain/api/plan';
+import type { swapDishEndpoint } from '@sparegryde/domain/api/plan';
 import { getPlanSelection } from '@sparegryde/domain/planner/build-plan';
-import { applySwap, listSwapAlternatives } from '@sparegryde/domain/planner/swap';
+import { applySwap } from '@sparegryde/domain/planner/swap';
 import isMatch from 'lodash/isMatch.js';
 import type { UserContext } from '../../request-context';
 import { changePlan } from './change-plan';
 import { createEditContext } from './current-plan';
 import { describeWeek } from './describe-week';
-import { getOpenPlanKey, loadPlanInputs } from './plan-inputs';
-
-export async function getSwapAlternatives(
-  context: UserContext,
-  { weekId, position }: EndpointRequest<typeof getSwapAlternativesEndpoint>,
-): Promise<EndpointResponse<typeof getSwapAlternativesEndpoint>> {
-  const inputs = await loadPlanInputs(context, getOpenPlanKey(context, weekId));
-  return { alternatives: listSwapAlternatives(createEditContext(inputs), position) };
-}
+import { getOpenPlanKey } from './plan-inputs';
 
 export async function swapDish(
   context: UserContext,

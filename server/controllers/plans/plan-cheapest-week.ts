@@ -8,7 +8,7 @@ import { createEditContext } from './current-plan';
 import { describeWeek } from './describe-week';
 import { getOpenPlanKey } from './plan-inputs';
 
-export async function cheapestWeek(
+export async function planCheapestWeek(
   context: UserContext,
   { weekId }: EndpointRequest<typeof cheapestWeekEndpoint>,
 ): Promise<EndpointResponse<typeof cheapestWeekEndpoint>> {
