@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import type { ListAddress } from '@sparegryde/domain/schemas/shopping-list';
 import { getCurrentWeekId, getPlanningWeekId } from '@sparegryde/domain/week';
 import { randomUUID } from 'expo-crypto';
@@ -12,7 +13,7 @@ import {
   useSyncStatusStore,
 } from '../stores/shopping-stores';
 
-const WEEK_CHECK_INTERVAL_MS = 60_000;
+const WEEK_CHECK_INTERVAL_MS = MINUTE_MS;
 
 export function useSyncContext(): SyncContext {
   const { api, clock } = useServices();

@@ -1,8 +1,8 @@
+import { SECOND_MS } from '@sparegryde/domain/clock';
 import { useEffect, useState } from 'react';
 import { useServices } from '../services/services';
 
 const TICK_INTERVAL_MS = 250;
-const SECOND_MS = 1000;
 
 /** Returns the current time, and renders again each time that the clock's second changes. */
 export function useNow(): number {

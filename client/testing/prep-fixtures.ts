@@ -1,6 +1,6 @@
 import { getProfileEndpoint } from '@sparegryde/domain/api/profile';
 import { getPrepSessionsEndpoint, savePrepSessionEndpoint } from '@sparegryde/domain/api/prep';
-import { MINUTE_MS } from '@sparegryde/domain/prep/timer';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import type { PrepSession } from '@sparegryde/domain/schemas/prep-session';
 import { createTestDish, createTestSession } from '@sparegryde/domain/testing/prep-builders';
 import { createSamplePlanWeek } from '@sparegryde/domain/testing/sample-plan';

@@ -1,6 +1,7 @@
 import { createLocalNotifier } from '@sparegryde/client/services/notifier/local-notifier';
 import { createPrepServices, installFakeClock } from '@sparegryde/client/testing/prep-fixtures';
 import { renderApp } from '@sparegryde/client/testing/render-app';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { startTestPrepNight } from './test-prep-night';
@@ -29,7 +30,12 @@ test('acceptance check 8: a 1-minute step schedules an alarm with sound 60 s ahe
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'prep-timer/timer-test/start-timer',
       content: expect.objectContaining({ sound: true, interruptionLevel: 'timeSensitive' }),
-      trigger: { type: 'date', date: tapMs + 60_000, delivery: 'alarmClock', channelId: 'timers' },
+      trigger: {
+        type: 'date',
+        date: tapMs + MINUTE_MS,
+        delivery: 'alarmClock',
+        channelId: 'timers',
+      },
     }),
   );
 });

@@ -2,6 +2,7 @@ import { AppError } from '@sparegryde/client/services/app-error';
 import type { Billing, Entitlement } from '@sparegryde/client/services/billing/billing';
 import { BILLING_OFFERS } from '@sparegryde/client/services/billing/unconnected-billing';
 import { createDeviceStore } from '@sparegryde/client/stores/device-store';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import {
@@ -17,7 +18,7 @@ export const BILLING_BEHAVIORS = ['normal', 'slow', 'cancelled', 'unavailable'] 
 
 const SLOW_DELAY_MS = 4000;
 /** Puts a lapse in the past for the server too, whose clock may be behind the phone's. */
-const LAPSE_MARGIN_MS = 60_000;
+const LAPSE_MARGIN_MS = MINUTE_MS;
 
 /** The installation's store account. It exists once it has a receipt, and has then used its trial. */
 export const useFakeBillingStore = createDeviceStore({

@@ -1,10 +1,11 @@
 import sortBy from 'lodash/sortBy.js';
+import { MINUTE_MS } from '../clock';
 import type { PrepSession } from '../schemas/prep-session';
 import { dispatchSteps } from './dispatch';
 import { createKitchenState, type KitchenState } from './kitchen';
 import { listPrepSteps, type PrepStep } from './prep-steps';
 import { createStepGraph } from './step-graph';
-import { getRemainingMs, MINUTE_MS } from './timer';
+import { getRemainingMs } from './timer';
 
 export interface ProjectedStep {
   step: PrepStep;

@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
+import { MINUTE_MS } from '../clock';
 import { prepSessionSchema, type PrepSession } from '../schemas/prep-session';
 import { createTestDish, createTestSession, finishTestSession } from '../testing/prep-builders';
 import { getTimestamp } from '../week';
 import { describeCooking } from './cooking-view';
 import { reduceSession, supersedesSession, type SessionAction } from './session';
-import { getRemainingMs, MINUTE_MS } from './timer';
+import { getRemainingMs } from './timer';
 
 const START_MS = getTimestamp('2026-11-16', 17);
 const PASTA = createTestDish('pasta', [

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
+import { MINUTE_MS } from '../clock';
 import {
   extendTimer,
   formatCountdown,
   getRemainingMs,
-  MINUTE_MS,
   pauseTimer,
   resumeTimer,
   startTimer,

@@ -1,6 +1,5 @@
+import { MINUTE_MS, SECOND_MS } from '../clock';
 import type { Timer } from '../schemas/prep-timer';
-
-export const MINUTE_MS = 60_000;
 
 export function startTimer(durationMin: number, nowMs: number): Timer {
   const durationMs = durationMin * MINUTE_MS;
@@ -52,7 +51,7 @@ export function changeTimer(timer: Timer, change: TimerChange, nowMs: number): T
 
 /** Formats as `04:10`, or `1:05:00` from one hour. Rounds up, so `00:00` means expired. */
 export function formatCountdown(remainingMs: number): string {
-  const totalSeconds = Math.ceil(remainingMs / 1000);
+  const totalSeconds = Math.ceil(remainingMs / SECOND_MS);
   const hours = Math.floor(totalSeconds / 3600);
   const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
     .map((part) => String(part).padStart(2, '0'))

@@ -1,6 +1,7 @@
 import { deleteAccountEndpoint, exportAccountEndpoint } from '@sparegryde/domain/api/account';
 import { leaveHouseholdEndpoint } from '@sparegryde/domain/api/family';
 import { getProfileEndpoint } from '@sparegryde/domain/api/profile';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import { expect, test, vi } from 'vitest';
 import { createHouseholdFixture, type HouseholdFixture } from '../endpoints/household-fixture';
 import { weekCases } from '../endpoints/week-cases';
@@ -80,7 +81,7 @@ test('deleteAccount can be repeated after a failure', async () => {
 });
 
 test('deleteAccount refuses a sign-in that is older than five minutes', async () => {
-  const authClock = { now: () => Date.now() + 6 * 60_000 };
+  const authClock = { now: () => Date.now() + 6 * MINUTE_MS };
   const user = await (await startScopedBackend({ serviceOverrides: { authClock } })).createUser();
   await expect(user.call(deleteAccountEndpoint, {})).rejects.toMatchObject({
     code: 'recent-sign-in-required',

@@ -1,6 +1,7 @@
 import { TEST_PASSWORD } from '@sparegryde/dev/test-users';
 import { issueTokenEndpoint, requestSignInCodeEndpoint } from '@sparegryde/domain/api/account';
 import { getProfileEndpoint } from '@sparegryde/domain/api/profile';
+import { HOUR_MS, MINUTE_MS } from '@sparegryde/domain/clock';
 import { HOURLY_LIMITS } from '@sparegryde/server/middleware/enforce-hourly-limit';
 import { readQuery } from '@sparegryde/server/models/collection';
 import { verificationCodeCollection } from '@sparegryde/server/models/verification-codes';
@@ -94,7 +95,7 @@ test('a code expires after 10 minutes', async () => {
   const backend = await startScopedBackend();
   const email = createUniqueEmail();
   const code = await requestCode(backend, email);
-  backend.setTime(backend.services.clock.now() + 10 * 60_000);
+  backend.setTime(backend.services.clock.now() + 10 * MINUTE_MS);
   await expect(redeemCode(backend, email, code)).rejects.toMatchObject(INVALID_CODE);
 });
 
@@ -123,7 +124,7 @@ test('requestSignInCode is rate-limited per address until the next hour', async 
     await requestCode(backend, email);
   }
   await expect(requestCode(backend, email)).rejects.toMatchObject({ code: 'rate-limited' });
-  backend.setTime(TEST_START_MS + 60 * 60_000);
+  backend.setTime(TEST_START_MS + HOUR_MS);
   await expect(requestCode(backend, email)).resolves.toMatch(/^\d{6}$/);
 });
 

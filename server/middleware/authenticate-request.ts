@@ -1,5 +1,6 @@
 import { resolveTier } from '@sparegryde/domain/access';
 import { ApiError } from '@sparegryde/domain/api/errors';
+import { SECOND_MS } from '@sparegryde/domain/clock';
 import type { Request } from 'express';
 import { FirebaseAuthError, type Auth, type DecodedIdToken } from 'firebase-admin/auth';
 import { ensureUser, userCollection } from '../models/users';
@@ -47,7 +48,7 @@ export async function authenticateRequest(
     await verifyToken(auth, idToken, true);
     user = await ensureUser(database, token.uid, context.nowMs);
   }
-  if (user.sessionsRevokedAt !== null && token.auth_time * 1000 < user.sessionsRevokedAt) {
+  if (user.sessionsRevokedAt !== null && token.auth_time * SECOND_MS < user.sessionsRevokedAt) {
     throw new ApiError('unauthenticated', 'bearer token belongs to a revoked session');
   }
   return { ...context, token, user, tier: resolveTier(user, context.nowMs) };

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { ApiError } from '@sparegryde/domain/api/errors';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 
@@ -18,7 +19,7 @@ function getCallerKey(request: Request): string {
  */
 export function limitRequestRate(): RequestHandler {
   return rateLimit({
-    windowMs: 60_000,
+    windowMs: MINUTE_MS,
     limit: MAX_REQUESTS_PER_MINUTE,
     legacyHeaders: false,
     standardHeaders: true,

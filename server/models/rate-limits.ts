@@ -1,8 +1,9 @@
+import { HOUR_MS } from '@sparegryde/domain/clock';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineCollection, deleteAtSchema, hashDocumentId, type Database } from './collection';
 
-const WINDOW_MS = 60 * 60 * 1000;
+const WINDOW_MS = HOUR_MS;
 
 export const rateLimitCollection = defineCollection(
   'rateLimits',

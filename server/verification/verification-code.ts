@@ -5,6 +5,7 @@ import {
   VERIFICATION_CODE_LIFETIME_MIN,
 } from '@sparegryde/domain/api/account';
 import { ApiError } from '@sparegryde/domain/api/errors';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import type { Language } from '@sparegryde/domain/schemas/common';
 import * as logger from 'firebase-functions/logger';
 import { enforceCallerLimit, enforceHourlyLimit } from '../middleware/enforce-hourly-limit';
@@ -42,7 +43,7 @@ export async function sendVerificationCode(
   await saveVerificationCode(database, key, {
     salt,
     codeHash: (await hashCode(code, salt)).toString('hex'),
-    expiresAt: context.nowMs + VERIFICATION_CODE_LIFETIME_MIN * 60_000,
+    expiresAt: context.nowMs + VERIFICATION_CODE_LIFETIME_MIN * MINUTE_MS,
   });
 
   try {

@@ -1,5 +1,5 @@
 import { getPrepSessionsEndpoint, savePrepSessionEndpoint } from '@sparegryde/domain/api/prep';
-import { MINUTE_MS } from '@sparegryde/domain/prep/timer';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import { createPlanSession, finishTestSession } from '@sparegryde/domain/testing/prep-builders';
 import { getTimestamp } from '@sparegryde/domain/week';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@sparegryde/domain/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/use-now';
@@ -18,7 +19,7 @@ export function ResendButton({ onResend }: { onResend: () => Promise<unknown> })
     setSentAtMs(nowMs);
   });
 
-  const remainingSeconds = Math.ceil((sentAtMs + RESEND_DELAY_MS - nowMs) / 1000);
+  const remainingSeconds = Math.ceil((sentAtMs + RESEND_DELAY_MS - nowMs) / SECOND_MS);
   if (remainingSeconds > 0) {
     return (
       <Text variant="secondary" isTabular className="py-3 text-center">

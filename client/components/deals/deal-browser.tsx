@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { getStore } from '@sparegryde/catalog/stores';
 import type { WeekDeals } from '@sparegryde/domain/api/deals';
 import type { Deal } from '@sparegryde/domain/schemas/deal';
+import { getWeekNumber } from '@sparegryde/domain/week';
 import intersection from 'lodash/intersection';
 import sumBy from 'lodash/sumBy';
 import { useRef, type ReactElement } from 'react';
@@ -50,7 +51,7 @@ export function DealBrowser(props: DealBrowserProps): ReactElement {
       : t('count.store', { count: deals.length, store: getStore(filter.stores).name });
   const lockedPriceCount = sumBy(storeIds, (storeId) => weekDeals.lockedPriceCounts[storeId] ?? 0);
   const isBrowsingAll = filter.query === '' && filter.category === null;
-  const weekText = t('week', { number: Number(weekDeals.weekId.split('-W')[1]) });
+  const weekText = t('week', { number: getWeekNumber(weekDeals.weekId) });
 
   return (
     <Screen

@@ -3,6 +3,7 @@ import {
   MAX_CHANGES_PER_REQUEST,
   pollShoppingListEndpoint,
 } from '@sparegryde/domain/api/shopping';
+import { HOUR_MS } from '@sparegryde/domain/clock';
 import type { ListEdit } from '@sparegryde/domain/schemas/shopping-change';
 import { listOwnItems, listTickedIngredientIds } from '@sparegryde/domain/shopping/entries';
 import {
@@ -25,7 +26,6 @@ import { sendQueuedChanges, submitEdits } from './change-queue';
 import { pollList, reloadList } from './poll-list';
 import type { SyncContext } from './sync-context';
 
-const HOUR_MS = 3_600_000;
 const LIST = createSampleList();
 const ADDRESS = { householdId: LIST.householdId, weekId: LIST.weekId };
 const ITEM_EDIT = { kind: 'own-item', key: 'item', value: 'bleer' } as const;

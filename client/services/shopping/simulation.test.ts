@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@sparegryde/domain/clock';
 import type { ListEdit } from '@sparegryde/domain/schemas/shopping-change';
 import type { ShoppingList } from '@sparegryde/domain/schemas/shopping-list';
 import { applyPlan } from '@sparegryde/domain/shopping/basis';
@@ -18,7 +19,6 @@ import { sendQueuedChanges, submitEdits } from './change-queue';
 import { pollList } from './poll-list';
 
 const OPERATION_COUNT = 1000;
-const HOUR_MS = 3_600_000;
 const CLOCK_SKEWS_MS = [0, 2 * HOUR_MS, -3 * HOUR_MS, 47_000];
 const PLANS = [
   createSamplePlan(),

@@ -3,7 +3,7 @@ import { Chip, ChipGroup } from '@sparegryde/client/components/ui/chip';
 import { Section } from '@sparegryde/client/components/ui/section';
 import { useNow } from '@sparegryde/client/hooks/use-now';
 import { useServices } from '@sparegryde/client/services/services';
-import { DAY_MS } from '@sparegryde/domain/clock';
+import { DAY_MS, HOUR_MS } from '@sparegryde/domain/clock';
 import { STORE_IDS, type StoreId } from '@sparegryde/domain/schemas/store';
 import {
   getDateInWeek,
@@ -18,7 +18,6 @@ import { setClockOffset, useClockOffsetStore } from '../adjustable-clock';
 import { CommandGroup } from './command-group';
 import { importFlyers, reloadServerData } from './dev-control';
 
-const HOUR_MS = DAY_MS / 24;
 const SUNDAY_HOUR = 10;
 
 export function WeekPanel(): ReactElement {

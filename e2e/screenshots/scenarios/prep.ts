@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@sparegryde/domain/prep/timer';
+import { MINUTE_MS } from '@sparegryde/domain/clock';
 import type { LocalizedText } from '@sparegryde/domain/schemas/common';
 import { getTimestamp } from '@sparegryde/domain/week';
 import type { Locator, Page } from 'playwright-core';

@@ -1,5 +1,6 @@
 import type { deleteAccountEndpoint } from '@sparegryde/domain/api/account';
 import { ApiError } from '@sparegryde/domain/api/errors';
+import { MINUTE_MS, SECOND_MS } from '@sparegryde/domain/clock';
 import { getHousehold, NO_INVITE, updateHousehold } from '../../models/households';
 import { removeMembers } from '../../models/memberships';
 import { removeUserFromShoppingLists } from '../../models/shopping-lists';
@@ -8,7 +9,7 @@ import { getUser } from '../../models/users';
 import type { UserContext } from '../../request-context';
 import type { Controller } from '../../routes/route';
 
-const MAX_SIGN_IN_AGE_MS = 5 * 60_000;
+const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
 /** A member leaves the owner's household; an owner's members return to their own. */
 function endMemberships({ services: { database }, user }: UserContext): Promise<void> {
@@ -23,7 +24,7 @@ function endMemberships({ services: { database }, user }: UserContext): Promise<
 
 export const deleteAccount: Controller<typeof deleteAccountEndpoint> = async (context) => {
   const { services, token, user } = context;
-  if (services.authClock.now() - token.auth_time * 1000 > MAX_SIGN_IN_AGE_MS) {
+  if (services.authClock.now() - token.auth_time * SECOND_MS > MAX_SIGN_IN_AGE_MS) {
     throw new ApiError('recent-sign-in-required', `sign-in is older than ${MAX_SIGN_IN_AGE_MS} ms`);
   }
 

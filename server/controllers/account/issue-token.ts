@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { issueTokenEndpoint } from '@sparegryde/domain/api/account';
+import { SECOND_MS } from '@sparegryde/domain/clock';
 import { ensureUser, updateUser } from '../../models/users';
 import type { PublicContext } from '../../request-context';
 import type { Controller } from '../../routes/route';
@@ -19,7 +20,7 @@ async function claimUnverifiedAccount(
   await auth.revokeRefreshTokens(userId);
 
   // `auth_time` has whole seconds, and the session that follows may start within this second.
-  const sessionsRevokedAt = Math.floor(authClock.now() / 1000) * 1000;
+  const sessionsRevokedAt = Math.floor(authClock.now() / SECOND_MS) * SECOND_MS;
   await ensureUser(database, userId, nowMs);
   await database.runTransaction(async (transaction) => {
     updateUser(database, userId, { sessionsRevokedAt }, transaction);
