@@ -10,8 +10,8 @@ test.each([
   expect(roundOre(amountOre)).toBe(expected);
 });
 
-test('convertKronerToOre is exact for every amount with two decimals', () => {
-  fc.assert(
+test('convertKronerToOre is exact for every amount with two decimals', async () => {
+  await fc.assert(
     fc.property(fc.nat(10_000_000), (amountOre) => {
       expect(convertKronerToOre(amountOre / 100)).toBe(amountOre);
     }),

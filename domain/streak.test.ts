@@ -28,9 +28,9 @@ test('calculateStreak counts a Sunday tick on next week’s list', () => {
   expect(calculateStreak([...THREE_WEEKS, '2027-W02'], '2027-W01').current).toBe(4);
 });
 
-test('calculateStreak does not depend on the order in which weeks were recorded', () => {
+test('calculateStreak does not depend on the order in which weeks were recorded', async () => {
   const weekIdsArbitrary = fc.array(fc.nat(20).map((weekCount) => addWeeks('2026-W40', weekCount)));
-  fc.assert(
+  await fc.assert(
     fc.property(weekIdsArbitrary, (weekIds) => {
       expect(calculateStreak([...weekIds].reverse(), '2027-W07')).toEqual(
         calculateStreak(weekIds, '2027-W07'),

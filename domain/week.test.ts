@@ -40,8 +40,8 @@ test('getDateInWeek returns seven distinct dates in the week when summer time en
   expect(new Set(dates).size).toBe(7);
 });
 
-test('getDateInWeek inverts getWeekId and getDayIndex', () => {
-  fc.assert(
+test('getDateInWeek inverts getWeekId and getDayIndex', async () => {
+  await fc.assert(
     fc.property(dateArbitrary, (date) => {
       expect(getDateInWeek(getWeekId(date), getDayIndex(date))).toBe(date);
     }),
@@ -49,8 +49,8 @@ test('getDateInWeek inverts getWeekId and getDayIndex', () => {
   );
 });
 
-test('getLocalDate inverts getTimestamp at every hour', () => {
-  fc.assert(
+test('getLocalDate inverts getTimestamp at every hour', async () => {
+  await fc.assert(
     fc.property(dateArbitrary, fc.nat(23), (date, hour) => {
       expect(getLocalDate(getTimestamp(date, hour))).toBe(date);
     }),

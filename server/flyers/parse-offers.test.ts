@@ -42,8 +42,8 @@ const rowArbitrary: fc.Arbitrary<FlyerRow> = fc
   })
   .map((fields) => createFlyerRow(fields));
 
-test('parseOffers gives at least one schema-valid offer for any row', () => {
-  fc.assert(
+test('parseOffers gives at least one schema-valid offer for any row', async () => {
+  await fc.assert(
     fc.property(rowArbitrary, (row) => {
       offerSchema.array().min(1).parse(parseRow(row));
     }),
@@ -51,8 +51,8 @@ test('parseOffers gives at least one schema-valid offer for any row', () => {
   );
 });
 
-test('parseOffers gives distinct ids to the offers of any row', () => {
-  fc.assert(
+test('parseOffers gives distinct ids to the offers of any row', async () => {
+  await fc.assert(
     fc.property(rowArbitrary, (row) => {
       const ids = parseRow(row).map(({ id }) => id);
       expect(new Set(ids).size).toBe(ids.length);
@@ -61,8 +61,8 @@ test('parseOffers gives distinct ids to the offers of any row', () => {
   );
 });
 
-test('parseOffers gives the same offers for a row whatever row precedes it', () => {
-  fc.assert(
+test('parseOffers gives the same offers for a row whatever row precedes it', async () => {
+  await fc.assert(
     fc.property(rowArbitrary, rowArbitrary, (firstRow, secondRow) => {
       const expectedOffers = [...parseRow(firstRow), ...parseRow(secondRow)];
       expect(parseOffers([firstRow, secondRow], TEST_WEEK_ID)).toEqual(expectedOffers);
