@@ -1,11 +1,21 @@
+import { getFunctionsUrl, LOOPBACK_HOST } from '@sparegryde/dev/addresses';
+import { triggerFlyerImport } from '@sparegryde/dev/stack/backend';
 import { TEST_PASSWORD } from '@sparegryde/dev/test-users';
+import axios from 'axios';
 import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { pressButton } from '../support/account-page';
 import { createUniqueEmail } from '../support/auth-emulator';
 import { getDinnerCards, openDish, readDishName, waitForPlan } from '../support/plan-page';
 import { openScopedApp } from '../support/scoped-app';
-import { startScopedBackend } from '../support/scoped-backend';
+import { TEST_START_MS } from '../support/test-backend';
+
+/** This journey has no in-process backend: the app calls the bundled functions in the emulator. */
+async function prepareFunctionsEmulator(): Promise<void> {
+  const offsetMs = TEST_START_MS - Date.now();
+  await axios.put(`${getFunctionsUrl(LOOPBACK_HOST)}/devControl/clock`, { offsetMs });
+  await triggerFlyerImport();
+}
 
 async function signUp(page: Page): Promise<void> {
   await pressButton(page, 'Create a free account');
@@ -28,9 +38,8 @@ async function completeOnboarding(page: Page): Promise<void> {
 }
 
 test('a new user signs up, completes onboarding and opens a priced dish of the plan', async () => {
-  const backend = await startScopedBackend();
-  await backend.importFlyers();
-  const page = await openScopedApp({ backend });
+  await prepareFunctionsEmulator();
+  const page = await openScopedApp({});
 
   await signUp(page);
   await completeOnboarding(page);
