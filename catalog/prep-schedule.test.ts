@@ -24,7 +24,7 @@ interface TimedStep extends PrepStep {
 }
 
 /** Returns an evening of `recipe` and up to five random others, each for 0.5 to 30 portions. */
-function sampleEvening(recipe: Recipe, seed: number): Promise<Batch[][]> {
+function sampleEveningBatches(recipe: Recipe, seed: number): Promise<Batch[][]> {
   const others = fc.shuffledSubarray(
     BATCH_RECIPES.filter((other) => other !== recipe),
     { minLength: 1, maxLength: 5 },
@@ -40,7 +40,7 @@ function sampleEvening(recipe: Recipe, seed: number): Promise<Batch[][]> {
   return fc.sample(evening, { seed, numRuns: 1 });
 }
 
-const EVENINGS = (await Promise.all(BATCH_RECIPES.map(sampleEvening))).flat();
+const EVENINGS = (await Promise.all(BATCH_RECIPES.map(sampleEveningBatches))).flat();
 
 function scheduleEvening(batches: Batch[]): TimedStep[] {
   const steps = listPrepSteps(batches);
@@ -91,7 +91,7 @@ function couldStartAt(step: TimedStep, steps: TimedStep[], timeMin: number): boo
   const earlierSteps = steps.filter(({ startMin }) => startMin < timeMin);
   const freeMin = timeMin + step.activeMin;
   const isReady = listDependencies(step, steps).every(({ endMin }) => endMin <= timeMin);
-  const neglectsPot = earlierSteps.some(
+  const delaysFollowUp = earlierSteps.some(
     (other) =>
       isHeatedWait(other) && other.endMin > timeMin && other.endMin + MAX_UNATTENDED_MIN < freeMin,
   );
@@ -102,7 +102,7 @@ function couldStartAt(step: TimedStep, steps: TimedStep[], timeMin: number): boo
     step.preheatId === null ||
     (isOvenHot && countOvenDishes(earlierSteps, timeMin) < OVEN_RACK_COUNT);
   const isBurnerAvailable = !usesBurner(step) || countBurners(steps, timeMin - 0.5) < BURNER_COUNT;
-  return isReady && !neglectsPot && isOvenAvailable && isBurnerAvailable;
+  return isReady && !delaysFollowUp && isOvenAvailable && isBurnerAvailable;
 }
 
 function followsHeat(step: TimedStep, steps: TimedStep[]): boolean {

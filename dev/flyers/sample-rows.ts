@@ -4,7 +4,7 @@ import { STORE_IDS, type StoreId } from '@sparegryde/domain/schemas/store';
 import { addDays, addWeeks, getDateInWeek, getWeekId } from '@sparegryde/domain/week';
 import type { FlyerRow, FlyerUnit } from '@sparegryde/server/flyers/flyer-row';
 import { parseLeadingSize, type FlyerSize } from '@sparegryde/server/flyers/flyer-size';
-import { createJsonHash } from '@sparegryde/server/flyers/hash';
+import { createJsonHash } from '@sparegryde/server/hash';
 import sortBy from 'lodash/sortBy.js';
 import { SAMPLE_DEPARTMENTS, type SampleProduct } from './sample-products';
 

@@ -1,4 +1,5 @@
 import { roundOre } from '../money';
+import { calculateSavingPercent } from '../plan-overview';
 import { UNIT_PRICE_QUANTITY } from '../price-alerts';
 import type { Deal } from '../schemas/deal';
 
@@ -9,5 +10,8 @@ export function calculateDealUnitPriceOre({ priceOre, pack }: Deal): number | nu
 
 /** Returns a whole percentage, or 0 when there is no price to compare with. */
 export function calculateDiscountPercent({ priceOre, referencePrice }: Deal): number {
-  return referencePrice ? Math.round(100 * (1 - priceOre / referencePrice.priceOre)) : 0;
+  return calculateSavingPercent({
+    costOre: priceOre,
+    regularCostOre: referencePrice?.priceOre ?? priceOre,
+  });
 }

@@ -24,7 +24,7 @@ function getTime(offsetMin: number): number {
   return START_MS + offsetMin * MINUTE_MS;
 }
 
-function complete(offsetMin: number, stepId: string): TimedAction {
+function createCompleteAction(offsetMin: number, stepId: string): TimedAction {
   return [offsetMin, { type: 'complete-step', stepId }];
 }
 
@@ -36,15 +36,21 @@ function runSession(...actions: TimedAction[]): PrepSession {
   );
 }
 
-const BOIL = complete(2, 'pasta/boil');
-const FINISH_SALAD = [BOIL, complete(4, 'salad/chop'), complete(5, 'salad/toss')];
+const BOIL = createCompleteAction(2, 'pasta/boil');
+const FINISH_SALAD = [
+  BOIL,
+  createCompleteAction(4, 'salad/chop'),
+  createCompleteAction(5, 'salad/toss'),
+];
 
 test('start makes the first step of the timeline current', () => {
   expect(runSession().currentStep?.stepId).toBe('pasta/boil');
 });
 
 test("complete-step starts the timer at the cook's tap", () => {
-  expect(runSession(complete(7, 'pasta/boil')).completedSteps[0]?.timer?.endsAt).toBe(getTime(17));
+  expect(runSession(createCompleteAction(7, 'pasta/boil')).completedSteps[0]?.timer?.endsAt).toBe(
+    getTime(17),
+  );
 });
 
 test('complete-step is ignored when it is repeated for the same step', () => {
@@ -53,14 +59,16 @@ test('complete-step is ignored when it is repeated for the same step', () => {
 });
 
 test('a slow cook is sent to the finished pot before the planned step', () => {
-  expect(runSession(BOIL, complete(15, 'salad/chop')).currentStep?.stepId).toBe('pasta/drain');
+  expect(runSession(BOIL, createCompleteAction(15, 'salad/chop')).currentStep?.stepId).toBe(
+    'pasta/drain',
+  );
 });
 
 test('a slow cook gets a later end time', () => {
   const { endsAt } = describeCooking(runSession(), START_MS);
-  expect(describeCooking(runSession(complete(7, 'pasta/boil')), getTime(7)).endsAt).toBe(
-    endsAt + 5 * MINUTE_MS,
-  );
+  expect(
+    describeCooking(runSession(createCompleteAction(7, 'pasta/boil')), getTime(7)).endsAt,
+  ).toBe(endsAt + 5 * MINUTE_MS);
 });
 
 test('the current step stays when a timer expires during it', () => {
@@ -102,7 +110,7 @@ test('completing a follow-up dismisses the timer that it waited for', () => {
   const session = runSession(
     ...FINISH_SALAD,
     [12, { type: 'advance' }],
-    complete(13, 'pasta/drain'),
+    createCompleteAction(13, 'pasta/drain'),
   );
   expect(describeCooking(session, getTime(13)).expiredTimers).toEqual([]);
 });
@@ -145,12 +153,14 @@ test('finish dates a label by its last step when it is tapped a day later', () =
 });
 
 test('updatedAt increases when the clock has been set back', () => {
-  expect(runSession(complete(-60, 'pasta/boil')).updatedAt).toBeGreaterThan(runSession().updatedAt);
+  expect(runSession(createCompleteAction(-60, 'pasta/boil')).updatedAt).toBeGreaterThan(
+    runSession().updatedAt,
+  );
 });
 
 test('supersedesSession prefers a finished session to a later running one', () => {
   const finishedSession = finishTestSession(NEW_SESSION, START_MS);
-  const laterSession = runSession(complete(600, 'pasta/boil'));
+  const laterSession = runSession(createCompleteAction(600, 'pasta/boil'));
   expect(supersedesSession(laterSession, finishedSession)).toBe(false);
   expect(supersedesSession(finishedSession, laterSession)).toBe(true);
 });

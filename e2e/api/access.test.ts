@@ -10,8 +10,8 @@ import { createHouseholdFixture } from '../endpoints/household-fixture';
 import type { ApiCaller } from '../support/api-caller';
 import { startTestBackend, TEST_START_MS } from '../support/test-backend';
 
-type Outsider = 'signedOut' | 'free' | 'lapsed' | 'unrelated' | 'operator';
-type CallerName = Outsider | 'member' | 'paid';
+type UnauthorizedCaller = 'signedOut' | 'free' | 'lapsed' | 'unrelated' | 'operator';
+type CallerName = UnauthorizedCaller | 'member' | 'paid';
 type Refusals = Partial<Record<CallerName, ApiErrorCode>>;
 
 const SIGNED_IN: Refusals = { signedOut: 'unauthenticated' };
@@ -49,7 +49,7 @@ const backend = await startTestBackend();
 await backend.importFlyers();
 afterAll(() => backend.stop());
 
-async function createOutsiders(): Promise<Record<Outsider, ApiCaller>> {
+async function createUnauthorizedCallers(): Promise<Record<UnauthorizedCaller, ApiCaller>> {
   const [free, lapsed, unrelated, operator] = await Promise.all([
     backend.createUser(),
     backend.createUser({ tier: 'pro', tierExpiresAt: TEST_START_MS - 1 }),
@@ -62,33 +62,33 @@ async function createOutsiders(): Promise<Record<Outsider, ApiCaller>> {
 interface CaseResult {
   responses: Record<string, AxiosResponse<unknown>>;
   ownerId: string;
-  outsiderBodies: string;
+  unauthorizedBodies: string;
   documentsBefore: object;
   documentsAfter: object;
 }
 
 /** Sends the owner's request as every caller: first those outside the household, then its members. */
 async function callAsEveryone({ endpoint, createInput }: EndpointCase): Promise<CaseResult> {
-  const [fixture, outsiders] = await Promise.all([
+  const [fixture, unauthorizedCallers] = await Promise.all([
     createHouseholdFixture(backend),
-    createOutsiders(),
+    createUnauthorizedCallers(),
   ]);
   const { owner, member } = fixture;
   const input = await createInput(fixture);
 
   const documentsBefore = await exportUserDocuments(backend.services.database, owner.userId);
   const responses: CaseResult['responses'] = {};
-  for (const [name, caller] of Object.entries(outsiders)) {
+  for (const [name, caller] of Object.entries(unauthorizedCallers)) {
     responses[name] = await caller.send(endpoint, input);
   }
   const documentsAfter = await exportUserDocuments(backend.services.database, owner.userId);
-  const outsiderBodies = JSON.stringify(
+  const unauthorizedBodies = JSON.stringify(
     Object.values(responses).flatMap(({ status, data }) => (status === 200 ? [data] : [])),
   );
 
   responses.member = await member.send(endpoint, input);
   responses.paid = await owner.send(endpoint, input);
-  return { responses, ownerId: owner.userId, outsiderBodies, documentsBefore, documentsAfter };
+  return { responses, ownerId: owner.userId, unauthorizedBodies, documentsBefore, documentsAfter };
 }
 
 function getRefusal({ status, data }: AxiosResponse<unknown>): ApiErrorCode | undefined {
@@ -119,12 +119,12 @@ describe.each(endpointCases.map((entry) => [getEndpointLabel(entry.endpoint), en
       expect(Object.values(result.responses).map(({ status }) => status)).toContain(200);
     });
 
-    test('lets no outsider write the household’s documents', () => {
+    test('lets no unauthorized caller write the household’s documents', () => {
       expect(result.documentsAfter).toEqual(result.documentsBefore);
     });
 
-    test('sends no outsider the household’s data', () => {
-      expect(result.outsiderBodies).not.toContain(result.ownerId);
+    test('sends no unauthorized caller the household’s data', () => {
+      expect(result.unauthorizedBodies).not.toContain(result.ownerId);
     });
   },
 );

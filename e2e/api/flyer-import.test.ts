@@ -7,7 +7,7 @@ import {
   importFlyers,
 } from '@sparegryde/server/controllers/flyers/import-flyers';
 import type { FlyerRow } from '@sparegryde/server/flyers/flyer-row';
-import { createJsonHash } from '@sparegryde/server/flyers/hash';
+import { createJsonHash } from '@sparegryde/server/hash';
 import { offerChunkCollection } from '@sparegryde/server/models/offer-chunks';
 import { loadWeekOffers, type WeekOffers } from '@sparegryde/server/models/week-offers';
 import times from 'lodash/times.js';

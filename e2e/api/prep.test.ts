@@ -1,11 +1,12 @@
 import { getStreakEndpoint } from '@sparegryde/domain/api/history';
-import { getPlansEndpoint, setCookedEndpoint, type PlanWeek } from '@sparegryde/domain/api/plan';
+import { setCookedEndpoint } from '@sparegryde/domain/api/plan';
 import { getPrepSessionsEndpoint, savePrepSessionEndpoint } from '@sparegryde/domain/api/prep';
 import { DAY_MS } from '@sparegryde/domain/clock';
 import { reduceSession } from '@sparegryde/domain/prep/session';
 import type { PrepSession } from '@sparegryde/domain/schemas/prep-session';
 import { createPlanSession, finishTestSession } from '@sparegryde/domain/testing/prep-builders';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { loadWeek } from '../support/plans';
 import {
   startTestBackend,
   TEST_START_MS,
@@ -23,13 +24,9 @@ beforeAll(async () => {
 beforeEach(() => backend.setTime(TEST_START_MS));
 afterAll(() => backend.stop());
 
-async function getWeek(user: TestUser): Promise<PlanWeek | undefined> {
-  return (await user.call(getPlansEndpoint, {})).weeks[0];
-}
-
 /** Returns the user's running night 1, which has not been saved. */
 async function startSession(user: TestUser): Promise<PrepSession> {
-  const plan = (await getWeek(user))?.plan;
+  const plan = (await loadWeek(user)).plan;
   if (!plan) throw new Error(`userId=${user.userId} has no plan`);
   return reduceSession(createPlanSession(plan, 1, user.userId), { type: 'start' }, TEST_START_MS);
 }
@@ -90,14 +87,14 @@ test("a family member's night on the owner's plan marks dishes for the member on
   const member = await backend.createUser({ ownerUserId: owner.userId });
   const session = finishTestSession(await startSession(member), TEST_START_MS);
   await saveSession(member, session);
-  expect((await getWeek(member))?.cookedRecipeIds.toSorted()).toEqual(listRecipeIds(session));
-  expect((await getWeek(owner))?.cookedRecipeIds).toEqual([]);
+  expect((await loadWeek(member)).cookedRecipeIds.toSorted()).toEqual(listRecipeIds(session));
+  expect((await loadWeek(owner)).cookedRecipeIds).toEqual([]);
 });
 
 test('savePrepSession marks no dish cooked while the session is running', async () => {
   const { user, session } = await createCook();
   await saveSession(user, session);
-  expect((await getWeek(user))?.cookedRecipeIds).toEqual([]);
+  expect((await loadWeek(user)).cookedRecipeIds).toEqual([]);
 });
 
 test('savePrepSession keeps the later session when an earlier one arrives after it', async () => {
@@ -117,7 +114,7 @@ test('a repeated finish does not restore marks that the user has removed', async
     isCooked: false,
   });
   await saveSession(user, finishedSession);
-  expect((await getWeek(user))?.cookedRecipeIds).toEqual([]);
+  expect((await loadWeek(user)).cookedRecipeIds).toEqual([]);
 });
 
 test('a night that syncs in the following week counts toward the streak', async () => {

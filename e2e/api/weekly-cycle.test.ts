@@ -14,7 +14,7 @@ import { addWeeks, getDateInWeek, getTimestamp } from '@sparegryde/domain/week';
 import { planCollection } from '@sparegryde/server/models/plans';
 import sumBy from 'lodash/sumBy.js';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { loadPlan } from '../endpoints/household-fixture';
+import { loadNewestPlan } from '../support/plans';
 import { startScopedBackend } from '../support/scoped-backend';
 import { startTestBackend, TEST_WEEK_ID, type TestBackend } from '../support/test-backend';
 
@@ -48,7 +48,7 @@ describe('after 14 weeks across 2026-W53', async () => {
       } else if (skippedRecipeId) {
         await user.call(setFeedbackEndpoint, { recipeId: skippedRecipeId, isLiked: true });
       }
-      const plan = await loadPlan(user);
+      const plan = await loadNewestPlan(user);
       plans.push(plan);
 
       moveClock(backend, weekId, 0);
@@ -132,7 +132,7 @@ test('on Sunday the next week is ready beside the active one', async () => {
   const backend = await startScopedBackend();
   const user = await backend.createUser();
   await backend.importFlyers();
-  await loadPlan(user);
+  await loadNewestPlan(user);
   moveClock(backend, TEST_WEEK_ID, 6);
   await backend.importFlyers();
   const { weeks } = await user.call(getPlansEndpoint, {});
@@ -143,7 +143,7 @@ test('a plan is archived after an absence with no scheduled run', async () => {
   const backend = await startScopedBackend();
   const user = await backend.createUser({ tier: 'pro' });
   await backend.importFlyers();
-  await loadPlan(user);
+  await loadNewestPlan(user);
   moveClock(backend, addWeeks(TEST_WEEK_ID, 5), 2);
   expect((await user.call(getPlansEndpoint, {})).weeks).toMatchObject([{ state: 'no-offers' }]);
   expect((await user.call(getHistoryEndpoint, {})).weeks).toMatchObject([{ weekId: TEST_WEEK_ID }]);
@@ -154,7 +154,7 @@ test('a lapsed user’s history is locked but kept through the weekly cycle', as
   const tierExpiresAt = getTimestamp(getDateInWeek(TEST_WEEK_ID, 5), 0);
   const user = await backend.createUser({ tier: 'pro', tierExpiresAt });
   await backend.importFlyers();
-  await loadPlan(user);
+  await loadNewestPlan(user);
   moveClock(backend, addWeeks(TEST_WEEK_ID, 20), SUNDAY_BEFORE);
   await backend.importFlyers();
   await expect(user.call(getHistoryEndpoint, {})).rejects.toMatchObject({

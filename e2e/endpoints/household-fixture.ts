@@ -1,8 +1,8 @@
-import { getPlansEndpoint } from '@sparegryde/domain/api/plan';
 import { getPlanId, type WeekPlan } from '@sparegryde/domain/schemas/week-plan';
 import { addWeeks } from '@sparegryde/domain/week';
 import { setPlan } from '@sparegryde/server/models/plans';
 import { saveWeekSummary } from '@sparegryde/server/models/week-summaries';
+import { loadNewestPlan } from '../support/plans';
 import type { TestBackend, TestUser } from '../support/test-backend';
 
 /** A family of two accounts with this week's plan and one archived plan. */
@@ -14,17 +14,10 @@ export interface HouseholdFixture {
   archivedWeekId: string;
 }
 
-/** Returns the newest plan that `user` can see, which the server makes if it is missing. */
-export async function loadPlan(user: TestUser): Promise<WeekPlan> {
-  const week = (await user.call(getPlansEndpoint, {})).weeks.at(-1);
-  if (!week?.plan) throw new Error(`week has no plan (state=${week?.state})`);
-  return week.plan;
-}
-
 export async function createHouseholdFixture(backend: TestBackend): Promise<HouseholdFixture> {
   const owner = await backend.createUser({ tier: 'family' });
   const member = await backend.createUser({ ownerUserId: owner.userId });
-  const plan = await loadPlan(owner);
+  const plan = await loadNewestPlan(owner);
 
   const archivedWeekId = addWeeks(plan.weekId, -2);
   const archivedPlan = {

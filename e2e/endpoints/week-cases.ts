@@ -7,8 +7,9 @@ import * as shopping from '@sparegryde/domain/api/shopping';
 import { listPrepDishes } from '@sparegryde/domain/prep/prep-dishes';
 import { createSession } from '@sparegryde/domain/prep/session';
 import { NO_ADJUSTMENTS } from '@sparegryde/domain/schemas/week-plan';
+import { loadNewestPlan } from '../support/plans';
 import { createEmptyInput, defineCase, type EndpointCase } from './endpoint-case';
-import { loadPlan, type HouseholdFixture } from './household-fixture';
+import type { HouseholdFixture } from './household-fixture';
 
 function createWeekInput({ plan }: HouseholdFixture): { weekId: string } {
   return { weekId: plan.weekId };
@@ -33,7 +34,7 @@ export const weekCases: EndpointCase[] = [
   defineCase(plans.swapDishEndpoint, 'paid-owner', createSwapInput),
   defineCase(plans.undoPlanChangeEndpoint, 'paid-owner', async (fixture) => {
     await fixture.owner.call(plans.swapDishEndpoint, await createSwapInput(fixture));
-    const { weekId, revision } = await loadPlan(fixture.owner);
+    const { weekId, revision } = await loadNewestPlan(fixture.owner);
     return { weekId, revision };
   }),
   defineCase(plans.cheapestWeekEndpoint, 'paid-owner', createWeekInput),
@@ -48,7 +49,7 @@ export const weekCases: EndpointCase[] = [
   })),
   defineCase(plans.getFeedbackEndpoint, 'signed-in', createEmptyInput),
   defineCase(plans.setCookedEndpoint, 'signed-in', async ({ owner }) => {
-    const { weekId, recipes } = await loadPlan(owner);
+    const { weekId, recipes } = await loadNewestPlan(owner);
     return { weekId, recipeIds: recipes.slice(0, 1).map(({ id }) => id), isCooked: true };
   }),
 

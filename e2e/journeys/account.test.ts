@@ -1,8 +1,8 @@
 import { TEST_PASSWORD } from '@sparegryde/dev/test-users';
 import { expect, test } from 'vitest';
-import { enterMailedCode, openMeRow, pressButton, revealDevMenu } from '../support/account-page';
+import { enterMailedCode, openMeRow, showDevMenu } from '../support/account-page';
 import { createUniqueEmail, signInWithPassword } from '../support/auth-emulator';
-import { signIn } from '../support/browser';
+import { pressButton, signIn } from '../support/browser';
 import { getDinnerCard, getDinnerCards, waitForPlan } from '../support/plan-page';
 import { readMailedCode } from '../support/read-mailed-code';
 import { openScopedApp } from '../support/scoped-app';
@@ -14,7 +14,7 @@ test('a purchase gives the full plan at once, and a lapse locks it again', async
   const backend = await startScopedBackend();
   await backend.importFlyers();
   const page = await openScopedApp({ backend, email: (await backend.createUser()).email });
-  await revealDevMenu(page);
+  await showDevMenu(page);
 
   await getDinnerCard(page, 0).getByRole('button', { name: 'Swap:' }).click();
   await pressButton(page, 'Start 7-day free trial');

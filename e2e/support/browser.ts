@@ -90,3 +90,8 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   await page.context().setOffline(isOffline);
   await page.evaluate('navigator.connection.dispatchEvent(new Event("change"))');
 }
+
+/** Presses the last button named `name`, which is the one in the topmost screen or sheet. */
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}

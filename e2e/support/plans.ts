@@ -18,6 +18,12 @@ export async function loadPlan(user: ApiCaller): Promise<WeekPlan> {
   return requirePlan((await loadWeek(user)).plan);
 }
 
+/** As `loadPlan`, but on a Sunday it returns next week's plan. */
+export async function loadNewestPlan(user: ApiCaller): Promise<WeekPlan> {
+  const { weeks } = await user.call(getPlansEndpoint, {});
+  return requirePlan(weeks.at(-1)?.plan ?? null);
+}
+
 /** Returns the `swapDish` request for the best alternative at `position`. */
 export async function createBestSwap(
   user: ApiCaller,

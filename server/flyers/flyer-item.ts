@@ -1,7 +1,7 @@
 import { offerSchema } from '@sparegryde/domain/schemas/offer';
 import { z } from 'zod';
+import { createJsonHash } from '../hash';
 import { flyerRowSchema, type FlyerRow } from './flyer-row';
-import { createJsonHash } from './hash';
 import { parseOffers } from './parse-offers';
 
 const ITEM_ID_HASH_LENGTH = 10;

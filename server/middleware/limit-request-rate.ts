@@ -1,16 +1,14 @@
-import { createHash } from 'node:crypto';
 import { ApiError } from '@sparegryde/domain/api/errors';
 import { MINUTE_MS } from '@sparegryde/domain/clock';
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { hashText } from '../hash';
 
 export const MAX_REQUESTS_PER_MINUTE = 600;
 
 function getCallerKey(request: Request): string {
   const authorization = request.get('Authorization');
-  return authorization
-    ? createHash('sha256').update(authorization).digest('base64')
-    : ipKeyGenerator(request.ip ?? '');
+  return authorization ? hashText(authorization) : ipKeyGenerator(request.ip ?? '');
 }
 
 /**

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import {
   getFirestore,
   Timestamp,
@@ -32,11 +31,6 @@ export interface Collection<T> {
 
 /** The field of a Firestore TTL policy, which requires a timestamp value and not a number. */
 export const deleteAtSchema = z.union([z.date(), z.instanceof(Timestamp)]);
-
-/** Returns a valid document id that does not reveal `key`. */
-export function hashDocumentId(key: string): string {
-  return createHash('sha256').update(key).digest('hex');
-}
 
 export function openDatabase(app: App): Database {
   const database = getFirestore(app);

@@ -5,7 +5,7 @@ import { storeIdSchema } from '@sparegryde/domain/schemas/store';
 import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import type { ChainImport } from '../flyers/chain-import';
-import { createJsonHash } from '../flyers/hash';
+import { createJsonHash } from '../hash';
 import { defineCollection, type Database } from './collection';
 import { encodeChunks, replaceChunks } from './offer-chunks';
 

@@ -1,11 +1,11 @@
 import groupBy from 'lodash/groupBy.js';
 import { z } from 'zod';
-import { createJsonHash } from '../flyers/hash';
 import {
   rememberedDecisionSchema,
   type DecisionChanges,
   type RememberedDecisions,
 } from '../flyers/review/remembered-decision';
+import { createJsonHash } from '../hash';
 import { defineCollection, readQuery, type Database, type Transaction } from './collection';
 
 const REVISION_DOCUMENT_ID = 'current';

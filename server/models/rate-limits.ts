@@ -1,7 +1,8 @@
 import { HOUR_MS } from '@sparegryde/domain/clock';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { defineCollection, deleteAtSchema, hashDocumentId, type Database } from './collection';
+import { hashText } from '../hash';
+import { defineCollection, deleteAtSchema, type Database } from './collection';
 
 const WINDOW_MS = HOUR_MS;
 
@@ -20,7 +21,7 @@ export async function incrementHourlyCount(
   nowMs: number,
 ): Promise<number> {
   const windowIndex = Math.floor(nowMs / WINDOW_MS);
-  const documentId = hashDocumentId(`${key}:${windowIndex}`);
+  const documentId = hashText(`${key}:${windowIndex}`);
   await rateLimitCollection.getDocumentReference(database, documentId).set(
     {
       schemaVersion: 1,

@@ -1,6 +1,7 @@
 import { timestampSchema } from '@sparegryde/domain/schemas/common';
 import { z } from 'zod';
-import { defineCollection, deleteAtSchema, hashDocumentId, type Database } from './collection';
+import { hashText } from '../hash';
+import { defineCollection, deleteAtSchema, type Database } from './collection';
 
 export const MAX_CODE_ATTEMPT_COUNT = 5;
 
@@ -26,7 +27,7 @@ export const verificationCodeCollection = defineCollection(
 );
 
 function getDocumentId({ purpose, subject }: CodeKey): string {
-  return hashDocumentId(`${purpose}:${subject}`);
+  return hashText(`${purpose}:${subject}`);
 }
 
 /** Replaces any earlier code for `key`. */

@@ -33,7 +33,7 @@ function assertValidOptions({ cheapest, tier, adultCount, childAges = [] }: Prev
   }
 }
 
-function makePlan(context: PlanContext, isCheapest: boolean): WeekPlan {
+function generateWeekPlan(context: PlanContext, isCheapest: boolean): WeekPlan {
   if (context.availableStoreIds.length === 0) {
     throw new CommandError(
       `the flyer has no offers for stores=${context.settings.storeIds.join()}`,
@@ -65,7 +65,10 @@ export function runPreview(commandArguments: readonly string[], output: Output):
       const catalog = getPlannerCatalog();
 
       const startMs = performance.now();
-      const plan = makePlan(createPlanContext(basis, catalog, offers), options.cheapest ?? false);
+      const plan = generateWeekPlan(
+        createPlanContext(basis, catalog, offers),
+        options.cheapest ?? false,
+      );
       output.printResult(formatPreview(plan, performance.now() - startMs));
     });
   for (const option of createPreviewOptions()) program.addOption(option);

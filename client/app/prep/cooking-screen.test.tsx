@@ -27,7 +27,7 @@ function renderCooking(profile = PAID_PROFILE): ReturnType<typeof renderScreen> 
   });
 }
 
-async function reachWaiting(): Promise<void> {
+async function advanceToWaitingState(): Promise<void> {
   await pressButton('Done, start timer');
   await pressButton('Done, next step');
 }
@@ -53,13 +53,13 @@ test('CookingScreen counts a timer down from the tap', async () => {
 
 test('CookingScreen says what it waits for when no step can start', async () => {
   await renderCooking();
-  await reachWaiting();
+  await advanceToWaitingState();
   expect(screen.getByText('Waiting for: Carrots')).toBeOnTheScreen();
 });
 
 test('CookingScreen moves on by itself when the awaited timer expires', async () => {
   await renderCooking();
-  await reachWaiting();
+  await advanceToWaitingState();
   await advanceMinutes(10);
   expect(screen.getByRole('button', { name: 'Done, next step' })).toBeOnTheScreen();
 });
@@ -121,7 +121,7 @@ test('CookingScreen stays open when the subscription lapses during the night', a
 
 test('CookingScreen opens the labels when the night is finished', async () => {
   const { onNavigate } = await renderCooking();
-  await reachWaiting();
+  await advanceToWaitingState();
   await advanceMinutes(10);
   await pressButton('Done, next step');
   await pressButton('Finish and get labels');
@@ -130,7 +130,7 @@ test('CookingScreen opens the labels when the night is finished', async () => {
 
 test('CookingScreen names the finished dishes before it ends a night early', async () => {
   await renderCooking();
-  await reachWaiting();
+  await advanceToWaitingState();
   await pressButton('End prep night');
   expect(screen.getByText(/^You get labels for salad\./)).toBeOnTheScreen();
 });

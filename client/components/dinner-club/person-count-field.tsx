@@ -27,7 +27,7 @@ export function PersonCountField({ personCount, onChange }: PersonCountFieldProp
     onChange(clampPersonCount(typedCount));
   }
 
-  function stepCount(steppedCount: number): void {
+  function handleCountStep(steppedCount: number): void {
     setPartialText(null);
     onChange(steppedCount);
   }
@@ -38,7 +38,7 @@ export function PersonCountField({ personCount, onChange }: PersonCountFieldProp
       value={personCount}
       min={MIN_DINNER_CLUB_SIZE}
       max={MAX_DINNER_CLUB_SIZE}
-      onChange={stepCount}
+      onChange={handleCountStep}
     >
       <TextInput
         aria-label={t('club.people')}

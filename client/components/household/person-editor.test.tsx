@@ -13,17 +13,17 @@ async function renderEditor(persons: Person[], personId?: string): Promise<jest.
   return onSave;
 }
 
-async function press(role: 'button' | 'checkbox' | 'radio', name: string): Promise<void> {
+async function pressControl(role: 'button' | 'checkbox' | 'radio', name: string): Promise<void> {
   await fireEvent.press(screen.getByRole(role, { name }));
 }
 
 test('PersonEditor appends a child with the default calorie target of its age', async () => {
   const onSave = await renderEditor([ADULT]);
 
-  await press('radio', 'Child');
+  await pressControl('radio', 'Child');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Emil');
   await fireEvent.changeText(screen.getByLabelText('Age'), '5');
-  await press('button', 'Save');
+  await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith([
     ADULT,
@@ -35,7 +35,7 @@ test('PersonEditor refuses a child aged 18', async () => {
   const onSave = await renderEditor([CHILD], CHILD.id);
 
   await fireEvent.changeText(screen.getByLabelText('Age'), '18');
-  await press('button', 'Save');
+  await pressControl('button', 'Save');
 
   expect(screen.getByText('Enter 1–17.')).toBeOnTheScreen();
   expect(onSave).not.toHaveBeenCalled();
@@ -45,7 +45,7 @@ test('PersonEditor drops adult-only goals when the age falls below 18', async ()
   const onSave = await renderEditor([{ ...ADULT, goals: ['highFibre', 'lowCarb'] }], ADULT.id);
 
   await fireEvent.changeText(screen.getByLabelText('Age'), '17');
-  await press('button', 'Save');
+  await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith([{ ...ADULT, age: 17, goals: ['highFibre'] }]);
 });
@@ -53,7 +53,7 @@ test('PersonEditor drops adult-only goals when the age falls below 18', async ()
 test('PersonEditor deselects lowCarb when highCarb is selected', async () => {
   await renderEditor([{ ...ADULT, goals: ['lowCarb'] }], ADULT.id);
 
-  await press('checkbox', 'High carb');
+  await pressControl('checkbox', 'High carb');
 
   expect(screen.getByRole('checkbox', { name: 'Low carb' })).not.toBeChecked();
 });
@@ -61,8 +61,8 @@ test('PersonEditor deselects lowCarb when highCarb is selected', async () => {
 test('PersonEditor offers the override that covers the calorie target of a child', async () => {
   const onSave = await renderEditor([CHILD], CHILD.id);
 
-  await press('button', 'Raise the portion to 75%');
-  await press('button', 'Save');
+  await pressControl('button', 'Raise the portion to 75%');
+  await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith([{ ...CHILD, portionFactorOverride: 0.75 }]);
 });
@@ -70,11 +70,11 @@ test('PersonEditor offers the override that covers the calorie target of a child
 test('PersonEditor saves an excluded ingredient found by its Danish name', async () => {
   const onSave = await renderEditor([ADULT], ADULT.id);
 
-  await press('button', 'Ingredients to avoid');
+  await pressControl('button', 'Ingredients to avoid');
   await fireEvent.changeText(screen.getByLabelText('Search ingredients'), 'blomkål');
-  await press('checkbox', 'Cauliflower');
-  await press('button', 'Done');
-  await press('button', 'Save');
+  await pressControl('checkbox', 'Cauliflower');
+  await pressControl('button', 'Done');
+  await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith([{ ...ADULT, excludedIngredientIds: ['cauliflower'] }]);
 });
@@ -82,10 +82,10 @@ test('PersonEditor saves an excluded ingredient found by its Danish name', async
 test('PersonEditor saves a meal that is eaten elsewhere', async () => {
   const onSave = await renderEditor([ADULT], ADULT.id);
 
-  await press('button', 'Meals eaten elsewhere');
-  await press('checkbox', 'Lunch, Tuesday');
-  await press('button', 'Done');
-  await press('button', 'Save');
+  await pressControl('button', 'Meals eaten elsewhere');
+  await pressControl('checkbox', 'Lunch, Tuesday');
+  await pressControl('button', 'Done');
+  await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith([{ ...ADULT, externalMeals: [{ day: 1, meal: 'lunch' }] }]);
 });
@@ -93,8 +93,8 @@ test('PersonEditor saves a meal that is eaten elsewhere', async () => {
 test('PersonEditor removes a person after confirmation', async () => {
   const onSave = await renderEditor([ADULT, CHILD], CHILD.id);
 
-  await press('button', 'Remove Emil');
-  await press('button', 'Remove');
+  await pressControl('button', 'Remove Emil');
+  await pressControl('button', 'Remove');
 
   expect(onSave).toHaveBeenCalledWith([ADULT]);
 });

@@ -63,25 +63,25 @@ async function editList(phone: SyncContext, ...edits: ListEdit[]): Promise<void>
   await flushPromises();
 }
 
-function createGate(): { opened: Promise<void>; open: () => void } {
-  const gate = { opened: Promise.resolve(), open: (): void => undefined };
-  gate.opened = new Promise((resolve) => (gate.open = resolve));
-  return gate;
+function createDeferred(): { promise: Promise<void>; resolve: () => void } {
+  const deferred = { promise: Promise.resolve(), resolve: (): void => undefined };
+  deferred.promise = new Promise((resolve) => (deferred.resolve = resolve));
+  return deferred;
 }
 
 test('three ticks stay ticked when the reply to an earlier poll arrives after them', async () => {
   const phone = await createPhone();
   server.list = applyEdits(server.list, ITEM_EDIT);
-  const gate = createGate();
+  const responseDelay = createDeferred();
   phone.api.setHandler(pollShoppingListEndpoint, async (request) => {
     const staleResponse = server.handlePoll(request);
-    await gate.opened;
+    await responseDelay.promise;
     return staleResponse;
   });
   const poll = pollList(phone, ADDRESS);
   for (const ingredientId of ['rice', 'oats', 'onion'])
     await editList(phone, createTick(ingredientId));
-  gate.open();
+  responseDelay.resolve();
   await poll;
   expect(listTickedIngredientIds(getVisibleList(phone, ADDRESS))).toEqual([
     'rice',
@@ -137,14 +137,14 @@ test('an offline untick outlasts a restart and syncs as unticked', async () => {
 
 test('a tick that is made while the queue is being sent reaches the server', async () => {
   const phone = await createPhone();
-  const gate = createGate();
+  const responseDelay = createDeferred();
   phone.api.setHandler(changeShoppingListEndpoint, async (request) => {
-    await gate.opened;
+    await responseDelay.promise;
     return server.handleChanges(request, phone.userId);
   });
   await editList(phone, createTick('rice'));
   await editList(phone, createTick('oats'));
-  gate.open();
+  responseDelay.resolve();
   await flushPromises();
   expect(listTickedIngredientIds(server.list)).toEqual(['rice', 'oats']);
 });

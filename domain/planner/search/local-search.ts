@@ -43,7 +43,7 @@ function chooseBestCandidate(problem: SearchProblem, variable: SearchVariable): 
 }
 
 /** Replaces one dish at a time until no single replacement lowers the search cost. */
-function descend(problem: SearchProblem, variables: readonly SearchVariable[]): void {
+function descendToLocalMinimum(problem: SearchProblem, variables: readonly SearchVariable[]): void {
   let unchangedCount = 0;
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT; sweep++) {
     for (const variable of variables) {
@@ -71,7 +71,7 @@ function perturbAndDescend(problem: SearchProblem, random: RandomGenerator): voi
   }
   const candidate = forced.candidates[uniformInt(random, 0, forced.candidates.length - 1)];
   assignCandidate(problem, forced, candidate);
-  descend(problem, [...others, forced]);
+  descendToLocalMinimum(problem, [...others, forced]);
 }
 
 /** Runs an iterated local search from `start` at the selected stores, and returns the best week. */
@@ -93,7 +93,7 @@ export function improveAssignment(
     if (score < best.score - MIN_GAIN_ORE) best = { assignment: getAssignment(problem), score };
   }
 
-  descend(problem, problem.variables);
+  descendToLocalMinimum(problem, problem.variables);
   recordResult();
   for (let iteration = 0; iteration < iterationCount; iteration++) {
     adaptGoalWeights(problem.goalTallies);

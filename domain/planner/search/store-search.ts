@@ -44,9 +44,9 @@ export function searchStoreSets(
   let best: StoreSearchResult = { storeIds: [], assignment: [], score: Infinity };
   let results = storeSets.map((storeIds) => ({ ...best, storeIds }));
   for (const { storeSetCount, iterationCount } of ROUNDS) {
-    const contenders = sortBy(results, 'score').slice(0, storeSetCount);
-    const iterationShare = Math.floor((effort * iterationCount) / contenders.length);
-    results = contenders.map(({ storeIds, assignment }) => {
+    const bestResults = sortBy(results, 'score').slice(0, storeSetCount);
+    const iterationShare = Math.floor((effort * iterationCount) / bestResults.length);
+    results = bestResults.map(({ storeIds, assignment }) => {
       priceProblem(problem, storeIds);
       // The best week of any store set is often a better start than this set's own.
       const adopted = improveAssignment(problem, best.assignment, 0, random);

@@ -1,8 +1,8 @@
 import { renewInviteEndpoint } from '@sparegryde/domain/api/family';
 import { DAY_MS } from '@sparegryde/domain/clock';
 import { createUniqueEmail } from '../../support/auth-emulator';
-import { enterMailedCode, openMeRow, pressButton, revealDevMenu } from '../../support/account-page';
-import { setServerDown } from '../../support/browser';
+import { enterMailedCode, openMeRow, showDevMenu } from '../../support/account-page';
+import { pressButton, setServerDown } from '../../support/browser';
 import { readMailedCode } from '../../support/read-mailed-code';
 import type { Scenario } from '../scenario';
 
@@ -111,7 +111,7 @@ export const captureCodeSignIn: Scenario = async ({ backend, openApp, capture, l
 
 export const captureDevMenu: Scenario = async ({ backend, openApp, capture }) => {
   const page = await openApp((await backend.createUser()).email);
-  await revealDevMenu(page);
+  await showDevMenu(page);
   await pressButton(page, 'Dev menu');
   await capture(page, 'dev-menu-account');
 

@@ -9,7 +9,7 @@ const STORES = { da: 'Butikker', en: 'Stores' };
 
 interface SettingsPage {
   page: Page;
-  press: (name: LocalizedText) => Promise<void>;
+  pressLocalizedButton: (name: LocalizedText) => Promise<void>;
 }
 
 async function openSettings(
@@ -17,46 +17,46 @@ async function openSettings(
   email: string,
 ): Promise<SettingsPage> {
   const page = await openApp(email);
-  const press = (name: LocalizedText): Promise<void> =>
+  const pressLocalizedButton = (name: LocalizedText): Promise<void> =>
     page.getByRole('button', { name: localize(name), exact: true }).click();
   await page.getByRole('tab', { name: localize({ da: 'Mig', en: 'Me' }), exact: true }).click();
-  await press({ da: 'Indstillinger', en: 'Settings' });
-  return { page, press };
+  await pressLocalizedButton({ da: 'Indstillinger', en: 'Settings' });
+  return { page, pressLocalizedButton };
 }
 
 export const captureSettings: Scenario = async (context) => {
   const { backend, capture } = context;
   await backend.importFlyers();
   const user = await backend.createUser({ tier: 'pro' });
-  const { page, press } = await openSettings(context, user.email);
+  const { page, pressLocalizedButton } = await openSettings(context, user.email);
   await capture(page, 'settings');
 
-  await press({ da: 'Notifikationer', en: 'Notifications' });
+  await pressLocalizedButton({ da: 'Notifikationer', en: 'Notifications' });
   await capture(page, 'settings-notifications');
-  await press(BACK);
+  await pressLocalizedButton(BACK);
 
-  await press({ da: 'Om Sparegryde', en: 'About Sparegryde' });
+  await pressLocalizedButton({ da: 'Om Sparegryde', en: 'About Sparegryde' });
   await capture(page, 'about');
-  await press({ da: 'Licenser', en: 'Licences' });
+  await pressLocalizedButton({ da: 'Licenser', en: 'Licences' });
   await capture(page, 'about-licences');
-  await press(BACK);
-  await press(BACK);
+  await pressLocalizedButton(BACK);
+  await pressLocalizedButton(BACK);
 
-  await press(HOUSEHOLD);
+  await pressLocalizedButton(HOUSEHOLD);
   await page.getByRole('button', { name: 'Jonas' }).click();
-  await press({ da: 'Fjern Jonas', en: 'Remove Jonas' });
+  await pressLocalizedButton({ da: 'Fjern Jonas', en: 'Remove Jonas' });
   await capture(page, 'settings-remove-person');
-  await press({ da: 'Fjern', en: 'Remove' });
+  await pressLocalizedButton({ da: 'Fjern', en: 'Remove' });
   await page.getByRole('heading', { name: context.localize(HOUSEHOLD) }).waitFor();
   await capture(page, 'settings-household');
 
-  await press(STORES);
+  await pressLocalizedButton(STORES);
   await page.getByRole('checkbox', { name: 'Bilka' }).click();
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
   await capture(page, 'settings-stores');
   await setOffline(page, true);
   await page.getByRole('checkbox', { name: 'Netto' }).scrollIntoViewIfNeeded();
-  await press(BACK);
+  await pressLocalizedButton(BACK);
   await capture(page, 'settings-unsaved-offline');
 };
 
@@ -64,9 +64,9 @@ export const captureMemberSettings: Scenario = async (context) => {
   const { backend, capture } = context;
   const owner = await backend.createUser({ tier: 'family' });
   const member = await backend.createUser({ ownerUserId: owner.userId, displayName: 'Jonas' });
-  const { page, press } = await openSettings(context, member.email);
-  await press(HOUSEHOLD);
+  const { page, pressLocalizedButton } = await openSettings(context, member.email);
+  await pressLocalizedButton(HOUSEHOLD);
   await capture(page, 'settings-household-member');
-  await press({ da: 'Budget', en: 'Budget' });
+  await pressLocalizedButton({ da: 'Budget', en: 'Budget' });
   await capture(page, 'settings-budget-member');
 };

@@ -14,7 +14,7 @@ import type { Scenario } from '../scenario';
 
 const LIST_URL_PATTERN = /\/shopping-list/;
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
+function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
@@ -50,25 +50,25 @@ export const captureShoppingList: Scenario = async ({ backend, openApp, capture,
     .nth(1)
     .click();
   await capture(page, 'shop-line');
-  await pressButton(page, localize({ da: 'Luk', en: 'Close' }));
+  await pressFirstButton(page, localize({ da: 'Luk', en: 'Close' }));
 
-  await pressButton(page, localize({ da: 'Tilføj en vare', en: 'Add an item' }));
+  await pressFirstButton(page, localize({ da: 'Tilføj en vare', en: 'Add an item' }));
   await page.getByRole('textbox').fill(localize({ da: 'Kaffe', en: 'Coffee' }));
   await page.getByRole('textbox').press('Enter');
   await capture(page, 'shop-add-item');
-  await pressButton(page, localize({ da: 'Luk', en: 'Close' }));
+  await pressFirstButton(page, localize({ da: 'Luk', en: 'Close' }));
 
-  await pressButton(page, /^(Edit|Rediger) /);
+  await pressFirstButton(page, /^(Edit|Rediger) /);
   await capture(page, 'shop-edit-item');
-  await pressButton(page, localize({ da: 'Luk', en: 'Close' }));
+  await pressFirstButton(page, localize({ da: 'Luk', en: 'Close' }));
 
-  await pressButton(page, localize({ da: 'Tjek, at du har', en: 'Check that you have' }));
+  await pressFirstButton(page, localize({ da: 'Tjek, at du har', en: 'Check that you have' }));
   await page
     .getByRole('checkbox', { name: /^(Buy|Køb) / })
     .first()
     .click();
   await capture(page, 'shop-staples');
-  await pressButton(page, localize({ da: 'Færdig', en: 'Done' }));
+  await pressFirstButton(page, localize({ da: 'Færdig', en: 'Done' }));
 
   await setOffline(page, true);
   await page.getByRole('checkbox').first().click();
@@ -126,10 +126,10 @@ export const captureListWithoutPlan: Scenario = async ({ backend, openApp, captu
   await capture(page, 'shop-no-plan');
 
   await setOffline(page, true);
-  await pressButton(page, localize({ da: 'Tilføj en vare', en: 'Add an item' }));
+  await pressFirstButton(page, localize({ da: 'Tilføj en vare', en: 'Add an item' }));
   await page.getByRole('textbox').fill(localize({ da: 'Kaffe', en: 'Coffee' }));
   await page.getByRole('textbox').press('Enter');
-  await pressButton(page, localize({ da: 'Luk', en: 'Close' }));
+  await pressFirstButton(page, localize({ da: 'Luk', en: 'Close' }));
   const items = times(MAX_OWN_ITEM_COUNT, (index) => ({
     kind: 'own-item' as const,
     key: `item-${index}`,
@@ -170,11 +170,14 @@ export const captureDinnerClub: Scenario = async ({ backend, openApp, capture, l
   await backend.importFlyers();
   const page = await openApp((await backend.createUser({ tier: 'pro' })).email);
   await openDish(getDinnerCards(page).first());
-  await pressButton(page, localize({ da: 'Madklub', en: 'Dinner club' }));
+  await pressFirstButton(page, localize({ da: 'Madklub', en: 'Dinner club' }));
   await page.getByRole('textbox').fill('12');
   await page.getByRole('textbox').blur();
   await capture(page, 'dinner-club');
-  await pressButton(page, localize({ da: 'Føj til indkøbslisten', en: 'Add to shopping list' }));
+  await pressFirstButton(
+    page,
+    localize({ da: 'Føj til indkøbslisten', en: 'Add to shopping list' }),
+  );
   await capture(page, 'dinner-club-added');
 };
 

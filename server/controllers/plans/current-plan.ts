@@ -6,14 +6,18 @@ import {
 } from '@sparegryde/domain/planner/generate-plan';
 import { hasNewHardGoal, replaceExcludedDishes } from '@sparegryde/domain/planner/hard-goals';
 import type { PlanContext } from '@sparegryde/domain/planner/plan-context';
-import type { PlanProgress } from '@sparegryde/domain/planner/plan-progress';
+import { listPastRecipeIds, type PlanProgress } from '@sparegryde/domain/planner/plan-progress';
 import type { SwapContext } from '@sparegryde/domain/planner/swap';
 import { NO_ADJUSTMENTS, type WeekPlan } from '@sparegryde/domain/schemas/week-plan';
 import { getLocalDate, getShoppingDate } from '@sparegryde/domain/week';
 import { createContext, type PlanInputs } from './plan-inputs';
 
-export function getProgress({ cookedRecipeIdsByUserId }: PlanInputs, plan: WeekPlan): PlanProgress {
-  return { plan, cookedRecipeIds: [...cookedRecipeIdsByUserId.values()].flat() };
+/** Once the household has shopped, a dish whose day has passed counts as cooked, marked or not. */
+export function getProgress(inputs: PlanInputs, plan: WeekPlan): PlanProgress {
+  const { cookedRecipeIdsByUserId, purchasedGrams, nowMs } = inputs;
+  const markedRecipeIds = [...cookedRecipeIdsByUserId.values()].flat();
+  const pastRecipeIds = purchasedGrams.size > 0 ? listPastRecipeIds(plan, getLocalDate(nowMs)) : [];
+  return { plan, cookedRecipeIds: [...markedRecipeIds, ...pastRecipeIds], purchasedGrams };
 }
 
 /** Returns the context of a plan that is made now, for the household as it is now. */
@@ -31,7 +35,7 @@ export function createGenerationContext(inputs: PlanInputs): PlanContext {
 }
 
 /** Makes or regenerates the plan. Returns null when there are no offers or nothing fits. */
-export function makePlan(inputs: PlanInputs): WeekPlan | null {
+export function generateWeekPlan(inputs: PlanInputs): WeekPlan | null {
   const { storedPlan, otherScopePlan, preferences } = inputs;
   const context = createGenerationContext(inputs);
   if (context.availableStoreIds.length === 0) return null;

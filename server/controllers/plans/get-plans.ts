@@ -7,7 +7,7 @@ import { findPlan } from '../../models/plans';
 import { loadFlyerStatus } from '../../models/week-offers';
 import type { UserContext } from '../../request-context';
 import { changePlan } from './change-plan';
-import { findCompliantPlan, makePlan } from './current-plan';
+import { findCompliantPlan, generateWeekPlan } from './current-plan';
 import { describePlannedWeek, describeWeek } from './describe-week';
 import { getOtherScope, getPlanKey, loadPlanningHousehold } from './plan-inputs';
 
@@ -35,7 +35,7 @@ export async function loadWeek(context: UserContext, weekId: string): Promise<Pl
     };
   }
   const change = await changePlan(context, key, (inputs) =>
-    inputs.storedPlan ? findCompliantPlan(inputs) : makePlan(inputs),
+    inputs.storedPlan ? findCompliantPlan(inputs) : generateWeekPlan(inputs),
   );
   return describeWeek(context, change);
 }

@@ -1,7 +1,8 @@
 import { ApiError } from '@sparegryde/domain/api/errors';
 import { TRIAL_DAY_COUNT, type submitReceiptEndpoint } from '@sparegryde/domain/api/subscription';
 import { DAY_MS } from '@sparegryde/domain/clock';
-import { hashDocumentId, type Transaction } from '../../models/collection';
+import { hashText } from '../../hash';
+import type { Transaction } from '../../models/collection';
 import { saveEntitlement } from '../../models/memberships';
 import {
   receiptCollection,
@@ -20,8 +21,8 @@ async function applyReceipt(
   receipt: VerifiedReceipt,
   transaction: Transaction,
 ): Promise<void> {
-  const receiptId = hashDocumentId(receipt.subscriptionId);
-  const trialId = hashDocumentId(receipt.storeAccountId);
+  const receiptId = hashText(receipt.subscriptionId);
+  const trialId = hashText(receipt.storeAccountId);
   const user = await getUser(database, userId, transaction);
   const receiptOwner = await receiptCollection.find(database, receiptId, transaction);
   const earlierTrial = await trialCollection.find(database, trialId, transaction);

@@ -38,41 +38,44 @@ const sizelessItem = createItem({ heading: 'Hakket oksekød' });
 const MAP: Decision = { action: 'map', itemId: unmatchedItem.id, ingredientIds: ['minced-beef'] };
 const CORRECT = { action: 'correct', itemId: sizelessItem.id, packSize: 400, unit: 'g' } as const;
 
-function remember(...decisions: Decision[]): RememberedDecisions {
+function recordTestDecisions(...decisions: Decision[]): RememberedDecisions {
   const { changes } = recordDecisions([unmatchedItem, sizelessItem], decisions, 'operator-1');
   return new Map([...changes].flatMap(([key, value]) => (value ? [[key, value] as const] : [])));
 }
 
-function decide(item: FlyerItem, ...decisions: Decision[]): DecidedItem {
-  return applyDecisions(item, remember(...decisions));
+function applyTestDecisions(item: FlyerItem, ...decisions: Decision[]): DecidedItem {
+  return applyDecisions(item, recordTestDecisions(...decisions));
 }
 
 test('applyDecisions gives a mapped item its ingredient and category', () => {
-  expect(decide(unmatchedItem, MAP).offers).toMatchObject([
+  expect(applyTestDecisions(unmatchedItem, MAP).offers).toMatchObject([
     { ingredientId: 'minced-beef', category: 'meat-fish', needsReview: false },
   ]);
 });
 
 test('applyDecisions maps the same wording at another price in a later week', () => {
   const laterFields = { ...UNMATCHED_FIELDS, description: 'Pr. kg 87,50', priceOre: 3500 };
-  const { offers } = decide(createItem(laterFields, '2026-W48'), MAP);
+  const { offers } = applyTestDecisions(createItem(laterFields, '2026-W48'), MAP);
   expect(offers[0].ingredientId).toBe('minced-beef');
 });
 
 test('applyDecisions does not map the same heading with another description', () => {
   const otherItem = createItem({ ...UNMATCHED_FIELDS, description: 'Lagkage' }, '2026-W48');
-  expect(decide(otherItem, MAP).offers[0].ingredientId).not.toBe('minced-beef');
+  expect(applyTestDecisions(otherItem, MAP).offers[0].ingredientId).not.toBe('minced-beef');
 });
 
 test('applyDecisions corrects the size and clears needsReview', () => {
-  expect(decide(sizelessItem, CORRECT).offers).toMatchObject([
+  expect(applyTestDecisions(sizelessItem, CORRECT).offers).toMatchObject([
     { packSize: 400, unit: 'g', priceOre: 3000, needsReview: false },
   ]);
 });
 
 test("applyDecisions keeps a corrected size with a later week's price", () => {
   const laterItem = createItem({ heading: 'Hakket oksekød', priceOre: 3500 }, '2026-W48');
-  expect(decide(laterItem, CORRECT).offers[0]).toMatchObject({ packSize: 400, priceOre: 3500 });
+  expect(applyTestDecisions(laterItem, CORRECT).offers[0]).toMatchObject({
+    packSize: 400,
+    priceOre: 3500,
+  });
 });
 
 test('applyDecisions does not correct an item that states another size', () => {
@@ -82,22 +85,28 @@ test('applyDecisions does not correct an item that states another size', () => {
     sizeTo: 800,
     unit: 'g',
   });
-  expect(decide(largerItem, CORRECT).offers[0].packSize).toBe(800);
+  expect(applyTestDecisions(largerItem, CORRECT).offers[0].packSize).toBe(800);
 });
 
 test("applyDecisions does not carry a corrected price over to a later week's other price", () => {
   const laterItem = createItem({ heading: 'Hakket oksekød', priceOre: 3500 }, '2026-W48');
-  const { offers } = decide(laterItem, { ...CORRECT, priceOre: 2500 });
+  const { offers } = applyTestDecisions(laterItem, { ...CORRECT, priceOre: 2500 });
   expect(offers[0]).toMatchObject({ priceOre: 3500, needsReview: true });
 });
 
 test('applyDecisions removes the ingredient of an ignored item', () => {
-  const { offers } = decide(sizelessItem, { action: 'ignore', itemId: sizelessItem.id });
+  const { offers } = applyTestDecisions(sizelessItem, {
+    action: 'ignore',
+    itemId: sizelessItem.id,
+  });
   expect(offers[0].ingredientId).toBeNull();
 });
 
 test('applyDecisions gives the parsed offers after a reset', () => {
-  const { offers } = decide(sizelessItem, CORRECT, { action: 'reset', itemId: sizelessItem.id });
+  const { offers } = applyTestDecisions(sizelessItem, CORRECT, {
+    action: 'reset',
+    itemId: sizelessItem.id,
+  });
   expect(offers).toEqual(sizelessItem.offers);
 });
 
@@ -115,7 +124,7 @@ test.each<[Decision, string]>([
 
 test('createReviewQueue lists matched items, then unmatched groceries, then the rest', () => {
   const items = ['Opvasketabs', 'Jordbæryoghurt', 'Hakket oksekød'].map((heading) =>
-    decide(createItem({ heading })),
+    applyTestDecisions(createItem({ heading })),
   );
   expect(createReviewQueue(items).map(({ productName }) => productName)).toEqual([
     'Hakket oksekød',
@@ -125,6 +134,9 @@ test('createReviewQueue lists matched items, then unmatched groceries, then the 
 });
 
 test('createReviewQueue leaves out an ignored item', () => {
-  const ignoredItem = decide(unmatchedItem, { action: 'ignore', itemId: unmatchedItem.id });
+  const ignoredItem = applyTestDecisions(unmatchedItem, {
+    action: 'ignore',
+    itemId: unmatchedItem.id,
+  });
   expect(createReviewQueue([ignoredItem])).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { catalogIdSchema, oreSchema, packUnitSchema } from '@sparegryde/domain/schemas/common';
 import { z } from 'zod';
+import { createJsonHash } from '../../hash';
 import type { FlyerRow } from '../flyer-row';
-import { createJsonHash } from '../hash';
 
 const SIZE_MENTION_PATTERN = /\d[\d.,/x -]{0,20}(?:kg|gr?|[mcd]?l|ltr|stk)\b/g;
 

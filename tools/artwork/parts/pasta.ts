@@ -23,11 +23,11 @@ function defineNest(color: string, width: number, tangle: number): Surface {
     const base = createEllipse(radius * 0.95).path;
     const bundleCount = Math.ceil(radius * 0.7);
     const bundles = drawRepeated(bundleCount, (index) => {
-      const wander = radius * tangle * Math.min(1, 0.08 + (2 * index) / bundleCount);
-      const center = samplePoint(context, wander);
+      const maxCenterOffset = radius * tangle * Math.min(1, 0.08 + (2 * index) / bundleCount);
+      const center = samplePoint(context, maxCenterOffset);
       const bundleRadius = Math.max(
         width * 4,
-        (radius - wander) * (1 - (0.5 * index) / bundleCount),
+        (radius - maxCenterOffset) * (1 - (0.5 * index) / bundleCount),
       );
       const startAngle = index * 137;
       return drawRepeated(3, (strand) =>

@@ -19,7 +19,12 @@ const WALL_ZONE_RADIUS = 58;
 /** Groups have no wall. The exponent makes their regions as square as a slice of bread. */
 const GROUP_BOUNDS: Superellipse = { radiusX: 100, radiusY: 100, exponent: 2.8 };
 
-function placeInRow(context: DrawContext, area: Area, count: number, angle: number): Placement[] {
+function positionInRow(
+  context: DrawContext,
+  area: Area,
+  count: number,
+  angle: number,
+): Placement[] {
   const halfLength = Math.max(area.radiusX, area.radiusY);
   return times(count, (index) => ({
     ...createPolarPoint(angle + 90, halfLength * ((2 * index + 1) / count - 1)),
@@ -27,7 +32,7 @@ function placeInRow(context: DrawContext, area: Area, count: number, angle: numb
   }));
 }
 
-function placeInRing(area: Area, count: number, angle: number): Placement[] {
+function positionInRing(area: Area, count: number, angle: number): Placement[] {
   return times(count, (index) => {
     const direction = (index * 360) / count - 100;
     return {
@@ -44,13 +49,13 @@ function sampleAngle(context: DrawContext, area: Area, point: Point): number {
   return (Math.atan2(y, x) * 180) / Math.PI + 90 + sampleNumber(context, -30, 30);
 }
 
-function placePieces(context: DrawContext, area: Area, layer: PieceLayer): Placement[] {
+function positionPieces(context: DrawContext, area: Area, layer: PieceLayer): Placement[] {
   const radius = meanBy(layer.pieces, (name) => getPiece(name).radius) * layer.scale;
   const count =
     layer.count ?? Math.ceil((HEAP_DENSITY * measureArea(area)) / (Math.PI * radius ** 2));
   if (count === 1) return [{ angle: layer.angle }];
-  if (layer.layout === 'row') return placeInRow(context, area, count, layer.angle ?? 0);
-  if (layer.layout === 'ring') return placeInRing(area, count, layer.angle ?? 0);
+  if (layer.layout === 'row') return positionInRow(context, area, count, layer.angle ?? 0);
+  if (layer.layout === 'ring') return positionInRing(area, count, layer.angle ?? 0);
   return scatterPoints(context, area, count, radius * 0.95).map((point) => ({
     ...point,
     angle:
@@ -63,7 +68,7 @@ function placePieces(context: DrawContext, area: Area, layer: PieceLayer): Place
 
 function drawPieces(context: DrawContext, area: Area, layer: PieceLayer): string {
   const coatingColor = layer.coating ? getSurface(layer.coating).color : null;
-  const pieces = placePieces(context, area, layer).map((placement, index) => {
+  const pieces = positionPieces(context, area, layer).map((placement, index) => {
     const { draw } = getPiece(layer.pieces[index % layer.pieces.length] ?? '');
     return drawAt(
       { ...context, coatingColor },
