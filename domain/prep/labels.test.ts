@@ -49,6 +49,13 @@ test('createLabels never sends a dish that is not freezable to the freezer', () 
   ]);
 });
 
+test('createLabels sends a dish that is served frozen to the freezer within its fridge life', () => {
+  const dish = createDish(1);
+  expect(
+    createWeekLabels({ ...dish, recipe: { ...dish.recipe, servedFrozen: true } }),
+  ).toMatchObject([{ storage: 'freezer' }]);
+});
+
 test('expiresBeforeMeal flags a dish that is not freezable and was cooked too early', () => {
   const labels = createWeekLabels(createDish(5, false));
   expect(labels.map((label) => expiresBeforeMeal(label, TEST_WEEK_ID))).toEqual([true]);

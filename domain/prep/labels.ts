@@ -6,6 +6,7 @@ import { addDays, countDaysBetween, getDateInWeek } from '../week';
 export const FREEZER_LIFE_DAYS = 90;
 
 function getStorage(dish: PrepDish, ageDays: number | null): Storage {
+  if (dish.recipe.servedFrozen) return 'freezer';
   if (!dish.recipe.freezable) return 'fridge';
   return ageDays === null ? 'freezer' : getPortionStorage(ageDays, dish.fridgeLifeDays);
 }

@@ -59,3 +59,9 @@ test("listThawReminders covers a dish from an earlier week's freezer stock", () 
   const slots = PLAN.slots.map((slot) => ({ ...slot, isFromFreezer: slot.position === 'dinnerD' }));
   expect(listThawDays('beef-hash', { plan: { ...PLAN, slots } })).toEqual([5, 6]);
 });
+
+test('listThawReminders omits the frozen boxes of a dish that is served frozen', () => {
+  const recipes = PLAN.recipes.map((recipe) => ({ ...recipe, servedFrozen: true }));
+  const input = { plan: { ...PLAN, recipes }, sessions: [FIRST_NIGHT] };
+  expect(listThawDays('chicken-curry', input)).toEqual([]);
+});

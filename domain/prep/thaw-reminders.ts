@@ -50,10 +50,10 @@ function listFrozenBoxes({ plan, sessions }: ThawInput): ThawItem[] {
       return slot.role !== 'freezer' && storage === 'freezer';
     }),
   );
-  return [...stockSlots, ...cookedSlots].map(({ day, recipeId }) => ({
-    day,
-    name: getRecipe(plan.recipes, recipeId).name,
-  }));
+  return [...stockSlots, ...cookedSlots].flatMap(({ day, recipeId }) => {
+    const { name, servedFrozen } = getRecipe(plan.recipes, recipeId);
+    return servedFrozen ? [] : [{ day, name }];
+  });
 }
 
 /** Returns the day on which a dish that is planned for `day` gets cooked, or null if it has been. */

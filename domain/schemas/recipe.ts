@@ -47,6 +47,8 @@ export const recipeSchema = z.strictObject({
   /** `batch` is cooked once and stored; `assemble` takes at most 10 minutes and no cooking. */
   preparation: z.enum(['batch', 'assemble']),
   freezable: z.boolean(),
+  /** Every portion is kept in the freezer and eaten without thawing. Requires `freezable`. */
+  servedFrozen: z.boolean().optional(),
   vegetarian: z.boolean(),
   fish: z.boolean(),
   childFriendly: z.boolean().default(false),

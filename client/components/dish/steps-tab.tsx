@@ -31,7 +31,7 @@ export function StepsTab({ plan, meal, renderStepControl }: StepsTabProps): Reac
       <Section title={t('steps.reheating')}>
         <Card className="gap-1">
           <Text>{localize(recipe.reheating)}</Text>
-          {recipe.preparation === 'batch' && (
+          {recipe.preparation === 'batch' && !recipe.servedFrozen && (
             <Text variant="secondary">
               {t('steps.fridge', { count: dish.fridgeLifeDays })}{' '}
               {t(recipe.freezable ? 'steps.freezable' : 'steps.notFreezable')}

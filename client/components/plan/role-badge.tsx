@@ -31,6 +31,7 @@ function getBadgeKind({ meal, preparedStorage }: RoleBadgeProps): keyof typeof B
   if (slot.isFromFreezer || listDaysToFreeze(meal).includes(slot.day)) return 'freezer';
   if (slot.role === 'cook') return isDinnerRecipe ? 'cook' : null;
   if (slot.role === 'lunch') return 'lunch';
+  if (recipe.servedFrozen) return 'freezer';
   return isDinnerRecipe ? 'leftover' : 'madeAhead';
 }
 

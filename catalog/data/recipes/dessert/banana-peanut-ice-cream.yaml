@@ -5,6 +5,7 @@ description:
 servingsBase: 4
 preparation: batch
 freezable: true
+servedFrozen: true
 vegetarian: true
 fish: false
 childFriendly: true
