@@ -130,6 +130,8 @@ export const prep = defineTranslations({
     thaw: {
       title: 'Thaw for tomorrow',
       body: 'Move from the freezer to the fridge: {{names}}.',
+      offer: 'We can remind you the evening before something has to come out of the freezer.',
+      accept: 'Remind me to thaw',
     },
     done: {
       title: 'Prep night {{night}} is done',
@@ -287,6 +289,8 @@ export const prep = defineTranslations({
     thaw: {
       title: 'Tø op til i morgen',
       body: 'Flyt fra fryseren til køleskabet: {{names}}.',
+      offer: 'Vi kan give dig besked aftenen før, når noget skal op af fryseren.',
+      accept: 'Mind mig om at tø op',
     },
     done: {
       title: 'Prep-aften {{night}} er klaret',

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import type { IconName } from '../../components/ui/icon';
@@ -7,8 +7,7 @@ import { Notice } from '../../components/ui/notice';
 import { Screen } from '../../components/ui/screen';
 import { SwitchRow } from '../../components/ui/switch-row';
 import { useAction } from '../../hooks/use-action';
-import { useResumeEffect } from '../../hooks/use-resume-effect';
-import { useServices } from '../../services/services';
+import { useNotificationPermissions } from '../../hooks/use-notification-permissions';
 import {
   NOTIFICATION_KINDS,
   setNotificationEnabled,
@@ -25,28 +24,26 @@ const ICONS: Record<NotificationKind, IconName> = {
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const { notifier } = useServices();
+  const { permissions, requestPermission } = useNotificationPermissions();
   const isPaid = useIsPaid();
   const notifications = usePreferencesStore((state) => state.notifications);
-  const [isBlocked, setIsBlocked] = useState(false);
-  const requestPermission = useAction(async () =>
-    setIsBlocked(!(await notifier.requestPermission())),
-  );
   const openPhoneSettings = useAction(async () => Linking.openSettings());
-
-  // The user may come back from the phone's settings with the permission granted.
-  useResumeEffect(() => {
-    if (isBlocked) void requestPermission.run();
-  });
 
   function changePreference(kind: NotificationKind, isEnabled: boolean): void {
     setNotificationEnabled(kind, isEnabled);
-    if (isEnabled) void requestPermission.run();
+    if (isEnabled) void requestPermission();
   }
 
   return (
     <Screen title={t('notifications.title')} hasBackButton>
-      {isBlocked && (
+      {permissions?.status === 'undetermined' && (
+        <Notice
+          icon="bell-outline"
+          message={t('notifications.undetermined')}
+          action={{ label: t('notifications.allow'), onPress: requestPermission }}
+        />
+      )}
+      {permissions?.status === 'denied' && (
         <Notice
           tone="warning"
           icon="bell-off-outline"

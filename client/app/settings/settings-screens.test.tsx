@@ -106,12 +106,25 @@ test('NotificationSettingsScreen switches off only the selected kind', async () 
 
 test('NotificationSettingsScreen shows a notice when permission is denied', async () => {
   const services = createFakeServices();
-  jest.mocked(services.notifier.requestPermission).mockResolvedValue(false);
+  jest
+    .mocked(services.notifier.getPermissions)
+    .mockResolvedValue({ status: 'denied', areExactAlarmsAllowed: true });
+
   await renderScreen(NotificationSettingsScreen, { services });
 
-  await fireEvent(screen.getByLabelText('Price alerts'), 'valueChange', true);
+  expect(await screen.findByText(/Your phone blocks notifications/)).toBeOnTheScreen();
+});
 
-  expect(screen.getByText(/Your phone blocks notifications/)).toBeOnTheScreen();
+test('NotificationSettingsScreen offers a permission that is undetermined', async () => {
+  const services = createFakeServices();
+  jest
+    .mocked(services.notifier.getPermissions)
+    .mockResolvedValue({ status: 'undetermined', areExactAlarmsAllowed: true });
+  await renderScreen(NotificationSettingsScreen, { services });
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+
+  expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test('AboutScreen shows the exact Frida credit', async () => {

@@ -16,6 +16,7 @@ import { Notice } from '../ui/notice';
 import { DishList } from './dish-list';
 import { STORAGE_ICONS } from './equipment-icons';
 import { StatusCard } from './status-card';
+import { ThawReminderOffer } from './thaw-reminder-offer';
 
 export function FinishedNight({ session }: { session: PrepSession }): ReactElement {
   const { t } = useTranslation('prep');
@@ -50,6 +51,7 @@ export function FinishedNight({ session }: { session: PrepSession }): ReactEleme
           ))}
         </View>
       </StatusCard>
+      {boxCounts.freezer !== undefined && <ThawReminderOffer />}
       <DishList
         dishes={dishes.filter(({ recipe }) =>
           labels.some(({ recipeId }) => recipeId === recipe.id),

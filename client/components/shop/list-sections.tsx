@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../hooks/use-language';
+import { ThawReminderOffer } from '../prep/thaw-reminder-offer';
 import { IconButton } from '../ui/icon-button';
 import { MenuGroup } from '../ui/menu-group';
 import { MenuRow } from '../ui/menu-row';
@@ -16,16 +17,19 @@ function FreezeSection(): ReactElement | null {
   const weights = useListView(({ toFreeze }) => toFreeze);
   if (weights.length === 0) return null;
   return (
-    <MenuGroup title={t('freeze.title')}>
-      {weights.map((weight) => (
-        <MenuRow
-          key={weight.ingredient.id}
-          icon="snowflake"
-          title={weight.ingredient.name[language]}
-          subtitle={formatWeight(weight, language)}
-        />
-      ))}
-    </MenuGroup>
+    <View className="gap-2">
+      <MenuGroup title={t('freeze.title')}>
+        {weights.map((weight) => (
+          <MenuRow
+            key={weight.ingredient.id}
+            icon="snowflake"
+            title={weight.ingredient.name[language]}
+            subtitle={formatWeight(weight, language)}
+          />
+        ))}
+      </MenuGroup>
+      <ThawReminderOffer />
+    </View>
   );
 }
 
