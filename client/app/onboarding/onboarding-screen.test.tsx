@@ -36,6 +36,14 @@ test('OnboardingScreen continues to the postcode after one store is selected', a
   expect(screen.getByLabelText('Postcode')).toBeOnTheScreen();
 });
 
+test('OnboardingScreen opens Account, where the user can sign out or delete it', async () => {
+  const { onNavigate } = await renderScreen(OnboardingScreen, { profile });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Account' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Account', undefined);
+});
+
 test('OnboardingScreen marks a chain that has no flyer this week', async () => {
   const services = createFakeServices();
   services.api.setHandler(getFlyerStatusEndpoint, () => ({

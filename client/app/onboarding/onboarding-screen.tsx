@@ -23,8 +23,8 @@ import { profileResource } from '../../stores/profile-store';
 import type { ScreenProps } from '../navigation/root-stack';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
-  const { t } = useTranslation(['onboarding', 'common']);
-  const { api, auth } = useServices();
+  const { t } = useTranslation(['onboarding', 'common', 'account']);
+  const { api } = useServices();
   const { step, settings, persons } = useOnboardingStore();
   const stepIndex = ONBOARDING_STEPS.indexOf(step);
   const previousStep = ONBOARDING_STEPS[stepIndex - 1];
@@ -39,7 +39,6 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
   const goBack = previousStep ? () => useOnboardingStore.setState({ step: previousStep }) : null;
   useAndroidBackButton(goBack);
 
-  const signOut = useAction(auth.signOut);
   const finish = useAction(async () => {
     profileResource.setData(await api.call(saveHouseholdEndpoint, { settings, persons }));
     clearOnboardingDraft();
@@ -60,9 +59,11 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
               filledCount={stepIndex + 1}
             />
           </View>
-          {!goBack && (
-            <Button variant="text" size="small" label={t('common:signOut')} onPress={signOut.run} />
-          )}
+          <IconButton
+            icon="account-outline"
+            label={t('account:title')}
+            onPress={() => navigation.navigate('Account')}
+          />
         </View>
       }
       footer={
