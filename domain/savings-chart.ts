@@ -5,7 +5,7 @@ import rangeRight from 'lodash/rangeRight.js';
 import type { MonthlySavings } from './history';
 
 export const MIN_CHART_MONTH_COUNT = 6;
-export const MAX_CHART_MONTH_COUNT = 12;
+const MAX_CHART_MONTH_COUNT = 12;
 
 export type ChartMonth = Pick<MonthlySavings, 'month' | 'savedOre'>;
 

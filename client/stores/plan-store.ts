@@ -3,10 +3,10 @@ import { getPlansEndpoint, planWeekSchema, type PlanWeek } from '@sparegryde/dom
 import type { Tier } from '@sparegryde/domain/schemas/user';
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { profileResource, useProfile } from './profile-store';
+import { useProfile } from './profile-store';
 import { createResource } from './resource';
 
-/** Read it through `usePlanWeeks` or `getPlanWeeks`, which hide a plan that the tier has lost. */
+/** Read it through `usePlanWeeks`, which hides a plan that the tier has lost. */
 export const planWeeksResource = createResource({
   name: 'plan-weeks',
   schemaVersion: 1,
@@ -33,12 +33,6 @@ export function usePlanWeeks(): PlanWeek[] | null {
 
 export function usePlanWeek(weekId: string): PlanWeek | null {
   return usePlanWeeks()?.find((week) => week.weekId === weekId) ?? null;
-}
-
-/** The equivalent of `usePlanWeeks` for code outside React. */
-export function getPlanWeeks(): PlanWeek[] | null {
-  const profile = profileResource.getData();
-  return profile === null ? null : selectWeeksForTier(planWeeksResource.getData(), profile.tier);
 }
 
 /** Merges `changes`, such as the response to a mutation, into the cached week `weekId`. */

@@ -4,7 +4,7 @@ import type { StoreId } from '@sparegryde/domain/schemas/store';
 import type { MailMessage } from '@sparegryde/server/services/mailer';
 
 /** What the dev menu controls and reads. */
-export interface DevState {
+interface DevState {
   clockOffsetMs: number;
   failingStoreIds: StoreId[];
   /** Newest first. */

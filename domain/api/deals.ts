@@ -26,11 +26,9 @@ export const getDealsEndpoint = defineEndpoint({
   responseSchema: z.object({ weekDeals: weekDealsSchema.nullable() }),
 });
 
-export const dishSummarySchema = recipeSchema
-  .pick({ id: true, name: true, mealType: true })
-  .extend({
-    kcalPerPortion: z.number(),
-  });
+const dishSummarySchema = recipeSchema.pick({ id: true, name: true, mealType: true }).extend({
+  kcalPerPortion: z.number(),
+});
 export type DishSummary = z.infer<typeof dishSummarySchema>;
 
 /** Returns the dishes that the household may eat, those that use the most of the ingredients first. */

@@ -11,7 +11,7 @@ export const HTTP_FUNCTION_NAMES = [
 export type HttpFunctionName = (typeof HTTP_FUNCTION_NAMES)[number];
 
 /** `user` is any signed-in account; `paid` and `operator` add a tier or role check. */
-export type EndpointAccess = 'public' | 'user' | 'paid' | 'operator';
+type EndpointAccess = 'public' | 'user' | 'paid' | 'operator';
 
 /** The contract of one HTTP endpoint, shared by the server, the app and the operator command. */
 export interface Endpoint {

@@ -5,7 +5,7 @@ import { storeIdSchema } from '../schemas/store';
 import { defineEndpoint } from './endpoint';
 
 export const FILE_FORMATS = ['csv', 'xlsx', 'json'] as const;
-export const fileFormatSchema = z.enum(FILE_FORMATS);
+const fileFormatSchema = z.enum(FILE_FORMATS);
 export type FileFormat = z.infer<typeof fileFormatSchema>;
 
 export const MAX_DECISION_COUNT = 5000;
@@ -15,7 +15,7 @@ const MAX_DECISIONS_BODY_BYTES = 4 * 1024 * 1024;
 
 const countSchema = z.int().nonnegative();
 
-export const rowErrorSchema = z.object({ location: z.string(), message: z.string() });
+const rowErrorSchema = z.object({ location: z.string(), message: z.string() });
 
 /** The outcome of one attempt to import one chain. The four counts add up to the source's items. */
 export const importAttemptSchema = z.object({
@@ -33,7 +33,7 @@ export const importAttemptSchema = z.object({
 });
 export type ImportAttempt = z.infer<typeof importAttemptSchema>;
 
-export const importReportSchema = z.object({
+const importReportSchema = z.object({
   weekId: weekIdSchema,
   attempts: z.array(importAttemptSchema),
 });
@@ -94,7 +94,7 @@ export const importFileEndpoint = defineEndpoint({
 });
 
 /** One flyer row, which stands for all the offers that were parsed from it. */
-export const reviewItemSchema = offerSchema
+const reviewItemSchema = offerSchema
   .pick({
     storeId: true,
     productName: true,

@@ -37,7 +37,7 @@ const weekRequestSchema = z.strictObject({ weekId: weekIdSchema });
 const weekResponseSchema = z.object({ week: planWeekSchema });
 const feedbackResponseSchema = z.object({ feedback: z.array(namedDishFeedbackSchema) });
 
-export const plansResponseSchema = z.object({
+const plansResponseSchema = z.object({
   /** The current week and, on Sunday, the next. A user who is new on Sunday gets only the next. */
   weeks: z.array(planWeekSchema).min(1),
 });
@@ -67,7 +67,7 @@ export const generatePlanEndpoint = defineEndpoint({
   responseSchema: weekResponseSchema.extend({ isChanged: z.boolean() }),
 });
 
-export const swapAlternativeSchema = z.object({
+const swapAlternativeSchema = z.object({
   recipeId: catalogIdSchema,
   name: localizedTextSchema,
   isFromFreezer: z.boolean(),
@@ -146,7 +146,7 @@ const storeCountOptionSchema = z.object({
   totalOre: oreSchema,
   totalChangeOre: z.int(),
 });
-export const storeComparisonSchema = z.object({
+const storeComparisonSchema = z.object({
   /** Null when the plan has one store. */
   oneFewer: storeCountOptionSchema.nullable(),
   /** Null when no further selected store has a flyer. */

@@ -158,7 +158,7 @@ export function calculatePositionMargin(
 }
 
 /** Returns the rule's margin for the week, counting a position without a dish as an empty plate. */
-export function calculateWeekMargin(
+function calculateWeekMargin(
   rule: GoalRule,
   dishByPosition: ReadonlyMap<DishPosition, DishTraits>,
 ): number {

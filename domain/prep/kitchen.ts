@@ -44,7 +44,7 @@ export function performStep(state: KitchenState, { index, step }: StepNode): voi
 }
 
 /** The oven must be hot when the food goes in, which is at the end of the hands-on work. */
-export function getReadyMin(state: KitchenState, node: StepNode): number {
+function getReadyMin(state: KitchenState, node: StepNode): number {
   let readyMin = node.preheat ? getEndMin(state, node.preheat) - node.step.activeMin : 0;
   for (const dependency of node.dependencies) {
     readyMin = Math.max(readyMin, getEndMin(state, dependency));

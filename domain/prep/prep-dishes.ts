@@ -9,7 +9,7 @@ import type { Box, PrepDish } from '../schemas/prep-session';
 import type { Slot, WeekPlan } from '../schemas/week-plan';
 
 /** Returns the prep night on which the slot's food is cooked, or null when it needs none. */
-export function findSlotNight(plan: WeekPlan, slot: Slot): PrepNight | null {
+function findSlotNight(plan: WeekPlan, slot: Slot): PrepNight | null {
   if (slot.portions === 0 || slot.isFromFreezer) return null;
   return findPrepNight(slot, getRecipe(plan.recipes, slot.recipeId));
 }

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 import type { PrepDish } from '../schemas/prep-session';
 import type { Equipment, Recipe, Step } from '../schemas/recipe';
 
-export const PREHEAT_MIN = 10;
+const PREHEAT_MIN = 10;
 
 /** The part of hands-on time that grows with the batch; the rest is setting up and heating. */
 const BATCH_DEPENDENT_SHARE = 0.5;

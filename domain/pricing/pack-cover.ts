@@ -7,7 +7,7 @@ import type { PriceOption } from '../schemas/price';
 export const GRAM_TOLERANCE = 1e-6;
 
 /** Packs of one price option at one price. */
-export interface PackLot {
+interface PackLot {
   option: PriceOption;
   packGrams: number;
   priceOre: number;

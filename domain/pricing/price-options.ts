@@ -21,7 +21,7 @@ export function filterUsableOffers(
   );
 }
 
-export function createRegularOption(ingredient: Ingredient, storeId: StoreId): PriceOption {
+function createRegularOption(ingredient: Ingredient, storeId: StoreId): PriceOption {
   const { priceOre, packSize, unit } = ingredient.regularPack;
   return {
     storeId,

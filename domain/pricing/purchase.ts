@@ -25,7 +25,7 @@ type CoverPart = Pick<PurchaseLine, 'packs' | 'packPriceOre' | 'lineOre' | 'isAb
   grams: number;
 };
 
-export function calculatePackCount(needQty: number, packSize: number): number {
+function calculatePackCount(needQty: number, packSize: number): number {
   return Math.max(0, Math.ceil((needQty - GRAM_TOLERANCE) / packSize));
 }
 

@@ -12,7 +12,7 @@ export const feedbackSchema = z.object({
 export type Feedback = z.infer<typeof feedbackSchema>;
 
 /** A user's feedback on one dish at a point in time. */
-export const dishFeedbackSchema = z.object({
+const dishFeedbackSchema = z.object({
   recipeId: catalogIdSchema,
   isLiked: z.boolean(),
   skipCount: z.int().min(0).max(SKIP_COUNT_TO_HIDE),

@@ -18,7 +18,7 @@ export const storageSchema = z.enum(['fridge', 'freezer']);
 export type Storage = z.infer<typeof storageSchema>;
 
 /** One person's food at one meal. */
-export const boxSchema = z.object({
+const boxSchema = z.object({
   /** Null for a spare portion, which no meal of the week is planned for. */
   day: dayIndexSchema.nullable(),
   meal: mealTypeSchema,
@@ -30,7 +30,7 @@ export const boxSchema = z.object({
 export type Box = z.infer<typeof boxSchema>;
 
 /** A copy of all that cooking a dish needs, so that a change to the plan cannot affect it. */
-export const prepDishSchema = z.object({
+const prepDishSchema = z.object({
   recipe: recipeSchema,
   portions: z.number().positive(),
   fridgeLifeDays: z.int().positive(),
@@ -39,7 +39,7 @@ export const prepDishSchema = z.object({
 });
 export type PrepDish = z.infer<typeof prepDishSchema>;
 
-export const labelSchema = boxSchema.extend({
+const labelSchema = boxSchema.extend({
   /** Unique within its session. */
   id: z.string(),
   recipeId: catalogIdSchema,
@@ -52,13 +52,13 @@ export type Label = z.infer<typeof labelSchema>;
 /** `${recipeId}/${step.id}`, or `oven/…` for preheating. */
 const stepIdSchema = z.string().min(1).max(170);
 
-export const timelineEntrySchema = z.object({
+const timelineEntrySchema = z.object({
   stepId: stepIdSchema,
   startMin: z.number().nonnegative(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
 
-export const completedStepSchema = z.object({
+const completedStepSchema = z.object({
   stepId: stepIdSchema,
   /** When the hands-on work ended. */
   completedAt: timestampSchema,

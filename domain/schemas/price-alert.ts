@@ -16,7 +16,7 @@ export const priceAlertSchema = z.object({
 });
 export type PriceAlert = z.infer<typeof priceAlertSchema>;
 
-export const alertOfferSchema = offerSchema
+const alertOfferSchema = offerSchema
   .pick({
     storeId: true,
     productName: true,

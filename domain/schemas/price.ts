@@ -11,7 +11,6 @@ export const offerReferenceSchema = z.object({
   loyaltyOnly: z.boolean(),
   validTo: isoDateSchema,
 });
-export type OfferReference = z.infer<typeof offerReferenceSchema>;
 
 /** One way to buy an ingredient: an offer, or the regular pack when `offer` is null. */
 export const priceOptionSchema = z.object({
@@ -27,7 +26,6 @@ export type PriceOption = z.infer<typeof priceOptionSchema>;
 
 /** Price options by ingredient id. */
 export const priceOptionTableSchema = z.record(catalogIdSchema, z.array(priceOptionSchema));
-export type PriceOptionTable = z.infer<typeof priceOptionTableSchema>;
 
 /** Packs of one product at one price. An ingredient has several lines when a mix is cheapest. */
 export const purchaseLineSchema = z.object({

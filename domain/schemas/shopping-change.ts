@@ -22,7 +22,7 @@ const MAX_PRODUCT_JSON_LENGTH = 1500;
 export const itemNameSchema = z.string().trim().min(1).max(MAX_ITEM_NAME_LENGTH);
 
 /** What one line tells the shopper to buy. A tick stores a copy, which fixes its price. */
-export const lineProductSchema = purchaseLineSchema
+const lineProductSchema = purchaseLineSchema
   .omit({ needQty: true, packPriceOre: true })
   .extend({
     name: localizedTextSchema,

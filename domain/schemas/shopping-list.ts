@@ -60,7 +60,6 @@ const carryOverSchema = z.object({
   untickedItems: z.array(z.object({ id: entityIdSchema, name: z.string() })),
   leftovers: z.array(ingredientAmountSchema),
 });
-export type CarryOver = z.infer<typeof carryOverSchema>;
 
 export const listAddressSchema = z.object({ householdId: entityIdSchema, weekId: weekIdSchema });
 export type ListAddress = z.infer<typeof listAddressSchema>;

@@ -41,13 +41,13 @@ export const MAX_GUEST_COUNT = 20;
 export const planScopeSchema = z.enum(['free', 'full']);
 export type PlanScope = z.infer<typeof planScopeSchema>;
 
-export const planModeSchema = z.enum(['balanced', 'cheapest']);
+const planModeSchema = z.enum(['balanced', 'cheapest']);
 export type PlanMode = z.infer<typeof planModeSchema>;
 
 export const planStatusSchema = z.enum(['generating', 'ready', 'active', 'archived']);
 export type PlanStatus = z.infer<typeof planStatusSchema>;
 
-export const slotSchema = z.object({
+const slotSchema = z.object({
   day: dayIndexSchema,
   meal: mealTypeSchema,
   /** The dish that fills the slot. */
@@ -65,7 +65,7 @@ export const slotSchema = z.object({
 });
 export type Slot = z.infer<typeof slotSchema>;
 
-export const dishChoiceSchema = z.object({
+const dishChoiceSchema = z.object({
   position: dishPositionSchema,
   recipeId: catalogIdSchema,
   swapped: z.boolean(),
@@ -74,7 +74,7 @@ export const dishChoiceSchema = z.object({
 });
 export type DishChoice = z.infer<typeof dishChoiceSchema>;
 
-export const ingredientCostSchema = z.object({
+const ingredientCostSchema = z.object({
   ingredientId: catalogIdSchema,
   /** The share of the packs that one standard portion uses. */
   portionCostOre: oreSchema,
@@ -87,7 +87,7 @@ export const ingredientCostSchema = z.object({
 });
 export type IngredientCost = z.infer<typeof ingredientCostSchema>;
 
-export const planDishSchema = dishChoiceSchema.extend({
+const planDishSchema = dishChoiceSchema.extend({
   /** Standard portions in all of the dish's slots, including `freezerPortions`. */
   portions: z.number().nonnegative(),
   freezerPortions: z.int().nonnegative(),
@@ -117,7 +117,7 @@ export type WeekAdjustments = z.infer<typeof weekAdjustmentsSchema>;
 export const NO_ADJUSTMENTS: WeekAdjustments = { startDay: null, awayDays: [], guests: [] };
 
 /** A person's average day at home. The targets are scaled by `plannedShare`. */
-export const personNutritionSchema = z.object({
+const personNutritionSchema = z.object({
   personId: entityIdSchema,
   portionFactor: z.number(),
   /** The share of a day's energy that the planned meals stand for; 1 when all are eaten at home. */
@@ -132,7 +132,7 @@ export const personNutritionSchema = z.object({
 export type PersonNutrition = z.infer<typeof personNutritionSchema>;
 
 /** The state before the last swap or cheapest week. */
-export const undoStateSchema = z.object({
+const undoStateSchema = z.object({
   mode: planModeSchema,
   storeIds: z.array(storeIdSchema),
   choices: z.array(dishChoiceSchema),

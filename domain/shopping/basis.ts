@@ -14,7 +14,7 @@ import type { WeekPlan } from '../schemas/week-plan';
 import { listActiveEntries } from './entries';
 
 /** An ingredient with no price (water) is left out. */
-export function createListBasis(plan: WeekPlan): ListBasis {
+function createListBasis(plan: WeekPlan): ListBasis {
   const needs = calculatePlanNeeds(plan);
   const ingredientMap = createIngredientMap(plan.ingredients);
   const ingredients = plan.ingredients

@@ -15,7 +15,7 @@ export interface ListTotals {
   tickedOre: number;
 }
 
-export interface StoreGroup {
+interface StoreGroup {
   store: Store;
   totals: ListTotals;
   aisles: { aisle: Aisle; lines: ShoppingLine[] }[];

@@ -63,7 +63,7 @@ export function createPlanSession(
 }
 
 /** Starts the session and completes every step as early as the session allows. */
-export function completeAllSteps(initialSession: PrepSession, startMs: number): PrepSession {
+function completeAllSteps(initialSession: PrepSession, startMs: number): PrepSession {
   let nowMs = startMs;
   let session = reduceSession(initialSession, { type: 'start' }, nowMs);
   while (session.completedSteps.length < session.timeline.length) {

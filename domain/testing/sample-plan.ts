@@ -20,7 +20,7 @@ export interface SampleOptions extends Partial<PlanBasis> {
   recipeIds?: RecipeIdByPosition;
 }
 
-export const SAMPLE_CATALOG = createPlannerCatalog(SAMPLE_RECIPES, SAMPLE_INGREDIENTS);
+const SAMPLE_CATALOG = createPlannerCatalog(SAMPLE_RECIPES, SAMPLE_INGREDIENTS);
 
 const SAMPLE_RECIPE_IDS: RecipeIdByPosition = {
   dinnerA: 'beef-bolognese',
@@ -37,7 +37,7 @@ const SAMPLE_RECIPE_IDS: RecipeIdByPosition = {
 };
 
 /** Returns offers at Netto and Lidl that are valid throughout `weekId`; the salmon needs Lidl's app. */
-export function createSampleOffers(weekId: string = TEST_WEEK_ID): Offer[] {
+function createSampleOffers(weekId: string = TEST_WEEK_ID): Offer[] {
   const validity = {
     weekId,
     validFrom: getDateInWeek(weekId, -2),

@@ -12,7 +12,7 @@ const cookedMarksSchema = z.object({
 });
 type CookedMarksKey = Pick<z.infer<typeof cookedMarksSchema>, 'userId' | 'weekId'>;
 
-export const cookedMarksCollection = defineCollection('cookedMarks', cookedMarksSchema);
+const cookedMarksCollection = defineCollection('cookedMarks', cookedMarksSchema);
 
 function getDocumentId({ userId, weekId }: CookedMarksKey): string {
   return `${userId}_${weekId}`;

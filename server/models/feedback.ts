@@ -3,7 +3,7 @@ import { feedbackSchema, type Feedback } from '@sparegryde/domain/schemas/feedba
 import { z } from 'zod';
 import { defineCollection, type Database, type Transaction } from './collection';
 
-export const feedbackCollection = defineCollection(
+const feedbackCollection = defineCollection(
   'feedback',
   z.object({
     schemaVersion: z.literal(1),

@@ -3,7 +3,7 @@ import { entityIdSchema } from '@sparegryde/domain/schemas/common';
 import { z } from 'zod';
 import { defineCollection, type Database, type Transaction } from './collection';
 
-export const freezerStockCollection = defineCollection(
+const freezerStockCollection = defineCollection(
   'freezerStock',
   z.object({
     schemaVersion: z.literal(1),

@@ -14,13 +14,13 @@ const REVISION_DOCUMENT_ID = 'current';
  * Decisions are spread over 16 documents by the first digit of their key, so that reading all of
  * them stays cheap. That holds about 100,000. JSON text keeps them out of Firestore's indexes.
  */
-export const decisionShardCollection = defineCollection(
+const decisionShardCollection = defineCollection(
   'offerDecisions',
   z.object({ schemaVersion: z.literal(1), entriesJson: z.string() }),
 );
 const entriesSchema = z.array(z.tuple([z.string(), rememberedDecisionSchema]));
 
-export const decisionRevisionCollection = defineCollection(
+const decisionRevisionCollection = defineCollection(
   'offerDecisionRevisions',
   z.object({ schemaVersion: z.literal(1), revision: z.string() }),
 );

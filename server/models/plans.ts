@@ -16,11 +16,11 @@ const planDocumentSchema = z.object({
   planJson: z.string(),
   deleteAt: deleteAtSchema.optional(),
 });
-export type PlanDocument = z.infer<typeof planDocumentSchema>;
+type PlanDocument = z.infer<typeof planDocumentSchema>;
 
 /** Full plans. They are kept apart from free plans, so that a lapse never overwrites one. */
 export const planCollection = defineCollection('plans', planDocumentSchema);
-export const freePlanCollection = defineCollection('freePlans', planDocumentSchema);
+const freePlanCollection = defineCollection('freePlans', planDocumentSchema);
 
 const COLLECTION_BY_SCOPE = { full: planCollection, free: freePlanCollection };
 
@@ -36,7 +36,7 @@ export function getWeekExpiryDate(weekId: string): Date {
   return new Date(getDateInWeek(addWeeks(weekId, RETENTION_WEEKS), 0));
 }
 
-export function parsePlanDocument({ planJson }: PlanDocument): WeekPlan {
+function parsePlanDocument({ planJson }: PlanDocument): WeekPlan {
   return weekPlanSchema.parse(JSON.parse(planJson));
 }
 

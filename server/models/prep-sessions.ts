@@ -11,7 +11,7 @@ import { defineCollection, deleteAtSchema, type Database, type Transaction } fro
 const RETENTION_MS = 28 * DAY_MS;
 
 /** No query uses a session's recipes and labels, so it is stored as one unindexed string. */
-export const prepSessionCollection = defineCollection(
+const prepSessionCollection = defineCollection(
   'prepSessions',
   z.object({
     schemaVersion: z.literal(1),

@@ -6,7 +6,7 @@ import { defineCollection, deleteAtSchema, type Database } from './collection';
 
 const WINDOW_MS = HOUR_MS;
 
-export const rateLimitCollection = defineCollection(
+const rateLimitCollection = defineCollection(
   'rateLimits',
   z.object({ schemaVersion: z.literal(1), count: z.int(), deleteAt: deleteAtSchema }),
 );

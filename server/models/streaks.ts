@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { defineCollection, type Database, type Transaction } from './collection';
 
-export const streakCollection = defineCollection(
+const streakCollection = defineCollection(
   'streaks',
   z.object({
     schemaVersion: z.literal(1),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { hashText } from '../hash';
 import { defineCollection, deleteAtSchema, type Database } from './collection';
 
-export const MAX_CODE_ATTEMPT_COUNT = 5;
+const MAX_CODE_ATTEMPT_COUNT = 5;
 
 const verificationCodeSchema = z.object({
   schemaVersion: z.literal(1),

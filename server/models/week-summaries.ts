@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { defineCollection, type Database, type Transaction } from './collection';
 
 /** One document per household owner, so that savings and history cost one read. */
-export const weekSummaryCollection = defineCollection(
+const weekSummaryCollection = defineCollection(
   'weekSummaries',
   z.object({
     schemaVersion: z.literal(1),

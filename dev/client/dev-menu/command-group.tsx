@@ -4,7 +4,7 @@ import { Section } from '@sparegryde/client/components/ui/section';
 import { useSubmission } from '@sparegryde/client/hooks/use-submission';
 import type { ReactElement } from 'react';
 
-export interface Command {
+interface Command {
   label: string;
   run: () => unknown;
 }

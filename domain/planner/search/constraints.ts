@@ -82,7 +82,7 @@ export function listPositionProfiles(
   return timelyProfiles.length > 0 ? timelyProfiles : safeProfiles;
 }
 
-export function isGoalMissed({ margin }: GoalTally): boolean {
+function isGoalMissed({ margin }: GoalTally): boolean {
   return margin < -MARGIN_TOLERANCE;
 }
 

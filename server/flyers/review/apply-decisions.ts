@@ -24,7 +24,7 @@ export function applyMapping(item: FlyerItem, ingredientIds: readonly string[]):
 }
 
 /** Corrects the offers that have the reviewed offer's size. A row's other products keep theirs. */
-export function applyCorrection(item: FlyerItem, correction: Correction): FlyerItem {
+function applyCorrection(item: FlyerItem, correction: Correction): FlyerItem {
   const reviewedOffer = getReviewedOffer(item);
   const correctOffer = (offer: Offer): Offer => {
     if (offer.packSize !== reviewedOffer.packSize || offer.unit !== reviewedOffer.unit) {

@@ -20,7 +20,7 @@ export const rememberedDecisionSchema = z.object({
   /** The operator's user id. */
   decidedBy: z.string(),
 });
-export type RememberedDecision = z.infer<typeof rememberedDecisionSchema>;
+type RememberedDecision = z.infer<typeof rememberedDecisionSchema>;
 export type RememberedDecisions = ReadonlyMap<string, RememberedDecision>;
 /** Null removes the decision with that key. */
 export type DecisionChanges = Map<string, RememberedDecision | null>;

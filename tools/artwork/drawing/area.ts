@@ -65,7 +65,7 @@ export function measureArea({ outline }: Area): number {
 }
 
 /** Returns a point that is about `margin` or more from the outline. */
-export function sampleAreaPoint(context: DrawContext, { outline }: Area, margin = 0): Point {
+function sampleAreaPoint(context: DrawContext, { outline }: Area, margin = 0): Point {
   const position = sampleNumber(context, 0, outline.length);
   const index = Math.floor(position);
   const edgePoint = interpolatePoints(

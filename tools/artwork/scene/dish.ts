@@ -10,7 +10,7 @@ import { CUTLERY, drawNapkin } from './tableware';
 import { VESSELS } from './vessels';
 
 /** 2.2:1, so that `contentFit="cover"` crops only the sides for every narrower frame. */
-export const DISH_IMAGE_SIZE = { width: 440, height: 200, pixelsPerUnit: 3.8 };
+const DISH_IMAGE_SIZE = { width: 440, height: 200, pixelsPerUnit: 3.8 };
 
 const SIDE_BOWL_SCALE = 0.33;
 const MIN_SINGLE_PROP_RADIUS = 13;

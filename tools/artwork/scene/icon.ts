@@ -5,7 +5,7 @@ import { drawFilledVessel } from './dish';
 import { drawLayers } from './layers';
 
 /** 44 points on a 3× screen. */
-export const ICON_SIZE_PX = 132;
+const ICON_SIZE_PX = 132;
 
 /** Layers without a bowl use this radius, so that one piece of about 30 units fills the icon. */
 const BARE_ICON_RADIUS = 36;
