@@ -25,11 +25,12 @@ export function generatePlan(
     preferences,
     keptDishes: previous ? listKeptDishes(previous, isKept) : [],
     ignoredGoals: [],
+    purchasedGrams: previous?.purchasedGrams,
     fixedFreezerPortions: previous && getFixedFreezerPortions(previous),
   });
   if (!plan || !context.settings.isStudent || plan.overBudgetOre === 0) return plan;
   // A student's budget is a cap, which outranks likes and last week's dishes.
-  const progress = { plan, cookedRecipeIds: previous?.cookedRecipeIds ?? [] };
+  const progress = { cookedRecipeIds: [], ...previous, plan };
   return findCheapestWeek(context, progress, preferences, isSwapped) ?? plan;
 }
 

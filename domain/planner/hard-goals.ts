@@ -35,6 +35,7 @@ export function replaceExcludedDishes(
     preferences: { ...preferences, hiddenRecipeIds },
     keptDishes: listKeptDishes(progress, () => true),
     ignoredGoals: [],
+    purchasedGrams: progress.purchasedGrams,
     storeIds: progress.plan.storeIds,
     fixedFreezerPortions: getFixedFreezerPortions(progress),
   });

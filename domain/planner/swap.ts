@@ -6,7 +6,7 @@ import { buildPlan, getPlanSelection } from './build-plan';
 import type { FreezerStock } from './freezer-stock';
 import { getMissedGoals } from './notices';
 import type { PlanContext } from './plan-context';
-import { getFixedFreezerPortions, type PlanProgress } from './plan-progress';
+import { calculateCostChange, getFixedFreezerPortions, type PlanProgress } from './plan-progress';
 import { getRecipeProfile, type RecipeProfile } from './planner-catalog';
 import { listPositionProfiles, MAX_DINNERS_PER_MAIN_INGREDIENT } from './search/constraints';
 import type { Preferences } from './search/preferences';
@@ -114,7 +114,7 @@ export function listSwapAlternatives(
       recipeId: swap.recipeId,
       name: profile.recipe.name,
       isFromFreezer: swap.isFromFreezer,
-      totalChangeOre: plan.totalOre - progress.plan.totalOre,
+      totalChangeOre: calculateCostChange(progress, plan),
       pricePerPortionOre: dish.pricePerPortionOre,
       kcalPerPortion: Math.round(dish.nutrition.kcal),
       dealCount: dish.ingredientCosts.filter(({ deal }) => deal !== null).length,

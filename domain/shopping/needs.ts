@@ -14,6 +14,8 @@ export interface ListNeed {
   ingredient: Ingredient;
   options: PriceOption[];
   grams: number;
+  /** The part of `grams` that the dinner clubs need. */
+  clubGrams: number;
   freezeGrams: number;
   atHomeGrams: number;
   tickedGrams: number;
@@ -45,10 +47,12 @@ export function listNeeds(list: ShoppingList): ListNeed[] {
   return basis.ingredients.map(({ ingredient, options, grams, freezeGrams, recipeIds }) => {
     const ownClubs = clubs.filter((club) => getClubGrams(club, ingredient.id) > 0);
     const dishIds = [...recipeIds, ...ownClubs.map(({ recipeId }) => recipeId)];
+    const clubGrams = sumBy(ownClubs, (club) => getClubGrams(club, ingredient.id));
     return {
       ingredient,
       options,
-      grams: grams + sumBy(ownClubs, (club) => getClubGrams(club, ingredient.id)),
+      grams: grams + clubGrams,
+      clubGrams,
       freezeGrams,
       atHomeGrams: atHomeEntries.find(({ key }) => key === ingredient.id)?.value ?? 0,
       tickedGrams: sumBy(ticks, ({ value }) =>

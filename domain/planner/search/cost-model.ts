@@ -4,6 +4,7 @@ import { getRegularOrePerGram } from '../../pricing/purchase';
 import type { Ingredient } from '../../schemas/ingredient';
 import { STORE_IDS, type StoreId } from '../../schemas/store';
 import { listPriceOptions, type PlanContext } from '../plan-context';
+import type { PurchasedGrams } from '../plan-progress';
 import type { RecipeProfile } from '../planner-catalog';
 import { createCostCurve, getCurveCost, type CostCurve } from './cost-curve';
 
@@ -11,6 +12,7 @@ import { createCostCurve, getCurveCost, type CostCurve } from './cost-curve';
 export interface IngredientTally {
   ingredient: Ingredient;
   regularOrePerGram: number;
+  /** The need less what is already bought, so negative while some of that is unused. */
   grams: number;
   costOre: number;
   /** The prices at the selected stores. */
@@ -27,6 +29,7 @@ export type PortionNeeds = readonly { tally: IngredientTally; grams: number }[];
 /** The till price of the chosen dishes, updated as dishes are added and removed. */
 export interface CostModel {
   context: PlanContext;
+  purchasedGrams: PurchasedGrams;
   tallies: Map<Ingredient, IngredientTally>;
   totalOre: number;
 }
@@ -35,7 +38,10 @@ function getStoreMask(storeIds: readonly StoreId[]): number {
   return storeIds.reduce((mask, storeId) => mask | (1 << STORE_IDS.indexOf(storeId)), 0);
 }
 
-function createTally(context: PlanContext, ingredient: Ingredient): IngredientTally {
+function createTally(
+  { context, purchasedGrams }: CostModel,
+  ingredient: Ingredient,
+): IngredientTally {
   const offers = context.offersByIngredientId.get(ingredient.id) ?? [];
   const options = listPriceOptions(context, ingredient, context.availableStoreIds);
   const regularOptions = options.filter(({ offer }) => offer === null);
@@ -43,7 +49,7 @@ function createTally(context: PlanContext, ingredient: Ingredient): IngredientTa
   return {
     ingredient,
     regularOrePerGram: getRegularOrePerGram(ingredient),
-    grams: 0,
+    grams: -(purchasedGrams.get(ingredient.id) ?? 0),
     costOre: 0,
     curve,
     offerStoreMask: getStoreMask(offers.map(({ storeId }) => storeId)),
@@ -51,8 +57,11 @@ function createTally(context: PlanContext, ingredient: Ingredient): IngredientTa
   };
 }
 
-export function createCostModel(context: PlanContext): CostModel {
-  return { context, tallies: new Map(), totalOre: 0 };
+export function createCostModel(
+  context: PlanContext,
+  purchasedGrams: PurchasedGrams = new Map(),
+): CostModel {
+  return { context, purchasedGrams, tallies: new Map(), totalOre: 0 };
 }
 
 /** Adds the recipe's bought ingredients to the model, and returns its needs. */
@@ -60,7 +69,7 @@ export function registerRecipe(model: CostModel, profile: RecipeProfile): Portio
   const needs = profile.portionIngredients
     .filter(({ ingredient }) => !ingredient.isStaple)
     .map(({ ingredient, grams }) => {
-      const tally = model.tallies.get(ingredient) ?? createTally(model.context, ingredient);
+      const tally = model.tallies.get(ingredient) ?? createTally(model, ingredient);
       model.tallies.set(ingredient, tally);
       return { tally, grams };
     });

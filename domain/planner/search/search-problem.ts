@@ -4,6 +4,7 @@ import type { WeekGoal } from '../../schemas/plan-notice';
 import type { StoreId } from '../../schemas/store';
 import type { DishChoice, DishPosition, PlanMode } from '../../schemas/week-plan';
 import type { PlanContext } from '../plan-context';
+import type { PurchasedGrams } from '../plan-progress';
 import type { RecipeProfile } from '../planner-catalog';
 import { listPlannedMeals, sumPortions } from '../slots';
 import { calculatePositionMargin, createGoalRules, NO_DISH } from '../week-goals';
@@ -35,6 +36,8 @@ export interface SearchRequest {
   preferences: Preferences;
   keptDishes: readonly KeptDish[];
   ignoredGoals: readonly WeekGoal[];
+  /** These cost nothing, so the search favours dishes that use them. */
+  purchasedGrams?: PurchasedGrams;
 }
 
 /** One recipe in one position. */
@@ -101,7 +104,7 @@ export function createSearchProblem(context: PlanContext, request: SearchRequest
   const meals = listPlannedMeals(context, positions);
 
   const isProduceVaried = request.mode === 'balanced' && !context.settings.isStudent;
-  const costModel = createCostModel(context);
+  const costModel = createCostModel(context, request.purchasedGrams);
   const getNeeds = memoize((profile: RecipeProfile) => registerRecipe(costModel, profile));
   const getGroupTally = memoize(
     ({ limit, penaltyOre }: GroupRule): GroupTally => ({ count: 0, limit, penaltyOre }),

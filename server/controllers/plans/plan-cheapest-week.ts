@@ -2,9 +2,10 @@ import type { EndpointRequest, EndpointResponse } from '@sparegryde/domain/api/e
 import type { cheapestWeekEndpoint } from '@sparegryde/domain/api/plan';
 import { getPlanSelection } from '@sparegryde/domain/planner/build-plan';
 import { findCheapestWeek } from '@sparegryde/domain/planner/cheapest-week';
+import { calculateCostChange } from '@sparegryde/domain/planner/plan-progress';
 import type { UserContext } from '../../request-context';
 import { changePlan } from './change-plan';
-import { createEditContext } from './current-plan';
+import { createEditContext, getProgress } from './current-plan';
 import { describeWeek } from './describe-week';
 import { getOpenPlanKey } from './plan-inputs';
 
@@ -20,6 +21,9 @@ export async function planCheapestWeek(
       : progress.plan;
   });
   const { inputs, plan } = change;
-  const savedOre = inputs.storedPlan && plan ? inputs.storedPlan.totalOre - plan.totalOre : 0;
+  const savedOre =
+    inputs.storedPlan && plan
+      ? -calculateCostChange(getProgress(inputs, inputs.storedPlan), plan)
+      : 0;
   return { week: describeWeek(context, change), savedOre: Math.max(0, savedOre) };
 }

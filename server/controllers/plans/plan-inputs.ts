@@ -4,6 +4,7 @@ import { createPreferences, summarizeFeedback } from '@sparegryde/domain/planner
 import type { FreezerEntry } from '@sparegryde/domain/planner/freezer-stock';
 import { createPlanContext, selectPlannedPersons } from '@sparegryde/domain/planner/plan-context';
 import type { PlanBasis, PlanContext } from '@sparegryde/domain/planner/plan-context';
+import type { PurchasedGrams } from '@sparegryde/domain/planner/plan-progress';
 import { listOpenWeekIds } from '@sparegryde/domain/planner/plan-status';
 import { restoreRemovedEntries } from '@sparegryde/domain/planner/planner-catalog';
 import type { Preferences } from '@sparegryde/domain/planner/search/preferences';
@@ -15,6 +16,7 @@ import {
   type PlanningSettings,
 } from '@sparegryde/domain/schemas/planning-settings';
 import type { PlanScope, WeekPlan } from '@sparegryde/domain/schemas/week-plan';
+import { getPurchasedGrams } from '@sparegryde/domain/shopping/purchased-grams';
 import { addWeeks } from '@sparegryde/domain/week';
 import type { Transaction } from '../../models/collection';
 import { getCookedRecipeIds } from '../../models/cooked-marks';
@@ -22,6 +24,7 @@ import { getFeedbackEntries } from '../../models/feedback';
 import { getFreezerEntries } from '../../models/freezer-stock';
 import { getHousehold } from '../../models/households';
 import { findPlan, type PlanKey } from '../../models/plans';
+import { findShoppingList } from '../../models/shopping-lists';
 import { getUser } from '../../models/users';
 import { loadWeekOffers } from '../../models/week-offers';
 import type { UserContext } from '../../request-context';
@@ -44,6 +47,7 @@ export interface PlanInputs {
   /** The week's plan for the other tier; loaded only when there is no `storedPlan`. */
   otherScopePlan: WeekPlan | undefined;
   cookedRecipeIdsByUserId: ReadonlyMap<string, string[]>;
+  purchasedGrams: PurchasedGrams;
   preferences: Preferences;
   freezerEntries: FreezerEntry[];
 }
@@ -117,13 +121,16 @@ export async function loadPlanInputs(
     ),
     getFreezerEntries(database, key.userId, transaction),
   ]);
-  const [members, otherScopePlan] = await Promise.all([
+  const [members, otherScopePlan, list] = await Promise.all([
     Promise.all(
       household.memberUserIds.map((userId) =>
         loadMemberInputs(context, userId, weekId, transaction),
       ),
     ),
     storedPlan ? undefined : findPlan(database, otherScopeKey),
+    storedPlan?.scope === 'full'
+      ? findShoppingList(database, { householdId: key.userId, weekId }, transaction)
+      : undefined,
   ]);
   const lastWeekRecipeIds = lastWeekPlan?.dishes.flatMap((dish) =>
     dish.portions > 0 ? [dish.recipeId] : [],
@@ -138,6 +145,7 @@ export async function loadPlanInputs(
     cookedRecipeIdsByUserId: new Map(
       members.map((member) => [member.userId, member.cookedRecipeIds]),
     ),
+    purchasedGrams: list ? getPurchasedGrams(list) : new Map(),
     preferences: createPreferences(
       members.flatMap(({ feedback }) => feedback),
       lastWeekRecipeIds ?? [],
