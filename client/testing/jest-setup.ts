@@ -9,7 +9,11 @@ import { unloadUserStores } from '../stores/user-store';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () => ({ addEventListener: () => () => undefined }));
+jest.mock('@react-native-community/netinfo', () => ({
+  addEventListener: () => () => undefined,
+  configure: jest.fn(),
+  refresh: jest.fn(),
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
