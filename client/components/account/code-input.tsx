@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type TextInputProps } from 'react-native';
 import { CodeField, Cursor } from 'react-native-confirmation-code-field';
 import { twMerge } from 'tailwind-merge';
+import { ErrorText } from '../ui/error-text';
 import { Text } from '../ui/text';
 
 const FORMATS = {
@@ -63,11 +64,7 @@ export function CodeInput({
           </View>
         )}
       />
-      {error !== undefined && (
-        <Text variant="secondary" color="primary" role="alert" aria-live="polite" className="px-1">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
     </View>
   );
 }

@@ -9,9 +9,9 @@ import { useHousehold } from '../../hooks/use-household';
 import { useSaveAndClose } from '../../hooks/use-save-and-close';
 import type { SettingsFieldsProps } from '../household/settings-fields';
 import { Button } from '../ui/button';
+import { ErrorText } from '../ui/error-text';
 import { OfflineBanner } from '../ui/offline-banner';
 import { Screen } from '../ui/screen';
-import { Text } from '../ui/text';
 import { UnsavedChangesSheet } from '../ui/unsaved-changes-sheet';
 import { ReadOnlyNotice } from './read-only-notice';
 
@@ -38,9 +38,10 @@ export function SettingsEditor({ title, renderFields }: SettingsEditorProps): Re
         !isReadOnly && (
           <>
             {!isValid && (
-              <Text role="alert" variant="secondary" color="primary" className="text-center">
-                {t(settings.storeIds.length === 0 ? 'storeRequired' : 'postcodeRequired')}
-              </Text>
+              <ErrorText
+                message={t(settings.storeIds.length === 0 ? 'storeRequired' : 'postcodeRequired')}
+                className="text-center"
+              />
             )}
             <Button
               label={t('common:save')}

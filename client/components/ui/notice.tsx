@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { useVoiceOverAnnouncement } from '../../hooks/use-voice-over-announcement';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { TONES } from './tones';
@@ -30,6 +31,7 @@ export function Notice({
   className,
 }: NoticeProps): ReactElement {
   const { color, className: toneClassName, icon: toneIcon } = NOTICE_TONES[tone];
+  useVoiceOverAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       aria-live="polite"

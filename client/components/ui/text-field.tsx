@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { ColorSchemeContext, useColors } from '../../hooks/use-theme';
+import { ErrorText } from './error-text';
 import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -97,11 +98,7 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {error !== undefined && (
-        <Text variant="secondary" color="primary" role="alert" aria-live="polite" className="px-1">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText message={error} />}
       {error === undefined && hint !== undefined && (
         <Text variant="caption" className="px-1">
           {hint}

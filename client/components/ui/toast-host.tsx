@@ -1,8 +1,19 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, type PropsWithChildren, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { Toaster } from 'sonner-native';
 import { ColorSchemeContext, useColors } from '../../hooks/use-theme';
 import { FONT_FAMILIES } from '../../theme';
 import { Icon } from './icon';
+
+/** sonner-native's own iOS overlay is modal, which hides the screen from VoiceOver during a toast. */
+function NonModalOverlay({ children }: PropsWithChildren): ReactElement {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 export function ToastHost(): ReactElement {
   const colors = useColors();
@@ -11,6 +22,7 @@ export function ToastHost(): ReactElement {
       theme={useContext(ColorSchemeContext)}
       position="top-center"
       visibleToasts={2}
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? NonModalOverlay : undefined}
       icons={{
         success: <Icon name="check-circle" size={20} color="success" />,
         info: <Icon name="information" size={20} color="text-muted" />,
