@@ -39,7 +39,7 @@ const prepDishSchema = z.object({
 });
 export type PrepDish = z.infer<typeof prepDishSchema>;
 
-const labelSchema = boxSchema.extend({
+export const labelSchema = boxSchema.extend({
   /** Unique within its session. */
   id: z.string(),
   recipeId: catalogIdSchema,
