@@ -157,7 +157,7 @@ export function calculatePositionMargin(
   return dishMeals ? rule.calculateMargin(dish, dishMeals) : 0;
 }
 
-/** Returns the rule's margin for the week, counting a position without a dish as an empty plate. */
+/** Returns the rule's margin for the week, counting a position without a dish as having no nutrients. */
 function calculateWeekMargin(
   rule: GoalRule,
   dishByPosition: ReadonlyMap<DishPosition, DishTraits>,

@@ -6,7 +6,7 @@ import type { FlyerSource } from './flyer-sources';
 import { DEFAULT_DOWNLOAD_OPTIONS } from './sources/download';
 import { fetchFlyer } from './sources/fetch-flyer';
 
-/** Never rejects: whatever goes wrong with one chain must not stop the others. */
+/** Never rejects: the failure of one chain must not stop the others. */
 export async function fetchChainImport(
   storeId: StoreId,
   source: FlyerSource | undefined,

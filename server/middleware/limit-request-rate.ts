@@ -12,7 +12,7 @@ function getCallerKey(request: Request): string {
 }
 
 /**
- * Refuses a flood from one session or address before it costs a Firestore read. The count is kept
+ * Refuses excess requests from one session or address before it costs a Firestore read. The count is kept
  * per instance; limits that protect codes and mail are counted in Firestore instead.
  */
 export function limitRequestRate(): RequestHandler {

@@ -12,7 +12,7 @@ export interface VerifiedReceipt {
 }
 
 export interface ReceiptVerifier {
-  /** Returns null when the store does not vouch for `receipt`. */
+  /** Returns null when the store does not verify `receipt`. */
   verify(receipt: string): Promise<VerifiedReceipt | null>;
 }
 

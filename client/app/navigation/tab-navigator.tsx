@@ -38,7 +38,7 @@ function createTabOptions(
   };
 }
 
-/** Keeps the re-renders that the effects cause away from the navigator. */
+/** Isolates the navigator from the re-renders that the effects cause. */
 function AppEffects(): null {
   useAppEffects();
   return null;

@@ -19,7 +19,7 @@ function listErrors({ sendError, pollErrors }: SyncStatus): unknown[] {
   return [sendError, ...Object.values(pollErrors)];
 }
 
-/** Sends queued changes from any screen, and caches the lists before the signal is gone. */
+/** Sends queued changes from any screen, and caches the lists while the device is online. */
 export function useShopEffects(): void {
   const sync = useSyncContext();
   const isPaid = useIsPaid();

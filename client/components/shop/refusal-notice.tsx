@@ -15,7 +15,7 @@ function findItemName({ edit }: RefusedEdit, language: Language): string | null 
   return edit.kind === 'tick' ? edit.value?.name[language] : null;
 }
 
-/** Reports the changes that the server has refused for good, until the user dismisses it. */
+/** Reports the changes that the server has refused permanently, until the user dismisses it. */
 export function RefusalNotice(): ReactElement | null {
   const { t } = useTranslation('shop');
   const language = useLanguage();

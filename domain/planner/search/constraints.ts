@@ -7,7 +7,7 @@ import { MEAL_TYPE_BY_POSITION, type TemplateMeal } from '../week-structure';
 
 /**
  * What breaking each rule adds to a week's score. Each level outweighs all below it and any price,
- * so a rule gives way only when nothing else fits.
+ * so a rule is violated only when nothing else fits.
  */
 export const PENALTY_ORE = {
   duplicateDinner: 1e12,
@@ -33,7 +33,7 @@ export interface GroupTally {
 export interface GoalTally {
   rule: GoalRule;
   margin: number;
-  /** The cost that steers the search, per unit of negative margin. */
+  /** The search cost, per unit of negative margin. */
   weightOre: number;
 }
 

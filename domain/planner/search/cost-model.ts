@@ -23,7 +23,7 @@ export interface IngredientTally {
   curveByStoreMask: Map<number, CostCurve>;
 }
 
-/** The bought ingredients of one standard portion, the dearest first. */
+/** The bought ingredients of one standard portion, the most expensive first. */
 export type PortionNeeds = readonly { tally: IngredientTally; grams: number }[];
 
 /** The till price of the chosen dishes, updated as dishes are added and removed. */

@@ -73,7 +73,7 @@ function calculateCostWithoutGoals({
   return costOre;
 }
 
-/** Returns the cost that steers the search, in which a small miss of a goal costs little. */
+/** Returns the cost that the search minimises, in which a small miss of a goal costs little. */
 export function calculateSearchCost(problem: SearchProblem): number {
   let costOre = calculateCostWithoutGoals(problem);
   for (const { margin, weightOre } of problem.goalTallies)

@@ -23,7 +23,7 @@ export async function downloadJson<T>(
   return result.data;
 }
 
-/** Names a product in a row error, whatever else is wrong with it. */
+/** Identifies a product in a row error, even when its other fields are invalid. */
 export function getProductLocation(product: unknown): string {
   const { data } = z.object({ id: z.union([z.string(), z.number()]) }).safeParse(product);
   return data ? `product ${data.id}` : 'product without an id';

@@ -16,7 +16,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_SHEET_ROW_COUNT = 2 * MAX_ROW_COUNT + MAX_HEADER_ROW_NUMBER;
 
 /**
- * Splits `content` into at most `maxRowCount` rows. A stray quotation mark would swallow the rows
+ * Splits `content` into at most `maxRowCount` rows. A stray quotation mark would consume the rows
  * after it, so parsing resumes on the line after the start of a row that fails.
  */
 function splitRows(content: Buffer, delimiter: string, maxRowCount: number): SheetRow[] {

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq.js';
 import { CellError } from './read-cell';
 import type { Cell } from './table';
 
-/** Null when the file's numbers do not settle it. */
+/** Null when the file's numbers are ambiguous. */
 export type DecimalSeparator = '.' | ',' | null;
 
 const CURRENCY_PATTERN = /^(kr\.?|dkk)|([.,:]-)?(kr\.?|dkk)?$/gi;
