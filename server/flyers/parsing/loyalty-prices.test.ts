@@ -80,3 +80,13 @@ test('parseOffers charges the ordinary price beyond the limit of a loyalty price
     { purchaseLimit: { maxPackCount: 4, excessPriceOre: 2500 } },
   ]);
 });
+
+test('parseOffers multiplies a loyalty price per piece by the pieces in the pack', () => {
+  const description = '3 stk. Pr. stk. 8,00 Med Lidl Plus Pr. stk. 6,00';
+  expect(
+    parseRow({ heading: 'Kiwi', description, priceOre: 2400, ...createSizeFields(3, 'pcs') }),
+  ).toMatchObject([
+    { priceOre: 2400, loyaltyOnly: false },
+    { priceOre: 1800, loyaltyOnly: true },
+  ]);
+});

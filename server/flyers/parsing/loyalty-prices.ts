@@ -80,6 +80,23 @@ function findStatedOrdinaryPriceOre({ row, text }: RowFacts): number | undefined
   return isPiecePrice ? priceOre * row.pieceCount : priceOre;
 }
 
+/** Returns the price after a loyalty phrase, unless it is the unit price of a pack of several. */
+function findStatedLoyaltyPriceOre({
+  row,
+  text,
+  fieldSize,
+  unitPrices,
+}: RowFacts): number | undefined {
+  const priceOre = findPriceOre(text, LOYALTY_PRICE_PATTERN);
+  const piecePrices = unitPrices.filter(({ unit }) => unit === 'pcs');
+  const isPiecePrice =
+    fieldSize.unit === 'pcs' &&
+    fieldSize.amount > 1 &&
+    piecePrices.some(({ rateOre }) => rateOre === priceOre) &&
+    piecePrices.some((unitPrice) => matchesUnitPrice(fieldSize, row.priceOre, unitPrice));
+  return isPiecePrice ? undefined : priceOre;
+}
+
 function parseTextPrices(facts: RowFacts): RowPrices {
   const { row, text } = facts;
   const isMarked = hasLoyaltyMarker(facts);
@@ -90,7 +107,7 @@ function parseTextPrices(facts: RowFacts): RowPrices {
 
   const hasMemberLimit = row.storeId === 'meny' && MENY_MEMBER_LIMIT_PATTERN.test(text);
   const loyaltyPriceOre = [
-    findPriceOre(text, LOYALTY_PRICE_PATTERN),
+    findStatedLoyaltyPriceOre(facts),
     row.priceOre - (findPriceOre(text, DISCOUNT_PATTERN) ?? 0),
     deriveLoyaltyPriceOre(facts, isMarked || hasMemberLimit),
   ].find((priceOre) => isLoyaltyPriceOf(row.priceOre, priceOre));

@@ -179,3 +179,20 @@ test('parseOffers does not set soldByWeight for a stated pack of 500 g', () => {
   });
   expect(offers).toMatchObject([{ soldByWeight: false }]);
 });
+
+test('parseOffers sets needsReview when pieceCount is 2 and the text prices one pack', () => {
+  expect(parseRow({ description: '400 g. Pr. bakke', pieceCount: 2 })).toMatchObject([
+    { needsReview: true },
+  ]);
+});
+
+test('parseOffers sets needsReview when 1 pcs is an abbreviated tray of fruit', () => {
+  expect(
+    parseRow({
+      heading: 'Pærer',
+      description: 'Pr. bk. 12,00',
+      priceOre: 1200,
+      ...createSizeFields(1, 'pcs'),
+    }),
+  ).toMatchObject([{ needsReview: true }]);
+});

@@ -27,7 +27,9 @@ const MIN_SINGLY_PACKED_G = 400;
 const RATE_PATTERN = /\bpr\.? ?(?:(?:½|1\/2|0[.,]5) ?kg|\d{3} ?g\b)|vej.selv|løs ?vægt/i;
 const KILOGRAM_RATE_PATTERN = /(?<!\d )\bpr\.? ?kg\b(?![.:]? ?(?:\d|ma|v\/))/i;
 const MULTI_BUY_PATTERN = /v\/ ?merkøb/i;
-const CONTAINER_PATTERN = /\b(?:bundt|bdt|bakke|pose|net|kasse|pakke|spand|kurv)\b/i;
+const SINGLE_PACK_PRICE_PATTERN =
+  /(?<![\d-] )\bpr\. (?:stk|bakke|pakke|pose)\b(?!\.? ?(?:\d|op til|ma))/i;
+const CONTAINER_PATTERN = /\b(?:bundt|bdt|bakke|bk|pose|ps|net|kasse|pakke|pk|spand|kurv)\b/i;
 
 /** Replaces the fields' `1 pcs` by a size from the text, in the unit that suits `ingredient`. */
 function findUnstatedSize(facts: RowFacts, ingredient?: Ingredient): Size | undefined {
@@ -55,6 +57,16 @@ function matchesSizeRange({ row, fieldSize }: RowFacts, unitPrice: UnitPrice): b
   );
 }
 
+/** True when the fields count several packs, while the text prices one and states no total. */
+function contradictsPieceCount({ row, text, fieldSize, textSizes }: RowFacts): boolean {
+  return (
+    row.pieceCount > 1 &&
+    fieldSize.unit !== 'pcs' &&
+    SINGLE_PACK_PRICE_PATTERN.test(text) &&
+    textSizes.every(({ amount, unit }) => unit === fieldSize.unit && amount < fieldSize.amount)
+  );
+}
+
 /** Checks `size` against the printed unit price, and corrects it when another size fits. */
 function checkSize(facts: RowFacts, prices: RowPrices, size: Size): SizeCheck {
   // A price per piece often repeats the pack price, so it checks only sizes in pieces.
@@ -64,11 +76,10 @@ function checkSize(facts: RowFacts, prices: RowPrices, size: Size): SizeCheck {
     unitPrices.some((unitPrice) =>
       pricesOre.some((priceOre) => matchesUnitPrice(candidate, priceOre, unitPrice)),
     );
-  if (
-    unitPrices.length === 0 ||
-    isConfirmed(size) ||
-    unitPrices.some((unitPrice) => matchesSizeRange(facts, unitPrice))
-  ) {
+  if (unitPrices.length === 0) {
+    return { size, isDoubtful: contradictsPieceCount(facts) };
+  }
+  if (isConfirmed(size) || unitPrices.some((unitPrice) => matchesSizeRange(facts, unitPrice))) {
     return { size, isDoubtful: false };
   }
   const correctedSize = listCandidateSizes(facts).find(isConfirmed);
