@@ -1,7 +1,7 @@
 import type { ProductRule } from './types';
 
 const FIRM_CHEESE_TERMS = `danbo havarti flødehavarti gouda edam edamer tilsiter elbo maribo
-  samsøost cheddar cheddarost goudaost emmentaler maasdam maasdamer jarlsberg jarlsbergost emmentalerost havartiost danboost`;
+  samsøost cheddar cheddarost goudaost emmentaler emmental maasdam maasdamer leerdammer jarlsberg jarlsbergost emmentalerost havartiost danboost`;
 
 export const DAIRY_RULES: readonly ProductRule[] = [
   { terms: 'æg hønseæg slotsæg buræg helårsæg', ingredientId: 'egg', excludes: ['unknownPrefix'] },
@@ -15,12 +15,12 @@ export const DAIRY_RULES: readonly ProductRule[] = [
   { terms: 'fraiche cremefraiche', ingredientId: 'creme-fraiche' },
   { terms: 'skyr', ingredientId: 'skyr' },
   { terms: 'skyr', ingredientId: 'skyr', requires: ['plain'], allows: ['mixed'] },
-  { terms: 'yoghurt yogurt', ingredientId: 'plain-yoghurt', requires: ['plain'] },
+  { terms: 'yoghurt yogurt yog', ingredientId: 'plain-yoghurt', requires: ['plain'] },
   { terms: 'a38 greekstyle', ingredientId: 'plain-yoghurt' },
-  { terms: 'hytteost', ingredientId: 'cottage-cheese' },
-  { terms: 'flødeost friskost', ingredientId: 'cream-cheese' },
+  { terms: 'hytteost cottagecheese', ingredientId: 'cottage-cheese' },
+  { terms: 'flødeost friskost creamcheese', ingredientId: 'cream-cheese' },
   {
-    terms: 'parmesan parmesanost parmigiano reggiano granapadano padano',
+    terms: 'parmesan parmesanost parmesanflage parmigiano reggiano granapadano padano',
     ingredientId: 'parmesan',
   },
   {
@@ -34,7 +34,7 @@ export const DAIRY_RULES: readonly ProductRule[] = [
   {
     terms: 'mozzarella mozarella mozzarellaost',
     ingredientId: 'grated-cheese',
-    excludes: ['fresh', 'diced', 'sliced'],
+    excludes: ['fresh', 'ballSized', 'diced', 'sliced'],
     minPackG: 150,
   },
   {
@@ -42,6 +42,7 @@ export const DAIRY_RULES: readonly ProductRule[] = [
     ingredientId: 'mozzarella',
   },
   { terms: 'feta fetaost salatost salattern hvidost', ingredientId: 'feta', allows: ['mixed'] },
+  { terms: 'ost', ingredientId: 'feta', requires: ['brined'] },
   { terms: 'halloumi grillost', ingredientId: 'halloumi' },
   { terms: 'skæreost skiveost osteskive', ingredientId: 'firm-cheese', allows: ['mixed'] },
   { terms: FIRM_CHEESE_TERMS, ingredientId: 'firm-cheese', allows: ['mixed'], excludes: ['diced'] },

@@ -7,10 +7,11 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
   { terms: 'kød', ingredientId: 'minced-beef', requires: ['chopped', 'beef'], excludes: ['green'] },
   { terms: 'kød', ingredientId: 'minced-pork', requires: ['chopped', 'pork'], excludes: ['green'] },
   { terms: 'kød', ingredientId: 'minced-pork-veal', requires: ['chopped', 'pork', 'veal'] },
-  { terms: 'kød', ingredientId: 'minced-chicken', requires: ['chopped', 'chicken'] },
+  { terms: 'kød bryst lår', ingredientId: 'minced-chicken', requires: ['chopped', 'chicken'] },
   { terms: 'fars', ingredientId: 'minced-beef', requires: ['beef'] },
   { terms: 'fars', ingredientId: 'minced-chicken', requires: ['chicken'] },
 
+  { terms: 'kød', ingredientId: 'chicken-thigh', requires: ['chicken', 'leg'] },
   // Frozen schnitzels are breaded, and frozen strips are cooked.
   {
     terms: 'schnitzel schnitzler',
@@ -39,10 +40,11 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
     minPackG: 220,
   },
   {
-    terms: 'lår lårmix lårsteak lårsteaks drumstick drumsticks',
+    terms: 'lår lårmix lårsteak lårsteaks',
     ingredientId: 'chicken-thigh',
     requires: ['chicken'],
   },
+  { terms: 'drumstick drumsticks', ingredientId: 'chicken-thigh', allows: ['chicken'] },
   {
     terms: 'kød',
     ingredientId: 'whole-chicken',
@@ -60,23 +62,42 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
     terms: 'bryst inderfilet schnitzel schnitzler mørbrad',
     ingredientId: 'turkey-breast',
     requires: ['turkey'],
-    excludes: ['amongColdCuts', 'sliced'],
+    excludes: ['amongColdCuts', 'sliced', 'chopped'],
     minPackG: COLD_CUT_MAX_G,
   },
   {
     terms: 'kød',
     ingredientId: 'turkey-breast',
     requires: ['turkey', 'fillet'],
+    excludes: ['leg'],
     minPackG: COLD_CUT_MAX_G,
   },
-  { terms: 'kød', ingredientId: 'turkey-breast', requires: ['turkey', 'diced'], minPackG: 220 },
-  { terms: 'bryst', ingredientId: 'duck-breast', requires: ['duck'] },
+  {
+    terms: 'kød',
+    ingredientId: 'turkey-breast',
+    requires: ['turkey', 'diced'],
+    excludes: ['leg'],
+    minPackG: 220,
+  },
+  {
+    terms: 'bryst',
+    ingredientId: 'duck-breast',
+    requires: ['duck'],
+    excludes: ['sliced', 'amongColdCuts'],
+  },
   { terms: 'lår', ingredientId: 'duck-leg', requires: ['duck'] },
 
   {
     terms: 'mørbrad mørbradbøf',
     ingredientId: 'pork-tenderloin',
-    allows: ['pork'],
+    requires: ['pork'],
+    minPackG: COLD_CUT_MAX_G,
+  },
+  // Without a species, only the price tells pork tenderloin from beef.
+  {
+    terms: 'mørbrad mørbradbøf',
+    ingredientId: 'pork-tenderloin',
+    excludes: ['expensive'],
     minPackG: COLD_CUT_MAX_G,
   },
   { terms: 'kotelet', ingredientId: 'pork-chop', allows: ['pork'] },
@@ -85,7 +106,7 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
       'flæskesteg ribbensteg ribbenssteg kamsteg svinekam grisekam kam nakke nakkesteg nakkekam',
     ingredientId: 'pork-roast',
     allows: ['pork', 'salted'],
-    excludes: ['sliced'],
+    excludes: ['sliced', 'diced'],
     minPackG: 300,
   },
   { terms: 'stegeflæsk', ingredientId: 'pork-belly-sliced', allows: ['pork', 'salted'] },
@@ -95,13 +116,15 @@ export const MEAT_FISH_RULES: readonly ProductRule[] = [
   { terms: 'kød', ingredientId: 'diced-beef', requires: ['beef', 'diced'] },
   { terms: 'tykkam bov grydesteg bankekød', ingredientId: 'diced-beef', requires: ['beef'] },
   {
-    terms: 'bøf bøffer medaljon tournedos',
+    terms: 'bøf bøffer medaljon mørbradbøf mignon',
     ingredientId: 'beef-steak',
     requires: ['beef'],
+    excludes: ['chopped'],
   },
   {
     terms: `steak steaks entrecote entrecotes ribeye ribeyes striploin sirloin rumpsteak flanksteak flankesteak flatiron flapmeat bavette
-      tbone tbonesteak tomahawk cotedeboeuf ribeyesteak ribeyesteaks ribeyebøf engelskbøf
+      tbone tbonesteak tomahawk cotedeboeuf ribeyesteak ribeyesteaks ribeyebøf
+      engelskbøf engelskebøffer tournedos chateaubriand filetmignon porterhouse
       striploinsteak sirloinsteak flatironsteak tomahawksteak entrecotebøf`,
     ingredientId: 'beef-steak',
     allows: ['beef'],

@@ -22,13 +22,13 @@ export const PANTRY_RULES: readonly ProductRule[] = [
     terms: 'tun tunfisk',
     ingredientId: 'canned-tuna',
     allows: ['otherFish', 'mixed'],
-    excludes: ['frozen'],
+    excludes: ['frozen', 'accompanied'],
   },
   {
     terms: 'makrel',
     ingredientId: 'canned-mackerel',
     allows: ['mixed'],
-    excludes: ['frozen', 'whole'],
+    excludes: ['frozen', 'whole', 'accompanied'],
   },
   { terms: 'rogn torskerogn', ingredientId: 'cod-roe', allows: ['whiteFish'] },
   {
@@ -85,6 +85,8 @@ export const PANTRY_RULES: readonly ProductRule[] = [
     terms:
       'ris jasminris basmatiris basmati risottoris sushiris paellaris arborio parboiled vilderis',
     ingredientId: 'rice',
+    // Smaller pouches are precooked.
+    minPackG: 300,
   },
   { terms: 'grødris', ingredientId: 'pudding-rice' },
   {
@@ -119,7 +121,11 @@ export const PANTRY_RULES: readonly ProductRule[] = [
   { terms: 'hasselnød hasselnøddekerne hasselnøddeflage', ingredientId: 'hazelnuts' },
   { terms: 'cashew cashews cashewnød cashewkerne', ingredientId: 'cashews' },
   { terms: 'peanut peanuts jordnød', ingredientId: 'peanuts', allows: ['salted', 'cooked'] },
-  { terms: 'peanutbutter jordnøddesmør', ingredientId: 'peanut-butter', allows: ['breaded'] },
+  {
+    terms: 'peanutbutter peanutsmør jordnøddesmør',
+    ingredientId: 'peanut-butter',
+    allows: ['breaded'],
+  },
   { terms: 'solsikkekerne', ingredientId: 'sunflower-seeds' },
   { terms: 'græskarkerne', ingredientId: 'pumpkin-seeds' },
   { terms: 'sesamfrø', ingredientId: 'sesame-seeds' },
@@ -135,7 +141,7 @@ export const PANTRY_RULES: readonly ProductRule[] = [
   { terms: 'karrypasta currypaste', ingredientId: 'curry-paste' },
   { terms: 'soja soya sojasauce soyasauce', ingredientId: 'soy-sauce' },
   { terms: 'sennep', ingredientId: 'mustard' },
-  { terms: 'mayonnaise mayo', ingredientId: 'mayonnaise' },
+  { terms: 'mayonnaise mayo', ingredientId: 'mayonnaise', allows: ['processed'] },
   { terms: 'oliven', ingredientId: 'olives' },
   { terms: 'kapers', ingredientId: 'capers' },
 ];

@@ -1,5 +1,8 @@
 import type { ProductRule } from './types';
 
+/** A smaller pack holds a spice or a dried snack. */
+const MIN_UNDRIED_PACK_G = 90;
+
 export const PRODUCE_RULES: readonly ProductRule[] = [
   {
     terms: 'kartoffel kartofler',
@@ -7,12 +10,26 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
     requires: ['sweet'],
     excludes: ['frozen'],
   },
-  { terms: 'batat sweetpotato', ingredientId: 'sweet-potato' },
+  { terms: 'batat sweetpotato sweetpotatoes', ingredientId: 'sweet-potato' },
   {
     terms:
       'kartoffel kartofler kart aspargeskartofler ægkartofler æggeblommekartofler mandelkartofler moskartofler',
     ingredientId: 'potato',
-    excludes: ['frozen', 'sliced'],
+    requires: ['fresh'],
+    excludes: ['sliced', 'diced'],
+  },
+  // With no origin, a small pack is peeled or boiled, unless its name gives a variety or a region.
+  {
+    terms: 'kartoffel kartofler',
+    ingredientId: 'potato',
+    requires: ['unknownPrefix'],
+    excludes: ['frozen', 'sliced', 'diced'],
+  },
+  {
+    terms: 'kartoffel kartofler',
+    ingredientId: 'potato',
+    excludes: ['frozen', 'sliced', 'diced'],
+    minPackG: 1000,
   },
   { terms: 'gulerod gulerødder karotter', ingredientId: 'carrot' },
   { terms: 'løg zittauerløg salatløg', ingredientId: 'onion' },
@@ -25,8 +42,8 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
     ingredientId: 'tomato',
     excludes: ['chopped', 'canSized'],
   },
-  { terms: 'agurk skoleagurk', ingredientId: 'cucumber', requires: ['fresh'] },
-  { terms: 'snackagurk miniagurk', ingredientId: 'cucumber' },
+  { terms: 'agurk', ingredientId: 'cucumber', requires: ['fresh'], excludes: ['unclassified'] },
+  { terms: 'snackagurk miniagurk skoleagurk', ingredientId: 'cucumber' },
   {
     terms: 'peberfrugt pebre snackpeber spidspeber rødpeber gulpeber rødepeber minipeber pebermix',
     ingredientId: 'bell-pepper',
@@ -42,7 +59,7 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
   { terms: 'blomkål blomkålsbuket', ingredientId: 'cauliflower' },
   { terms: 'spidskål', ingredientId: 'pointed-cabbage' },
   { terms: 'hvidkål', ingredientId: 'white-cabbage' },
-  { terms: 'rødkål', ingredientId: 'red-cabbage', requires: ['fresh'] },
+  { terms: 'rødkål', ingredientId: 'red-cabbage', requires: ['fresh'], excludes: ['unclassified'] },
   { terms: 'grønkål', ingredientId: 'kale' },
   { terms: 'rosenkål', ingredientId: 'brussels-sprouts' },
   { terms: 'savoykål savojkål', ingredientId: 'savoy-cabbage' },
@@ -63,7 +80,7 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
   { terms: 'bladselleri blegselleri', ingredientId: 'celery' },
   { terms: 'selleri', ingredientId: 'celeriac' },
   { terms: 'pastinak persillerod persillerødder', ingredientId: 'parsnip' },
-  { terms: 'rødbede', ingredientId: 'beetroot', requires: ['fresh'] },
+  { terms: 'rødbede', ingredientId: 'beetroot', requires: ['fresh'], excludes: ['sliced'] },
   { terms: 'squash courgette zucchini', ingredientId: 'courgette' },
   { terms: 'aubergine', ingredientId: 'aubergine' },
   {
@@ -77,11 +94,18 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
     requires: ['fresh'],
     excludes: ['white', 'black', 'unknownPrefix'],
   },
+  // Whole beans are coffee unless they are frozen.
+  { terms: 'helebønner', ingredientId: 'green-beans', requires: ['frozen'] },
   { terms: 'haricot haricots haricotsverts haricotverts snitbønne', ingredientId: 'green-beans' },
   { terms: 'ærter', ingredientId: 'peas' },
-  { terms: 'majs majskerne', ingredientId: 'sweetcorn', allows: ['canned'] },
+  {
+    terms: 'majs majskerne',
+    ingredientId: 'sweetcorn',
+    allows: ['canned'],
+    minPackG: MIN_UNDRIED_PACK_G,
+  },
   { terms: 'avocado avocados avokado', ingredientId: 'avocado' },
-  { terms: 'ingefær', ingredientId: 'ginger' },
+  { terms: 'ingefær', ingredientId: 'ginger', minPackG: MIN_UNDRIED_PACK_G },
   { terms: 'fennikel', ingredientId: 'fennel' },
   { terms: 'radise', ingredientId: 'radish' },
   { terms: 'bønnespire', ingredientId: 'bean-sprouts' },
@@ -96,20 +120,25 @@ export const PRODUCE_RULES: readonly ProductRule[] = [
   { terms: 'mynte', ingredientId: 'mint', requires: ['fresh'] },
   { terms: 'chili chilipeber', ingredientId: 'chili', requires: ['fresh'] },
 
-  { terms: 'citron', ingredientId: 'lemon' },
-  { terms: 'lime limefrugt', ingredientId: 'lime', excludes: ['unknownPrefix'] },
+  { terms: 'citron', ingredientId: 'lemon', minPackG: MIN_UNDRIED_PACK_G },
+  {
+    terms: 'lime limefrugt',
+    ingredientId: 'lime',
+    minPackG: MIN_UNDRIED_PACK_G,
+    excludes: ['unknownPrefix'],
+  },
   { terms: 'æble', ingredientId: 'apple' },
   { terms: 'pære conferencepære gråpære', ingredientId: 'pear', excludes: ['unknownPrefix'] },
   { terms: 'banan', ingredientId: 'banana' },
   { terms: 'appelsin juiceappelsin', ingredientId: 'orange' },
   { terms: 'clementin klementin mandarin satsuma satsumas', ingredientId: 'clementine' },
   { terms: 'drue vindrue druemix', ingredientId: 'grapes' },
-  { terms: 'mango', ingredientId: 'mango' },
+  { terms: 'mango', ingredientId: 'mango', minPackG: MIN_UNDRIED_PACK_G },
   { terms: 'ananas', ingredientId: 'pineapple', requires: ['fresh'] },
   { terms: 'kiwi kiwifrugt', ingredientId: 'kiwi' },
-  { terms: 'blåbær', ingredientId: 'blueberries' },
-  { terms: 'hindbær', ingredientId: 'raspberries' },
-  { terms: 'jordbær', ingredientId: 'strawberries' },
+  { terms: 'blåbær', ingredientId: 'blueberries', minPackG: MIN_UNDRIED_PACK_G },
+  { terms: 'hindbær', ingredientId: 'raspberries', minPackG: MIN_UNDRIED_PACK_G },
+  { terms: 'jordbær', ingredientId: 'strawberries', minPackG: MIN_UNDRIED_PACK_G },
   { terms: 'bærmix bærblanding skovbær', ingredientId: 'mixed-berries' },
   { terms: 'rabarber', ingredientId: 'rhubarb' },
   { terms: 'melon honningmelon vandmelon', ingredientId: 'melon' },

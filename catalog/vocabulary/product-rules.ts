@@ -22,10 +22,17 @@ function allowCans(rule: ProductRule): ProductRule {
   return { ...rule, allows: [...(rule.allows ?? []), 'canned'] };
 }
 
+/** Produce in brine is a preserve, unless its rule allows cans. */
+function excludeBrine(rule: ProductRule): ProductRule {
+  return rule.allows?.includes('canned')
+    ? rule
+    : { ...rule, excludes: [...(rule.excludes ?? []), 'brined'] };
+}
+
 /** In order of precedence. */
 export const PRODUCT_RULES: readonly CategorizedRule[] = [
   ...categorizeRules('meat-fish', MEAT_FISH_RULES),
-  ...categorizeRules('produce', PRODUCE_RULES),
+  ...categorizeRules('produce', PRODUCE_RULES.map(excludeBrine)),
   ...categorizeRules('dairy', DAIRY_RULES),
   ...categorizeRules('bread', BREAD_RULES),
   ...categorizeRules('pantry', PANTRY_RULES.map(allowCans)),

@@ -33,6 +33,13 @@ export const FORM_TRAITS = ['chopped', 'grated', 'diced', 'sliced', 'fillet', 'w
 /** A product with one of these traits matches only a rule that requires or allows it. */
 export const RESTRICTING_TRAITS = [...SPECIES_TRAITS, ...TREATMENT_TRAITS] as const;
 
+/**
+ * Beside the traits of words, a row gives these:
+ * - `canSized`, `ballSized`: the pack weighs what a can or a ball of mozzarella does;
+ * - `unclassified`: packed by weight, with no class or origin;
+ * - `expensive`: the price per kilogram is above that of pork;
+ * - `accompanied`: "med" introduces another food, or "til" a meat to serve it with.
+ */
 export type Trait =
   | (typeof RESTRICTING_TRAITS | typeof FORM_TRAITS)[number]
   | 'white'
@@ -43,6 +50,12 @@ export type Trait =
   | 'fresh'
   | 'frozen'
   | 'canSized'
+  | 'ballSized'
+  | 'unclassified'
+  | 'expensive'
+  | 'leg'
+  | 'brined'
+  | 'accompanied'
   | 'amongColdCuts'
   | 'forPets'
   | 'assorted'

@@ -1,5 +1,5 @@
 import { TREATMENT_TRAITS } from '@sparegryde/catalog/vocabulary/types';
-import { MAX_WORD_LENGTH, splitCompound } from './compounds';
+import { findInnerHeadIndex, MAX_WORD_LENGTH, splitCompound } from './compounds';
 import { lexicon, normalizeText } from './lexicon';
 
 /** One of the products that a text offers a choice between. */
@@ -21,12 +21,13 @@ function joinTerms(words: string[]): string[] {
   const joinedWords: string[] = [];
   for (let index = 0; index < words.length; index += 1) {
     const word = words[index] ?? '';
-    const twoWords = word + (words[index + 1] ?? ' ');
-    const threeWords = twoWords + (words[index + 2] ?? ' ');
-    if (lexicon.has(threeWords)) {
+    const followingCount = words.length - index - 1;
+    const twoWords = word + (words[index + 1] ?? '');
+    const threeWords = twoWords + (words[index + 2] ?? '');
+    if (followingCount >= 2 && lexicon.has(threeWords)) {
       joinedWords.push(threeWords);
       index += 2;
-    } else if (lexicon.has(twoWords)) {
+    } else if (followingCount >= 1 && lexicon.has(twoWords)) {
       joinedWords.push(twoWords);
       index += 1;
     } else {
@@ -61,13 +62,14 @@ function completeEnding(fragment: string, nextWord: string): string {
     return nextWord;
   }
   for (let index = 1; index < nextWord.length - 1; index += 1) {
-    if (lexicon.has(fragment + nextWord.slice(index))) {
-      return fragment + nextWord.slice(index);
+    const ending = nextWord.slice(index);
+    if (lexicon.has(ending) && lexicon.has(fragment + ending)) {
+      return fragment + ending;
     }
   }
   const morphemes = splitCompound(nextWord);
   if (morphemes.length < 2) {
-    return fragment + nextWord;
+    return fragment + nextWord.slice(findInnerHeadIndex(nextWord));
   }
   const headIndex = morphemes.findLastIndex(({ lexeme }) => lexeme.category);
   const ending = morphemes.slice(headIndex < 0 ? -1 : Math.max(1, headIndex));
@@ -77,6 +79,10 @@ function completeEnding(fragment: string, nextWord: string): string {
 /** Completes "-inderfilet" from "kyllingebrystfilet". */
 function completeBeginning(fragment: string, previousWord: string): string {
   const morphemes = splitCompound(previousWord);
+  const innerHeadIndex = morphemes.length === 1 ? findInnerHeadIndex(previousWord) : 0;
+  if (innerHeadIndex > 0) {
+    return previousWord.slice(0, innerHeadIndex) + fragment;
+  }
   const firstKnownMorpheme = morphemes.find(
     ({ lexeme }) => lexeme.category ?? lexeme.traits.some((trait) => trait !== 'unknownPrefix'),
   );

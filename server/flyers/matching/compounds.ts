@@ -8,6 +8,7 @@ export interface Morpheme {
 
 /** No Danish product word is longer. The bound keeps the work per word constant. */
 export const MAX_WORD_LENGTH = 40;
+const MIN_PREFIX_LENGTH = 2;
 const UNKNOWN_PREFIX: Lexeme = { traits: ['unknownPrefix'], rules: [] };
 
 /** Splits the first part of a compound, which may end in a linking -s or -e. */
@@ -16,6 +17,17 @@ function splitPrefix(prefix: string): Morpheme[] {
   return morphemes.length === 0 && /[se]$/.test(prefix)
     ? splitCompound(prefix.slice(0, -1))
     : morphemes;
+}
+
+/** Returns the index of the noun that ends a compound listed whole, such as "kærnemælk", or 0. */
+export function findInnerHeadIndex(word: string): number {
+  for (let index = MIN_PREFIX_LENGTH; index <= word.length - MIN_FREE_TERM_LENGTH; index += 1) {
+    const lexeme = lexicon.get(word.slice(index));
+    if (lexeme?.category && !lexeme.isBrand) {
+      return index;
+    }
+  }
+  return 0;
 }
 
 /**
@@ -40,7 +52,10 @@ export function splitCompound(word: string): Morpheme[] {
     if (prefixMorphemes.length > 0) {
       return [...prefixMorphemes, { text, lexeme }];
     }
-    if ((text.length >= MIN_FREE_TERM_LENGTH || lexeme.isDistinctive) && prefix.length > 1) {
+    if (
+      (text.length >= MIN_FREE_TERM_LENGTH || lexeme.isDistinctive) &&
+      prefix.length >= MIN_PREFIX_LENGTH
+    ) {
       return [
         { text: prefix, lexeme: UNKNOWN_PREFIX },
         { text, lexeme },

@@ -37,14 +37,16 @@ function inheritAdjectives(phrase: Phrase, previous: Phrase): void {
   if (phrase.head?.category !== previous.head?.category && !sharesSpecies) {
     return;
   }
-  if (selectTraits(phrase.traits, FORM_TRAITS).length === 0 && !phrase.traits.has('fresh')) {
+  const isNamedCut = phrase.head?.category === 'meat-fish' && phrase.head !== IMPLIED_HEAD;
+  const hasOwnForm = isNamedCut || selectTraits(phrase.traits, FORM_TRAITS).length > 0;
+  if (!hasOwnForm && !phrase.traits.has('fresh')) {
     addTraits(phrase, selectTraits(previous.traits, ['chopped', 'grated']));
   }
   if (phrase.wordCount > 1) {
     return;
   }
   // These hold across species: "dansk kalv culotte eller tyndsteg", "indbagt laks eller rejer".
-  addTraits(phrase, selectTraits(previous.adjectiveTraits, ['veal', 'breaded']));
+  const sharedTraits = selectTraits(previous.adjectiveTraits, ['veal', 'breaded', 'cooked']);
   phrase.brand ??= previous.brand;
   if (phrase.head?.category === 'produce') {
     // "Marmelade jordbær eller hindbær" lists flavours.
@@ -54,8 +56,30 @@ function inheritAdjectives(phrase: Phrase, previous: Phrase): void {
     phrase.modifierNouns.push(...phrase.precedingNouns);
   }
   if (isEqual(getSpecies(phrase), getSpecies(previous))) {
-    phrase.adjectiveTraits = selectTraits(previous.adjectiveTraits, TREATMENT_TRAITS);
-    addTraits(phrase, phrase.adjectiveTraits);
+    sharedTraits.push(...selectTraits(previous.adjectiveTraits, TREATMENT_TRAITS));
+  }
+  phrase.adjectiveTraits = sharedTraits;
+  addTraits(phrase, sharedTraits);
+}
+
+/** "Mørbrad af okse eller gris" names the cut once. */
+function inheritCut(phrase: Phrase, previous: Phrase): void {
+  const isBareSpecies =
+    phrase.head === IMPLIED_HEAD &&
+    phrase.wordCount === 1 &&
+    phrase.traits.size === getSpecies(phrase).length;
+  if (isBareSpecies && previous.originTraits.length > 0) {
+    phrase.head = previous.head;
+    addTraits(phrase, selectTraits(previous.traits, FORM_TRAITS));
+  }
+}
+
+/** In "Marabou mælk eller hasselnød" both words are flavours of the brand. */
+function inheritFlavouredBrand(phrase: Phrase, { brand, head }: Phrase): void {
+  const isFlavourOfBrand =
+    brand && head && brand.category !== head.category && brand.category !== 'other';
+  if (isFlavourOfBrand && phrase.wordCount === 1) {
+    phrase.brand ??= brand;
   }
 }
 
@@ -86,7 +110,7 @@ function continuesAccompaniment(phrase: Phrase, previous: Phrase | undefined): b
     previous?.head?.category === 'meat-fish' &&
     selectTraits(previous.traits, ['breaded', 'cooked', 'processed']).length === 0;
   const isMeatAfterMeat = isRawMeat && phrase.head?.category === 'meat-fish';
-  return previous?.hasAccompaniment === true && phrase.wordCount === 1 && !isMeatAfterMeat;
+  return previous?.traits.has('accompanied') === true && phrase.wordCount === 1 && !isMeatAfterMeat;
 }
 
 /**
@@ -121,7 +145,9 @@ export function parseProducts(text: string, contextSpecies: readonly Trait[] = [
     }
     if (!continuesAccompaniment(phrase, previous)) {
       if (previous) {
+        inheritCut(phrase, previous);
         inheritAdjectives(phrase, previous);
+        inheritFlavouredBrand(phrase, previous);
       }
       products.push(phrase);
     }

@@ -23,8 +23,10 @@ const VARIETY_TRAITS: Partial<Record<OfferCategory, readonly Trait[]>> = {
   produce: ['pickled', 'dried', 'canned', 'cooked'],
   dairy: ['grated', 'processed'],
   bread: ['processed'],
-  pantry: ['salted', 'cooked', 'processed'],
+  pantry: ['salted', 'smoked', 'cooked', 'processed'],
 };
+/** Under the name of a cut, such a noun shows that the product is a cold cut or pet food. */
+const PROCESSED_MEAT_CATEGORIES = new Set<OfferCategory | undefined>(['cold-cuts', 'household']);
 const SENTENCE_SEPARATOR_PATTERN = /(?<!\b(?:f|eks|el|ca|alm|bl|a))\.(?!\d)|[\n:!•]/i;
 
 const BOILERPLATE_PATTERN =
@@ -54,7 +56,8 @@ function namesFlavour(variety: Phrase, product: Product): boolean {
   }
   return (
     product.category === 'dairy' &&
-    (isOtherFood(variety.head) || (variety.wordCount > 0 && variety.traits.has('mixed')))
+    ([variety.head, ...variety.modifierNouns].some(isOtherFood) ||
+      (variety.wordCount > 0 && variety.traits.has('mixed')))
   );
 }
 
@@ -72,6 +75,11 @@ function namesFlavouredFood(
   );
 }
 
+function namesProcessedMeat({ head, traits }: Phrase): boolean {
+  const isKnownNoun = PROCESSED_MEAT_CATEGORIES.has(head?.category) && !traits.has('unknownPrefix');
+  return isKnownNoun || traits.has('forPets');
+}
+
 function readSentenceTraits(
   varieties: Phrase[],
   product: Product,
@@ -87,11 +95,8 @@ function readSentenceTraits(
   ) {
     return ['mixed'];
   }
-  if (
-    product.category === 'meat-fish' &&
-    varieties.every(({ head }) => head?.category === 'cold-cuts')
-  ) {
-    return ['cooked'];
+  if (product.category === 'meat-fish' && varieties.every(namesProcessedMeat)) {
+    return ['processed'];
   }
   if (
     varieties.some(
@@ -101,7 +106,16 @@ function readSentenceTraits(
     return [];
   }
   const relevantTraits = (product.category && VARIETY_TRAITS[product.category]) ?? [];
-  return relevantTraits.filter((trait) => varieties.every(({ traits }) => traits.has(trait)));
+  const sharedTraits = relevantTraits.filter((trait) =>
+    varieties.every(({ traits }) => traits.has(trait)),
+  );
+  // "Marineret eller røget" shares no treatment, and still offers no plain variety.
+  const treatments = selectTraits(relevantTraits, TREATMENT_TRAITS);
+  const isEveryVarietyTreated = varieties.every(
+    (variety) =>
+      treatments.some((trait) => variety.traits.has(trait)) || namesFlavour(variety, product),
+  );
+  return sharedTraits.length === 0 && isEveryVarietyTreated ? ['mixed'] : sharedTraits;
 }
 
 /** Returns the traits that every variety in `description` has: "Marineret", "Af kalv". */
@@ -128,6 +142,8 @@ export function readListedProducts(
   const traits = [
     ...context.traits,
     ...selectTraits(heading.traits, [...TREATMENT_TRAITS, 'chopped', 'grated']),
+    // Outside meat and fish a species is a flavour: "rejeost".
+    ...(heading.head?.category === 'meat-fish' ? [] : species),
   ];
   return splitSentences(description)
     .map((sentence) => parseProducts(sentence, species))

@@ -10,6 +10,7 @@ const SINGLE_COMMA_PATTERN = /^(?:[^,]|,\d)*[^,-], [^,-]*$/;
 const LIST_CONJUNCTION_PATTERN = / og | ?[&/] ?/gi;
 
 const MIN_COLD_CUT_LIST_LENGTH = 2;
+const MAX_COLD_CUT_PACK_G = 250;
 
 function parseHeading(heading: string, context: ProductContext): Phrase[] {
   // One comma and no conjunction adds a variety to one product: "Naanbrød, hvidløg".
@@ -24,15 +25,24 @@ function parseHeading(heading: string, context: ProductContext): Phrase[] {
   return isProduceList ? parseProducts(heading.replace(LIST_CONJUNCTION_PATTERN, ', ')) : phrases;
 }
 
+function listsColdCuts(phrases: Phrase[], context: ProductContext): boolean {
+  return (
+    phrases.length > MIN_COLD_CUT_LIST_LENGTH &&
+    phrases.filter((phrase) => resolveProduct(phrase, context).category === 'cold-cuts').length >=
+      MIN_COLD_CUT_LIST_LENGTH
+  );
+}
+
 /** Returns the products that the heading names, narrowed by the varieties in the description. */
 export function readHeadingProducts(
   { row, productText }: RowFacts,
   context: ProductContext,
 ): Product[] {
   const phrases = parseHeading(row.heading, context);
-  const coldCutCount = phrases.filter(({ head }) => head?.category === 'cold-cuts').length;
+  const isColdCutList = listsColdCuts(phrases, context);
+  const isSmallPack = (context.maxPackG ?? Infinity) <= MAX_COLD_CUT_PACK_G;
   return phrases.map((phrase) => {
-    if (phrase.wordCount === 1 && coldCutCount >= MIN_COLD_CUT_LIST_LENGTH) {
+    if (isColdCutList && (phrase.wordCount === 1 || isSmallPack)) {
       addTraits(phrase, ['amongColdCuts']);
     }
     const product = resolveProduct(phrase, context);

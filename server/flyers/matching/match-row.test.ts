@@ -14,6 +14,9 @@ function parseText(text: string, overrides: Partial<FlyerRow> = {}): ReturnType<
 
 const CASES_BY_KIND: Record<string, MatchCase[]> = {
   'compounds and inflections': [
+    ['Hakket kyllingebryst', 'minced-chicken'],
+    ['Kyllingetern af lårkød', 'chicken-thigh'],
+    ['Hvidløg i kurv', 'garlic'],
     ['Løgismose skyr', 'skyr'],
     ['SANDJORDSKARTOFLER', 'potato'],
     ['Store klementiner med blade', 'clementine'],
@@ -22,6 +25,9 @@ const CASES_BY_KIND: Record<string, MatchCase[]> = {
     ['Flæsk i skiver', 'pork-belly-sliced'],
   ],
   'elided compounds': [
+    ['Mini- eller kærnemælk', 'milk buttermilk'],
+    ['Snackpeber eller -tomater; Kl. 1', 'bell-pepper tomato'],
+    ['Bage- eller sødkartofler; Kl. 1', 'potato sweet-potato'],
     ['Kyllingebryst- eller lårfilet', 'chicken-breast chicken-thigh'],
     ['Hakket okse- eller grise/ kalvekød', 'minced-beef minced-pork-veal'],
     ['Andebryst eller -lår', 'duck-breast duck-leg'],
@@ -31,6 +37,13 @@ const CASES_BY_KIND: Record<string, MatchCase[]> = {
     ['Okse- eller hønsekødssuppe', ''],
   ],
   'words shared between alternatives': [
+    ['Mørbrad af lam eller gris', 'pork-tenderloin'],
+    ['Hakket kylling eller kyllingebryst', 'minced-chicken chicken-breast'],
+    ['Dansk kalv mørbrad, ribeye eller culotte', ''],
+    ['Sous vide andebryst eller ribbensteg', ''],
+    ['Tørrede abrikoser, mango eller æbler', 'dried-apricots'],
+    ['Dansk kyllingebryst, skinke eller rullepølse', 'ham', createSizeFields(200, 'g')],
+    ['Marcipan eller dadler', 'dates'],
     ['Hel kylling eller inderfilet', 'whole-chicken chicken-breast'],
     ['Hakket gris eller kylling', 'minced-pork minced-chicken'],
     ['Sorte eller hvide bønner', 'black-beans white-beans'],
@@ -42,6 +55,8 @@ const CASES_BY_KIND: Record<string, MatchCase[]> = {
     ['Jordbær eller hindbær marmelade', ''],
   ],
   brands: [
+    ['Marabou mælk eller hasselnød', ''],
+    ['Rejeost; Buko', ''],
     ['Lurpak', 'butter'],
     ['Lurpak smørbar', ''],
     ['Gamle Knud; Mellemlagret 45+', 'firm-cheese'],
@@ -56,6 +71,9 @@ const CASES_BY_KIND: Record<string, MatchCase[]> = {
     ['Filodej; Pr. kg 70,00. Du skal bruge: 2 æg', ''],
   ],
   'varieties in the description': [
+    ['Skyr; Med lakrids eller citron', ''],
+    ['Koteletter; Marinerede eller røgede', ''],
+    ['Makrelfilet; Varmrøget', ''],
     ['Yoghurt; Naturel eller vanilje', 'plain-yoghurt'],
     ['Yoghurt', ''],
     ['Skyr; Jordbær eller blåbær', ''],
@@ -64,6 +82,9 @@ const CASES_BY_KIND: Record<string, MatchCase[]> = {
     ['Mandler; Ristede og saltede', ''],
   ],
   'prepared and mixed foods': [
+    ['Tun med bønner', ''],
+    ['Pærer i lage', ''],
+    ['Andebryst à l’orange', ''],
     ['Pålægssalat', ''],
     ['Marmelade', ''],
     ['Indbagt laks med spinat', ''],
@@ -75,9 +96,18 @@ const CASES_BY_KIND: Record<string, MatchCase[]> = {
     ['Naanbrød, hvidløg', ''],
     ['Mysli med rosiner eller mandler', ''],
     ['Mango lassi', ''],
+    ['Sauce til and eller flæskesteg', ''],
     ['Flæskesteg; Med kartofler og sauce', '', ONE_PIECE],
   ],
   'products that only the pack tells apart': [
+    ['Mørbradbøffer', 'pork-tenderloin', { priceOre: 5500 }],
+    ['Mørbradbøffer', '', { priceOre: 17_900 }],
+    ['Dansk rødkål', '', createSizeFields(1.1, 'kg')],
+    ['Dansk rødkål', 'red-cabbage', ONE_PIECE],
+    ['Små kartofler', ''],
+    ['Mango', '', createSizeFields(40, 'g')],
+    ['Ris', '', createSizeFields(250, 'g')],
+    ['Mozzarella', 'mozzarella', createSizeFields(125, 'g', 200)],
     ['Kyllingebryst', '', createSizeFields(100, 'g')],
     ['Tomater; Kl. 1', 'tomato', createSizeFields(400, 'g')],
     ['Tomater', 'canned-tomatoes', createSizeFields(400, 'g')],
@@ -87,6 +117,10 @@ const CASES_BY_KIND: Record<string, MatchCase[]> = {
     ['Kartofler; Frost', ''],
   ],
   'drinks, pet food and non-food': [
+    ['Andebryst; Hundesnack', ''],
+    ['Havregryn; Fra 6 mdr', ''],
+    ['Æble; H 8 cm', '', ONE_PIECE],
+    ['Pasta trofæ', '', ONE_PIECE],
     ['Squash', '', createSizeFields(150, 'cl')],
     ['Kattemad med laks', ''],
     ['Kyllingefilet til hunde', ''],

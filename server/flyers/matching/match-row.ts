@@ -26,7 +26,7 @@ function readGenericProducts(
   const { head, traits, modifierNouns } = heading.phrase;
   const isAssorted = traits.has('assorted');
   const isGeneric = head
-    ? [head, ...modifierNouns].every((noun) => noun.isGeneric)
+    ? [head, ...modifierNouns].every((noun) => noun.isGeneric) && !traits.has('unknownPrefix')
     : fieldSize.unit === 'g';
   if (!isAssorted && (heading.ingredientId || !isGeneric)) {
     return [];
@@ -34,7 +34,11 @@ function readGenericProducts(
   return readListedProducts(productText, heading.phrase, context).filter(
     ({ ingredientId, category, phrase }) => {
       if (heading.category) {
-        return ingredientId && [category, phrase.head?.category].includes(heading.category);
+        const headingCategories = [heading.category, head?.category];
+        return (
+          ingredientId &&
+          [category, phrase.head?.category].some((value) => headingCategories.includes(value))
+        );
       }
       // Under an unknown name a food word is mostly a flavour; a cheese's brand or maturity is not.
       return ingredientId && (isAssorted || (phrase.brand && category === 'dairy'));

@@ -22,8 +22,6 @@ export interface Phrase {
   originTraits: Trait[];
   /** The number of words before any preposition. */
   wordCount: number;
-  /** True when "med" introduces another food. */
-  hasAccompaniment: boolean;
 }
 
 /** Only mince is sold with a fat content such as "8-12 %". */
@@ -62,16 +60,22 @@ function addComplement(phrase: Phrase, preposition: string, word: string): void 
       const isUnknownFood = lexemes.length === 0 && word.length >= MIN_FREE_TERM_LENGTH;
       addTraits(phrase, isUnknownFood ? ['mixed'] : traits);
       phrase.modifierNouns.push(...nouns);
-      phrase.hasAccompaniment ||= isUnknownFood || nouns.length > 0 || species.length > 0;
+      if (isUnknownFood || nouns.length > 0 || species.length > 0) {
+        phrase.traits.add('accompanied');
+      }
       break;
     }
     case 'i':
     case 'på':
       addTraits(phrase, traits);
-      phrase.modifierNouns.push(...nouns);
+      // A noun other than food is the container: "hvidløg i kurv".
+      phrase.modifierNouns.push(...nouns.filter(({ category }) => category !== 'other'));
       break;
     case 'til':
       addTraits(phrase, selectTraits(traits, ['forPets']));
+      if (species.length > 0) {
+        phrase.traits.add('accompanied');
+      }
       break;
     case 'fra':
       phrase.brand ??= lexemes.find((lexeme) => lexeme.isBrand);
@@ -147,7 +151,6 @@ export function parsePhrase({ text, words }: Alternative): Phrase {
     adjectiveTraits: [],
     originTraits: [],
     wordCount,
-    hasAccompaniment: false,
   };
   nameWords.forEach((word, index) => addNameWord(phrase, word, index === wordCount - 1));
   if (FAT_RANGE_PATTERN.test(text)) {

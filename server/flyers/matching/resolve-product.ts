@@ -10,6 +10,8 @@ export interface Product {
   ingredientId: string | null;
   /** Undefined when the name has no known noun or brand. */
   category?: OfferCategory;
+  /** True when the ingredient is also sold dried or canned, as dates and sweetcorn are. */
+  isShelfStable?: boolean;
 }
 
 function fitsRule(rule: CategorizedRule, phrase: Phrase, context: ProductContext): boolean {
@@ -55,5 +57,6 @@ export function resolveProduct(phrase: Phrase, context: ProductContext): Product
   ) {
     return { phrase, ingredientId: null, category: brand.category };
   }
-  return { phrase, ingredientId: rule?.ingredientId ?? null, category };
+  const isShelfStable = rule?.allows?.some((trait) => trait === 'dried' || trait === 'canned');
+  return { phrase, ingredientId: rule?.ingredientId ?? null, category, isShelfStable };
 }
