@@ -2,19 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPrice } from '@sparegryde/domain/money';
 import type { Deal } from '@sparegryde/domain/schemas/deal';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import { twMerge } from 'tailwind-merge';
-import { Divider } from '../ui/divider';
+import { Pressable } from 'react-native';
+import { CardRow, type RowPosition } from '../ui/card-row';
 import { DealSummary } from './deal-summary';
 import { useDealTexts } from './use-deal-texts';
 
-interface DealRowProps {
+interface DealRowProps extends RowPosition {
   deal: Deal;
   today: string;
   isPlanned: boolean;
-  /** The rows together form one card, so the outer two have its corners. */
-  isFirst: boolean;
-  isLast: boolean;
 }
 
 export const DealRow = memo(function DealRow(props: DealRowProps): ReactElement {
@@ -30,14 +26,7 @@ export const DealRow = memo(function DealRow(props: DealRowProps): ReactElement 
   ];
 
   return (
-    <View
-      className={twMerge(
-        'mx-4 overflow-hidden bg-surface',
-        isFirst && 'rounded-t-2xl',
-        isLast && 'rounded-b-2xl',
-      )}
-    >
-      {!isFirst && <Divider />}
+    <CardRow isFirst={isFirst} isLast={isLast}>
       <Pressable
         role="button"
         aria-label={labelParts.filter(Boolean).join(', ')}
@@ -46,6 +35,6 @@ export const DealRow = memo(function DealRow(props: DealRowProps): ReactElement 
       >
         <DealSummary deal={deal} texts={texts} />
       </Pressable>
-    </View>
+    </CardRow>
   );
 });

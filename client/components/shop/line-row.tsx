@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { useLocalizedText } from '../../hooks/use-language';
 import { Badge } from '../ui/badge';
+import type { RowPosition } from '../ui/card-row';
 import { Text } from '../ui/text';
 import { useListView, useOpenList } from './list-context';
-import type { RowPosition } from './list-rows';
 import { TickRow } from './tick-row';
 import { useLineText } from './use-line-text';
 

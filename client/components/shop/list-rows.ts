@@ -1,11 +1,6 @@
 import type { Aisle, StoreId } from '@sparegryde/domain/schemas/store';
 import type { ListView } from '@sparegryde/domain/shopping/list-view';
-
-/** Where a row is in its card, which decides its corners and its divider. */
-export interface RowPosition {
-  isFirst: boolean;
-  isLast: boolean;
-}
+import type { RowPosition } from '../ui/card-row';
 
 /** A row names its content by id only, so that a tick does not change the list's data. */
 export type ListRow = { key: string } & (

@@ -3,9 +3,9 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../stores/profile-store';
+import type { RowPosition } from '../ui/card-row';
 import { Text } from '../ui/text';
 import { useListView, useOpenList } from './list-context';
-import type { RowPosition } from './list-rows';
 import { TickRow } from './tick-row';
 import { useLineText } from './use-line-text';
 

@@ -4,12 +4,11 @@ import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { playSelectionHaptic, playSuccessHaptic } from '../../services/haptics';
+import { CardRow, type RowPosition } from '../ui/card-row';
 import { CheckMark } from '../ui/checkbox';
-import { Divider } from '../ui/divider';
 import { IconButton } from '../ui/icon-button';
 import { Text } from '../ui/text';
 import { useOpenList } from './list-context';
-import type { RowPosition } from './list-rows';
 
 interface TickRowProps extends PropsWithChildren {
   name: string;
@@ -29,7 +28,7 @@ export function TickRow({
   description,
   price,
   isTicked,
-  position: { isFirst, isLast },
+  position,
   detailsLabel,
   onToggle,
   onOpenDetails,
@@ -45,14 +44,7 @@ export function TickRow({
   }
 
   return (
-    <View
-      className={twMerge(
-        'mx-4 overflow-hidden bg-surface',
-        isFirst && 'rounded-t-2xl',
-        isLast && 'rounded-b-2xl',
-      )}
-    >
-      {!isFirst && <Divider />}
+    <CardRow {...position}>
       <View className="flex-row items-center">
         <Pressable
           role="checkbox"
@@ -90,6 +82,6 @@ export function TickRow({
           onPress={onOpenDetails}
         />
       </View>
-    </View>
+    </CardRow>
   );
 }
