@@ -1,15 +1,11 @@
 import { offerSchema } from '@sparegryde/domain/schemas/offer';
 import { STORE_IDS } from '@sparegryde/domain/schemas/store';
+import { TEST_WEEK_ID } from '@sparegryde/domain/testing/builders';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { FLYER_UNITS, type FlyerRow } from './flyer-row';
 import { createOffers, parseOffers } from './parse-offers';
-import {
-  createFlyerRow,
-  createSizeFields,
-  parseRow,
-  TEST_WEEK_ID,
-} from './testing/flyer-row-builder';
+import { createFlyerRow, createSizeFields, parseRow } from './testing/flyer-row-builder';
 
 const PROPERTY_OPTIONS = { seed: 47, numRuns: 200 };
 const FRAGMENTS =

@@ -1,8 +1,7 @@
 import type { Offer } from '@sparegryde/domain/schemas/offer';
+import { TEST_WEEK_ID } from '@sparegryde/domain/testing/builders';
 import type { FlyerRow, FlyerUnit } from '../flyer-row';
 import { parseOffers } from '../parse-offers';
-
-export const TEST_WEEK_ID = '2026-W47';
 
 /** Returns a row that is valid from Saturday 14 to Friday 20 November 2026. */
 export function createFlyerRow(overrides: Partial<FlyerRow> = {}): FlyerRow {
