@@ -34,7 +34,7 @@ export const about = defineTranslations({
     prices: {
       title: 'Priser fra tilbudsaviserne',
       message:
-        'Tilbuddene kommer fra kædernes offentlige tilbudsaviser og kan blive udsolgt. Normalpriser og besparelser er skøn; det er prisen ved kassen, der gælder.',
+        'Tilbuddene kommer fra kædernes offentlige tilbudsaviser og kan blive udsolgt. Normalpriser og besparelser er anslåede. Det er prisen ved kassen, der gælder.',
     },
     health: {
       title: 'Ikke lægelig rådgivning',

@@ -70,35 +70,38 @@ export const account = defineTranslations({
       members:
         'The others in your household keep their accounts, but lose the shared plan and list.',
       subscription:
-        "Deleting your account doesn't stop a subscription. Cancel it in the App Store or Google Play.",
+        "Deleting your account doesn't stop a subscription. Cancel it in {{storeName}}.",
       confirmation: 'I understand that my data is deleted for good',
       submit: 'Delete my account',
       done: 'Your account is deleted',
     },
     student: {
       title: 'Student price',
-      heading: 'Show that you study',
+      heading: 'Verify that you are a student',
       message:
         'We send a code to your e-mail at a Danish school or university. You only do this once.',
       emailLabel: 'Student e-mail',
       emailHint: 'For example abc123@alumni.ku.dk',
       submit: 'Verify',
-      verified: { title: "You're verified", message: 'The student price is open to you.' },
+      verified: {
+        title: "You're verified",
+        message: 'You can now subscribe at the student price.',
+      },
     },
     family: {
       title: 'Family',
       memberCount: '{{memberCount}} of {{maxCount}} phones',
       unnamed: 'No name',
       self: '{{name}} (you)',
-      ownerRole: 'Owner, changes the plan',
+      ownerRole: 'Owner, decides the plan',
       memberRole: 'Shares the plan and the list',
       full: 'Your household is full. Remove a member to invite someone else.',
       ownerLapsed:
-        'The shared plan and list are locked for your members until you have Family again.',
+        'The shared plan and list are locked for your members until you renew your Family subscription.',
       memberLapsed:
         "{{name}}'s Family subscription has ended. The shared plan and list return when it is renewed.",
       locked: {
-        title: 'Share the week with Family',
+        title: 'Share the plan with your family',
         phones: 'Up to {{count}} people, each on their own phone',
         list: 'One shopping list that updates as you shop',
         plan: 'Everyone sees the plan and can cook from it',
@@ -127,7 +130,7 @@ export const account = defineTranslations({
       share: 'Share code',
       expiry: 'Expires {{date}}',
       shareMessage:
-        'Join my household in Sparegryde, so we share the meal plan and the shopping list. Enter the invite code {{code}} in the app before {{date}}.',
+        'Join my household in Sparegryde, so we can share the meal plan and the shopping list. Enter the invite code {{code}} in the app before {{date}}.',
     },
     join: {
       title: 'Join a household',
@@ -167,7 +170,7 @@ export const account = defineTranslations({
       heading: 'Uden adgangskode',
       message: 'Skriv din e-mail, så sender vi en kode, du kan logge ind med.',
       consent:
-        'Har e-mailen ingen konto endnu, opretter vi en gratis, og du accepterer vilkårene og privatlivspolitikken.',
+        'Hvis du ikke har en konto, opretter vi en gratis til dig. Dermed accepterer du vilkårene og privatlivspolitikken.',
     },
     forgotPassword: {
       title: 'Glemt adgangskode',
@@ -195,7 +198,7 @@ export const account = defineTranslations({
       useCode: 'Send mig en kode i stedet',
     },
     signOut: {
-      title: 'Log ud og mist ændringer?',
+      title: 'Vil du logge ud og miste ændringer?',
       message_one:
         '1 ændring på din indkøbsliste er ikke sendt endnu. Den går tabt, hvis du logger ud nu.',
       message_other:
@@ -207,39 +210,42 @@ export const account = defineTranslations({
       title: 'Slet konto',
       heading: 'Det kan ikke fortrydes',
       message:
-        'Vi sletter din konto med madplaner, indkøbslister, besparelser, uger i træk og prisalarmer.',
+        'Vi sletter din konto og dine madplaner, indkøbslister, besparelser, prisalarmer og uger i træk.',
       members:
         'De andre i din husstand beholder deres konti, men mister den fælles madplan og liste.',
       subscription:
-        'Et abonnement stopper ikke, når du sletter kontoen. Opsig det i App Store eller Google Play.',
+        'Et abonnement stopper ikke, når du sletter kontoen. Opsig det i {{storeName}}.',
       confirmation: 'Jeg forstår, at mine data slettes for altid',
       submit: 'Slet min konto',
       done: 'Din konto er slettet',
     },
     student: {
       title: 'Studiepris',
-      heading: 'Vis, at du studerer',
+      heading: 'Bekræft, at du studerer',
       message:
-        'Vi sender en kode til din e-mail på en dansk skole eller et universitet. Du skal kun gøre det én gang.',
+        'Vi sender en kode til din e-mail fra et dansk uddannelsessted. Du skal kun gøre det én gang.',
       emailLabel: 'Studiemail',
       emailHint: 'Fx abc123@alumni.ku.dk',
       submit: 'Bekræft',
-      verified: { title: 'Du er bekræftet', message: 'Du kan nu abonnere til studiepris.' },
+      verified: {
+        title: 'Din studiemail er bekræftet',
+        message: 'Du kan nu abonnere til studiepris.',
+      },
     },
     family: {
       title: 'Familie',
       memberCount: '{{memberCount}} af {{maxCount}} telefoner',
       unnamed: 'Uden navn',
       self: '{{name}} (dig)',
-      ownerRole: 'Ejer, ændrer madplanen',
+      ownerRole: 'Ejer, bestemmer madplanen',
       memberRole: 'Deler madplan og liste',
-      full: 'Din husstand er fuld. Fjern et medlem for at invitere en anden.',
+      full: 'Der er ikke plads til flere. Fjern et medlem, hvis du vil invitere et nyt.',
       ownerLapsed:
-        'Den fælles madplan og liste er låst for dine medlemmer, indtil du har Familie igen.',
+        'Den fælles madplan og liste er låst for dine medlemmer, indtil du fornyer dit familieabonnement.',
       memberLapsed:
         'Familieabonnementet hos {{name}} er udløbet. Den fælles madplan og liste kommer tilbage, når det fornyes.',
       locked: {
-        title: 'Del ugen med Familie',
+        title: 'Del madplanen med familien',
         phones: 'Op til {{count}} personer på hver sin telefon',
         list: 'Én indkøbsliste, der opdateres, mens I handler',
         plan: 'Alle ser madplanen og kan lave mad efter den',
@@ -261,13 +267,14 @@ export const account = defineTranslations({
     },
     invite: {
       title: 'Invitér din husstand',
-      message: 'De skriver koden i appen på deres egen telefon. En kode virker i {{count}} dage.',
+      message:
+        'De andre skriver koden i appen på deres egen telefon. Koden virker i {{count}} dage.',
       create: 'Opret invitationskode',
-      renew: 'Erstat med en ny kode',
+      renew: 'Lav en ny kode',
       share: 'Del koden',
       expiry: 'Udløber {{date}}',
       shareMessage:
-        'Kom med i min husstand i Sparegryde, så vi deler madplan og indkøbsliste. Skriv invitationskoden {{code}} i appen inden {{date}}.',
+        'Kom med i min husstand i Sparegryde, så vi kan dele madplan og indkøbsliste. Skriv invitationskoden {{code}} i appen inden {{date}}.',
     },
     join: {
       title: 'Kom med i en husstand',

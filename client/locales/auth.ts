@@ -47,7 +47,7 @@ export const auth = defineTranslations({
       passwordError: 'Vælg en adgangskode på mindst {{length}} tegn.',
       benefits: {
         dinners: 'Aftensmad tre gange om ugen ud fra tilbuddene i dine butikker',
-        prices: 'Opskrift, pris og næring til hver ret',
+        prices: 'Opskrift, pris og næringsindhold til hver ret',
         free: 'Gratisudgaven forbliver gratis',
       },
       consent: 'Når du opretter en konto, accepterer du vilkårene og privatlivspolitikken.',

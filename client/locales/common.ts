@@ -72,7 +72,7 @@ export const common = defineTranslations({
       banner: 'Du ser det, der er gemt på telefonen.',
       message: 'Vi henter det, så snart du har forbindelse igen.',
     },
-    loadFailed: 'Vi kunne ikke hente indholdet',
+    loadFailed: 'Det kunne ikke hentes',
     crash: {
       title: 'Noget gik galt',
       message: 'Din madplan og din liste er gemt. Prøv at åbne appen igen.',
@@ -82,7 +82,7 @@ export const common = defineTranslations({
       title: 'Vil du kassere ændringerne?',
       message: 'Du har ændringer, som ikke er gemt.',
       discard: 'Kassér ændringer',
-      keep: 'Rediger videre',
+      keep: 'Fortsæt med at redigere',
     },
   },
 });

@@ -11,8 +11,8 @@ export const household = defineTranslations({
     },
     loyalty: {
       title: 'Loyalty apps you have',
-      hint: 'App-only prices count for the apps that are switched on.',
-      freeHint: 'App-only prices count when you have a subscription.',
+      hint: 'App prices count for the apps that are switched on.',
+      freeHint: 'App prices count when you have a subscription.',
     },
     postcode: { label: 'Postcode', error: 'Enter a Danish postcode, such as 8000.' },
     shoppingDay: {
@@ -88,7 +88,7 @@ export const household = defineTranslations({
       childNote:
         "The child's portions give about {{dailyKcal}} kcal a day, less than the target of {{kcalTarget}} kcal.",
       raise: 'Raise the portion to {{percentage}}%',
-      reset: 'Use the automatic size',
+      reset: 'Use the standard size',
       kcal: 'Calories per day',
       kcalError: 'Enter 800 to 5000, or leave it empty.',
       protein: 'Protein per day',
@@ -116,7 +116,7 @@ export const household = defineTranslations({
       hint: 'Madplanen bruger de tilbud, der gælder den dag.',
     },
     storeCap: {
-      title: 'Butikker pr. tur',
+      title: 'Butikker pr. indkøbstur',
       label: 'antal butikker',
       value_one: '{{count}} butik',
       value_other: 'Højst {{count}} butikker',
@@ -129,11 +129,11 @@ export const household = defineTranslations({
     },
     student: {
       title: 'Studietilstand',
-      hint: 'Studietilstand planlægger til én, sætter prisen først og bruger budgettet som loft.',
+      hint: 'I studietilstand planlægger vi til én person, vælger de billigste retter først og bruger budgettet som loft.',
       verify: 'Bekræft, at du studerer',
       verifyHint: 'Kun nødvendigt for at få studieprisen',
-      verified: 'Det er bekræftet, at du studerer.',
-      onePerson: 'Studietilstand planlægger til én person, så madplanen er kun til {{name}}.',
+      verified: 'Din studiemail er bekræftet.',
+      onePerson: 'I studietilstand planlægger vi til én person, så madplanen er kun til {{name}}.',
     },
     person: {
       you: 'Om dig',
@@ -161,13 +161,13 @@ export const household = defineTranslations({
         'Nye madplaner tager ikke længere højde for personens portioner, mål og allergier.',
     },
     exclusions: {
-      title: 'Fravalgte råvarer',
+      title: 'Fravalgte ingredienser',
       none: 'Ingen',
       hint: 'Vi foreslår aldrig retter med dem.',
-      search: 'Søg efter råvarer',
+      search: 'Søg efter ingredienser',
       noMatch: 'Ingen af vores opskrifter bruger “{{query}}”.',
-      count_one: '{{count}} fravalgt råvare',
-      count_other: '{{count}} fravalgte råvarer',
+      count_one: '{{count}} fravalgt ingrediens',
+      count_other: '{{count}} fravalgte ingredienser',
     },
     externalMeals: {
       title: 'Måltider ude',
@@ -182,8 +182,8 @@ export const household = defineTranslations({
       portionLabel: 'portionen',
       childNote:
         'Barnets portioner giver ca. {{dailyKcal}} kcal om dagen. Det er mindre end målet på {{kcalTarget}} kcal.',
-      raise: 'Øg portionen til {{percentage}}%',
-      reset: 'Brug automatisk størrelse',
+      raise: 'Øg portionen til {{percentage}}\u00a0%',
+      reset: 'Brug standardstørrelsen',
       kcal: 'Kalorier pr. dag',
       kcalError: 'Skriv 800 til 5000, eller lad feltet stå tomt.',
       protein: 'Protein pr. dag',

@@ -98,6 +98,6 @@ export const labels = defineTranslations({
       snack: 'Mellemmåltid',
       dessert: 'Dessert',
     },
-    tiers: { free: 'Gratis', pro: 'Pro', student: 'Studerende', family: 'Familie' },
+    tiers: { free: 'Gratis', pro: 'Pro', student: 'Studie', family: 'Familie' },
   },
 });

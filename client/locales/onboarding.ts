@@ -6,7 +6,7 @@ export const onboarding = defineTranslations({
     steps: {
       stores: {
         title: 'Where do you shop?',
-        message: "Choose at least one store. We'll plan from its deals.",
+        message: "Choose at least one store. We'll plan from this week's deals.",
       },
       shopping: {
         title: 'Your weekly shop',
@@ -34,7 +34,7 @@ export const onboarding = defineTranslations({
     steps: {
       stores: {
         title: 'Hvor handler du?',
-        message: 'Vælg mindst én butik. Vi planlægger efter dens tilbud.',
+        message: 'Vælg mindst én butik. Vi laver madplanen ud fra ugens tilbud.',
       },
       shopping: {
         title: 'Ugens indkøb',

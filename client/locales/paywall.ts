@@ -4,23 +4,24 @@ export const paywall = defineTranslations({
   en: {
     title: 'Get the whole week',
     pitch: "Breakfast, lunch and dinner from this week's deals, on one shopping list.",
+    appStores: { apple: 'the App Store', google: 'Google Play' },
     periodLabel: 'Billing period',
     tierLabel: 'Subscription',
     periods: { monthly: 'Monthly', yearly: 'Yearly' },
     perPeriod: { monthly: 'a month', yearly: 'a year' },
     audiences: {
-      pro: 'The standard plan, with everything',
+      pro: 'All features, for one user',
       student: 'All of Pro at a student price',
       family: 'Up to 4 phones, one shared list',
     },
     saving: 'Save {{amount}}',
-    currentPlan: 'Your plan',
+    currentPlan: 'Current',
     terms: { trial: '{{count}} days free, then {{price}}', paid: '{{price}} until you cancel' },
     action: {
       trial: 'Start {{count}}-day free trial',
       subscribe: 'Subscribe to {{tier}}',
       verify: 'Verify that you are a student',
-      current: 'This is your plan',
+      current: 'Your current subscription',
       confirm: 'Activate my subscription',
     },
     purchased: 'Welcome to {{tier}}. The whole week is yours.',
@@ -30,10 +31,10 @@ export const paywall = defineTranslations({
     member: {
       covered: "You already have everything through {{name}}'s Family subscription.",
       uncovered:
-        "You are in {{name}}'s household, where {{name}}'s Family subscription unlocks the week. Leave the household to plan your own.",
+        "You are in {{name}}'s household, and get the whole week when its owner has a Family subscription. Leave the household to get your own plan.",
     },
     renewalTerms:
-      'You pay through your app store account. The subscription renews automatically until you cancel it there. The free version stays free.',
+      'You pay through {{storeName}}. The subscription renews automatically until you cancel it there. The free version stays free.',
     restore: {
       action: 'Restore purchases',
       done: 'Your subscription is restored',
@@ -41,7 +42,7 @@ export const paywall = defineTranslations({
     },
     featuresTitle: 'In every subscription',
     features: {
-      week: { title: 'Every meal, all week', detail: 'With snacks, desserts, recipes and prices' },
+      week: { title: 'Every meal, all week', detail: 'Snacks and desserts too' },
       list: { title: 'One shopping list', detail: 'In whole packs, by store and aisle' },
       prep: { title: 'Prep night', detail: 'Cook the whole week in two evenings' },
       swaps: { title: 'Unlimited swaps', detail: 'And the cheapest week in one tap' },
@@ -61,33 +62,34 @@ export const paywall = defineTranslations({
     },
     subscription: {
       title: 'Subscription',
-      included: 'Included in your plan',
+      included: 'Included in your subscription',
       locked: 'With a subscription you get',
       lapsed: 'Your plans, lists and savings are kept. They unlock again when you renew.',
-      cancellation:
-        'It renews automatically unless you cancel under Subscriptions in the App Store or Google Play.',
+      cancellation: 'It renews automatically unless you cancel it in {{storeName}}.',
       ownPurchase:
-        'You also have a subscription of your own. Cancel it in the App Store or Google Play if you no longer need it.',
+        'You also have a subscription of your own. Cancel it in {{storeName}} if you no longer need it.',
       subscribe: 'See subscriptions',
       renew: 'Renew subscription',
       change: 'Change subscription',
+      manage: 'Manage in {{storeName}}',
       household: 'See your household',
     },
   },
   da: {
     title: 'Få hele ugen',
-    pitch: 'Morgenmad, frokost og aftensmad ud fra ugens tilbud, på én indkøbsliste.',
+    pitch: 'Morgenmad, frokost og aftensmad ud fra ugens tilbud, samlet på én indkøbsliste.',
+    appStores: { apple: 'App Store', google: 'Google Play' },
     periodLabel: 'Betalingsperiode',
     tierLabel: 'Abonnement',
     periods: { monthly: 'Månedligt', yearly: 'Årligt' },
     perPeriod: { monthly: 'om måneden', yearly: 'om året' },
     audiences: {
-      pro: 'Standard, med det hele',
-      student: 'Hele Pro til studiepris',
+      pro: 'Alle funktioner til én bruger',
+      student: 'Alt i Pro til studiepris',
       family: 'Op til 4 telefoner, én liste',
     },
     saving: 'Spar {{amount}}',
-    currentPlan: 'Dit valg',
+    currentPlan: 'Nuværende',
     terms: {
       trial: '{{count}} dage gratis, derefter {{price}}',
       paid: '{{price}}, indtil du opsiger',
@@ -95,21 +97,22 @@ export const paywall = defineTranslations({
     action: {
       trial: 'Prøv gratis i {{count}} dage',
       subscribe: 'Abonner på {{tier}}',
-      verify: 'Bekræft, at du er studerende',
-      current: 'Det er dit abonnement',
+      verify: 'Bekræft, at du studerer',
+      current: 'Dit nuværende abonnement',
       confirm: 'Aktivér mit abonnement',
     },
     purchased: 'Velkommen til {{tier}}. Nu har du hele ugen.',
     unconfirmed:
       'Købet er gennemført, men vi kunne ikke aktivere det endnu. Det er gemt, og du kommer ikke til at betale to gange.',
-    membersLoseAccess: 'Uden Familie mister de andre i din husstand de betalte funktioner.',
+    membersLoseAccess:
+      'Uden familieabonnement mister de andre i din husstand de betalte funktioner.',
     member: {
       covered: 'Du har allerede det hele gennem familieabonnementet hos {{name}}.',
       uncovered:
-        'Du er med i husstanden hos {{name}}, hvor det er ejerens familieabonnement, der låser ugen op. Forlad husstanden for at lægge din egen plan.',
+        'Du er med i husstanden hos {{name}}. I får hele ugen, når ejeren har et familieabonnement. Forlad husstanden, hvis du vil have din egen madplan.',
     },
     renewalTerms:
-      'Du betaler via din konto i App Store eller Google Play. Abonnementet fornyes automatisk, indtil du opsiger det dér. Gratisudgaven forbliver gratis.',
+      'Du betaler via {{storeName}}. Abonnementet fornyes automatisk, indtil du opsiger det dér. Gratisudgaven forbliver gratis.',
     restore: {
       action: 'Gendan køb',
       done: 'Dit abonnement er gendannet',
@@ -119,14 +122,14 @@ export const paywall = defineTranslations({
     features: {
       week: {
         title: 'Alle måltider, hele ugen',
-        detail: 'Med snacks, desserter, opskrifter og priser',
+        detail: 'Også mellemmåltider og desserter',
       },
       list: { title: 'Én indkøbsliste', detail: 'I hele pakker, efter butik og afdeling' },
       prep: { title: 'Prep-aften', detail: 'Lav hele ugens mad på to aftener' },
       swaps: { title: 'Byt så meget, du vil', detail: 'Og få den billigste uge med ét tryk' },
       prices: {
         title: 'Prisalarmer og app-priser',
-        detail: 'Også tilbuddene i butikkernes egne apps',
+        detail: 'Også tilbuddene i butikkernes medlemsapps',
       },
       savings: { title: 'Se, hvad du sparer', detail: 'Måned for måned, med 12 ugers madplaner' },
     },
@@ -136,20 +139,20 @@ export const paywall = defineTranslations({
       trial: 'Prøveperioden slutter {{date}}',
       paid: 'Betalt til {{date}}',
       granted: 'Gælder til og med {{date}}',
-      lapsed: 'Abonnementet {{tier}} udløb {{date}}',
+      lapsed: '{{tier}}-abonnementet udløb {{date}}',
     },
     subscription: {
       title: 'Abonnement',
       included: 'Med i dit abonnement',
       locked: 'Med et abonnement får du',
       lapsed: 'Dine madplaner, lister og besparelser er gemt. De låses op igen, når du fornyer.',
-      cancellation:
-        'Det fornyes automatisk, medmindre du opsiger under Abonnementer i App Store eller Google Play.',
+      cancellation: 'Abonnementet fornyes automatisk, medmindre du opsiger det i {{storeName}}.',
       ownPurchase:
-        'Du har også dit eget abonnement. Opsig det i App Store eller Google Play, hvis du ikke har brug for det.',
+        'Du har også dit eget abonnement. Opsig det i {{storeName}}, hvis du ikke har brug for det.',
       subscribe: 'Se abonnementer',
       renew: 'Forny abonnement',
       change: 'Skift abonnement',
+      manage: 'Administrer i {{storeName}}',
       household: 'Se din husstand',
     },
   },

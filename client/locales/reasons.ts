@@ -46,11 +46,13 @@ export const reasons = defineTranslations({
     energyGoal: 'Nok energi',
     notices: {
       title: 'Godt at vide',
-      storesMissing_one: 'Avisen fra {{stores}} mangler, så planen bruger dine andre butikker.',
-      storesMissing_other: 'Aviserne fra {{stores}} mangler, så planen bruger dine andre butikker.',
-      goalMissed: 'Ugen når ikke målet “{{goal}}” for {{names}}.',
+      storesMissing_one:
+        'Tilbudsavisen fra {{stores}} mangler, så madplanen bruger dine andre butikker.',
+      storesMissing_other:
+        'Tilbudsaviserne fra {{stores}} mangler, så madplanen bruger dine andre butikker.',
+      goalMissed: 'Ugens madplan når ikke målet “{{goal}}” for {{names}}.',
       carbGoalsCancelled:
-        'Få og mange kulhydrater ophæver hinanden, så planen følger ingen af målene.',
+        'Få og mange kulhydrater ophæver hinanden, så madplanen følger ingen af målene.',
       fishTwiceRuledOut: 'Fisk to gange om ugen er udeladt, fordi nogen ikke spiser fisk.',
       mealOmitted: '{{meal}} er udeladt, fordi ingen opskrift passer til jeres fravalg.',
       childShortfall:
@@ -60,7 +62,7 @@ export const reasons = defineTranslations({
     deals: {
       title: 'Tilbud i madplanen',
       none: 'Ingen af tilbuddene i dine butikker slår normalprisen på disse retter.',
-      footnote: 'Rabatten er målt mod anslåede normalpriser.',
+      footnote: 'Rabatten er beregnet ud fra anslåede normalpriser.',
     },
     persons: {
       title: 'En gennemsnitsdag',
@@ -68,7 +70,7 @@ export const reasons = defineTranslations({
       protein: 'Protein',
       fibre: 'Kostfibre',
       value: '{{value}} af {{target}} {{unit}}',
-      plannedShare: 'Målene gælder de planlagte måltider: {{percent}} % af en dag.',
+      plannedShare: 'Målene gælder de planlagte måltider: {{percent}}\u00a0% af en dag.',
     },
     stores: {
       title: 'Butikker',

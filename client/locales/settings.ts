@@ -23,7 +23,7 @@ export const settings = defineTranslations({
     theme: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
     notifications: {
       title: 'Notifications',
-      timers: { title: 'Prep timers', message: 'Ring when the phone is locked' },
+      timers: { title: 'Timers', message: 'Ring when the phone is locked' },
       thawReminders: { title: 'Thaw reminders', message: 'The evening before you need it' },
       priceAlerts: { title: 'Price alerts', message: 'When your items are on offer' },
       hint: 'These choices apply to this phone.',
@@ -57,8 +57,8 @@ export const settings = defineTranslations({
     theme: { title: 'Udseende', system: 'Automatisk', light: 'Lyst', dark: 'Mørkt' },
     notifications: {
       title: 'Notifikationer',
-      timers: { title: 'Minutur', message: 'Ringer, når telefonen er låst' },
-      thawReminders: { title: 'Husk at tø op', message: 'Aftenen før, du skal bruge det' },
+      timers: { title: 'Timere', message: 'Ringer, når telefonen er låst' },
+      thawReminders: { title: 'Husk at tø op', message: 'Aftenen før maden skal bruges' },
       priceAlerts: { title: 'Prisalarmer', message: 'Når dine varer er på tilbud' },
       hint: 'Valgene gælder for denne telefon.',
       freeHint: 'Notifikationerne følger med et abonnement.',

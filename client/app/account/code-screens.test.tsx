@@ -63,7 +63,7 @@ test('CodeSignInScreen shows the refusal of a wrong code', async () => {
 
   await fillField(CODE_LABEL, '000000');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('The code is wrong or has expired.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^The code is wrong or has expired/);
 });
 
 test('CodeSignInScreen uses no attempt for a digit typed into a full field', async () => {

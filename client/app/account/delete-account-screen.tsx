@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormIntro } from '../../components/account/form-intro';
 import { ReauthenticationForm } from '../../components/account/reauthentication-form';
 import { useRecentSignIn } from '../../components/account/use-recent-sign-in';
+import { useAppStore } from '../../components/paywall/use-app-store';
 import { Button } from '../../components/ui/button';
 import { CheckboxRow } from '../../components/ui/checkbox';
 import { ErrorNotice } from '../../components/ui/error-notice';
@@ -19,6 +20,7 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { api, auth } = useServices();
   const { subscription, members, isHouseholdOwner } = useProfile();
+  const { storeName } = useAppStore();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const { runAction, blockedAction } = useRecentSignIn();
 
@@ -50,7 +52,7 @@ export function DeleteAccountScreen(): ReactElement {
       <Notice
         tone={subscription?.period ? 'warning' : 'info'}
         icon="credit-card-outline"
-        message={t('deletion.subscription')}
+        message={t('deletion.subscription', { storeName })}
       />
       <MenuGroup>
         <CheckboxRow

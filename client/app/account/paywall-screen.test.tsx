@@ -149,8 +149,8 @@ test('PaywallScreen opens verification instead of a purchase for an unverified s
 test('PaywallScreen marks the current plan and does not sell it again', async () => {
   await renderScreen(PaywallScreen, { profile: buildSubscriberProfile() });
 
-  expect(await listTierLabels()).toContain('Pro, 49 kr. a month, Your plan');
-  expect(screen.getByRole('button', { name: 'This is your plan' })).toBeDisabled();
+  expect(await listTierLabels()).toContain('Pro, 49 kr. a month, Current');
+  expect(screen.getByRole('button', { name: 'Your current subscription' })).toBeDisabled();
 });
 
 test('PaywallScreen restores the subscription of the store account', async () => {

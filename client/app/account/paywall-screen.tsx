@@ -12,6 +12,7 @@ import { PaidFeatureList } from '../../components/paywall/paid-feature-list';
 import { PurchasePanel } from '../../components/paywall/purchase-panel';
 import { RestoreButton } from '../../components/paywall/restore-button';
 import { TierCard } from '../../components/paywall/tier-card';
+import { useAppStore } from '../../components/paywall/use-app-store';
 import { usePurchase } from '../../components/paywall/use-purchase';
 import { Notice } from '../../components/ui/notice';
 import { Screen } from '../../components/ui/screen';
@@ -38,6 +39,7 @@ const MAX_FOOTER_FONT_SCALE = 1.4;
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation(['paywall', 'common']);
   const { billing } = useServices();
+  const { storeName } = useAppStore();
   const colors = useColors();
   const profile = useProfile();
   const isCompact = useIsCompact();
@@ -121,7 +123,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       <PaidFeatureList title={t('featuresTitle')} />
       <RestoreButton onRestored={closeIfFocused} />
       <Text variant="caption" className="text-center">
-        {t('renewalTerms')}
+        {t('renewalTerms', { storeName })}
       </Text>
       <LegalLinks />
     </Screen>

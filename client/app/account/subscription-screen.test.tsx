@@ -1,5 +1,6 @@
 import type { Profile } from '@sparegryde/domain/api/profile';
 import { screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import {
   buildFamilyProfile,
   buildSubscriberProfile,
@@ -45,4 +46,17 @@ test('SubscriptionScreen warns a family member who also pays for a subscription'
   });
 
   expect(screen.getByText(/also have a subscription of your own/)).toBeOnTheScreen();
+});
+
+test("SubscriptionScreen opens the subscriptions page of the phone's store", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  const [buttonName, expectedUrl] =
+    Platform.OS === 'ios'
+      ? ['Manage in the App Store', 'https://apps.apple.com/account/subscriptions']
+      : ['Manage in Google Play', 'https://play.google.com/store/account/subscriptions'];
+  await renderScreen(SubscriptionScreen, { profile: buildSubscriberProfile() });
+
+  await pressButton(buttonName);
+
+  expect(openUrl).toHaveBeenCalledWith(expectedUrl);
 });

@@ -100,7 +100,7 @@ test('DealsScreen opens the paywall from the teaser for locked prices', async ()
     ...WEEK_DEALS,
     lockedPriceCounts: { netto: 12, meny: 3 },
   });
-  await fireEvent.press(await screen.findByText('Unlock 12 loyalty-app prices'));
+  await fireEvent.press(await screen.findByText('Unlock 12 app prices'));
   expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
 });
 

@@ -40,7 +40,7 @@ test('MeScreen shows a free user the current and the best streak', async () => {
 test.each([
   [{ current: 4 }, 'Mark a dish as cooked this week to keep your streak.'],
   [{ current: 0 }, 'Mark a dish as cooked this week to start a streak.'],
-  [{ isCurrentWeekCounted: true }, 'This week counts toward your streak.'],
+  [{ isCurrentWeekCounted: true }, 'This week counts towards your streak.'],
 ])('MeScreen explains the streak %j', async (streak, expectedText) => {
   await renderScreen(MeScreen, { services: createServices(streak) });
 
@@ -132,7 +132,7 @@ test.each([
   ['Household', 'HouseholdSettings'],
   ['Family invites', 'Family'],
   ['Subscription', 'Paywall'],
-  ['Student discount', 'StudentVerification'],
+  ['Student price', 'StudentVerification'],
   ['Notifications', 'NotificationSettings'],
   ['Settings', 'Settings'],
   ['Account', 'Account'],

@@ -21,7 +21,7 @@ test("PriceAlertsScreen shows an alert's best offer", async () => {
 
 test.each<[Partial<PriceAlertStatus>, string]>([
   [{ isTriggered: true }, 'Target met'],
-  [{ targetOre: null }, 'Any offer'],
+  [{ targetOre: null }, 'No target price'],
   [{ isTriggered: false, targetOre: 800 }, 'Above your 8,00 kr./kg'],
   [{ isTriggered: false, bestOffer: null }, 'Target 12,00 kr./kg'],
 ])('PriceAlertsScreen labels the alert %j as "%s"', async (alert, expectedText) => {

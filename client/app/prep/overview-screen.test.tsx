@@ -58,7 +58,7 @@ test('PrepScreen says so when the week has no plan', async () => {
 test('PrepScreen says so when every dish of the night is cooked', async () => {
   const cookedRecipeIds = buildPlan().dishes.map(({ recipeId }) => recipeId);
   await renderPrep(createPlanServices([{ ...WEEK, cookedRecipeIds }]));
-  expect(await screen.findByText('Nothing to cook this night')).toBeOnTheScreen();
+  expect(await screen.findByText('Nothing to cook that night')).toBeOnTheScreen();
 });
 
 test("PrepScreen shows night 2's dishes when it is chosen", async () => {

@@ -11,7 +11,7 @@ import { Text } from '../ui/text';
 import { StreakCount, StreakHint } from './streak-status';
 
 export function ProfileCard({ streak }: { streak: ResourceState<Streak> }): ReactElement {
-  const { t } = useTranslation('me');
+  const { t } = useTranslation(['me', 'labels']);
   const { displayName, email, tier, persons } = useProfile();
   const isCompact = useIsCompact();
   const name = displayName || (email ?? '');
@@ -26,7 +26,7 @@ export function ProfileCard({ streak }: { streak: ResourceState<Streak> }): Reac
             {name}
           </Text>
           <Text variant="secondary">
-            {t(`profile.tier.${tier}`)} · {t('profile.persons', { count: persons.length })}
+            {t(`labels:tiers.${tier}`)} · {t('profile.persons', { count: persons.length })}
           </Text>
         </View>
         {!isCompact && streakCount}

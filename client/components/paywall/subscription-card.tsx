@@ -11,6 +11,7 @@ import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
+import { useAppStore } from './use-app-store';
 import { useSubscriptionText } from './use-subscription-text';
 
 const ACTIONS_BY_STATUS = {
@@ -28,12 +29,14 @@ export function SubscriptionCard(): ReactElement {
   const { clock } = useServices();
   const profile = useProfile();
   const { title, detail } = useSubscriptionText();
+  const { storeName, openSubscriptions } = useAppStore();
   const { kind } = getSubscriptionStatus(profile);
   const { labelKey, variant, routeName } = ACTIONS_BY_STATUS[kind];
   const { subscription } = profile;
   const billedPeriod =
     subscription !== null && clock.now() < subscription.expiresAt ? subscription.period : null;
   const isBilled = kind === 'trial' || kind === 'paid';
+  const isBilledMember = kind === 'member' && billedPeriod !== null;
 
   return (
     <Card className="gap-3">
@@ -58,15 +61,25 @@ export function SubscriptionCard(): ReactElement {
         </View>
       </View>
       {kind === 'lapsed' && <Notice icon="lock-outline" message={t('subscription.lapsed')} />}
-      {kind === 'member' && billedPeriod !== null && (
-        <Notice tone="warning" message={t('subscription.ownPurchase')} />
+      {isBilledMember && (
+        <Notice tone="warning" message={t('subscription.ownPurchase', { storeName })} />
       )}
-      {isBilled && <Text variant="secondary">{t('subscription.cancellation')}</Text>}
+      {isBilled && <Text variant="secondary">{t('subscription.cancellation', { storeName })}</Text>}
       <Button
         variant={variant}
         label={t(`subscription.${labelKey}`)}
         onPress={() => navigation.navigate(routeName)}
       />
+      {(isBilled || isBilledMember) && (
+        <Button
+          variant="text"
+          size="small"
+          icon="open-in-new"
+          label={t('subscription.manage', { storeName })}
+          onPress={openSubscriptions}
+          className="-mb-2 -mt-1"
+        />
+      )}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ export interface PrepTexts {
   /** `Lentils (red)` */
   getIngredientName(ingredient: NamedIngredient): string;
   getStepText(step: PrepStep): string;
-  /** The dish's name, or "The oven" for preheating. */
+  /** The dish's name, or "Preheating". */
   getDishName(step: PrepStep): string;
   getEquipmentName(step: PrepStep): string;
   getTimerName(stepTimer: StepTimer): string;

@@ -8,7 +8,7 @@ import type { Scenario } from '../scenario';
 
 const BACK_BUTTON_NAME = /^(Back|Tilbage)$/;
 const SUBSCRIPTION_ROW_NAME = /^(Subscription|Abonnement)$/;
-const FAMILY_ROW_NAME = /^(Family invites|Invitér familien)$/;
+const FAMILY_ROW_NAME = /^(Family invites|Familie og invitationer)$/;
 
 export const capturePaywall: Scenario = async ({ backend, openApp, capture, localize }) => {
   const page = await openApp((await backend.createUser()).email);

@@ -39,7 +39,7 @@ export const captureSeededMe: Scenario = async (context) => {
   const { page, getButton, waitForText } = await openMe(context, user.email);
   await waitForText({ da: 'Sparet på tilbud', en: 'Saved with deals' });
   await capture(page, 'me');
-  await getButton({ da: 'Studierabat', en: 'Student discount' }).scrollIntoViewIfNeeded();
+  await getButton({ da: 'Studiepris', en: 'Student price' }).scrollIntoViewIfNeeded();
   await capture(page, 'me-menu');
 
   await getButton(HISTORY).click();

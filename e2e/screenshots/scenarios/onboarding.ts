@@ -22,6 +22,10 @@ export const captureOnboarding: Scenario = async ({ backend, openApp, capture, l
   await page.getByRole('checkbox', { name: 'Bilka' }).click();
   await capture(page, 'onboarding-stores');
 
+  await pressControl('button', { da: 'Konto', en: 'Account' });
+  await capture(page, 'onboarding-account');
+  await pressControl('button', { da: 'Tilbage', en: 'Back' });
+
   await pressControl('button', NEXT);
   await fillField({ da: 'Postnummer', en: 'Postcode' }, '8000');
   await capture(page, 'onboarding-shopping');
@@ -37,7 +41,7 @@ export const captureOnboarding: Scenario = async ({ backend, openApp, capture, l
   await fillField({ da: 'Alder', en: 'Age' }, '34');
   await pressControl('checkbox', { da: 'Fiberrig', en: 'High fibre' });
   await pressControl('checkbox', { da: 'Nødder', en: 'Nuts' });
-  await pressControl('button', { da: 'Fravalgte råvarer', en: 'Ingredients to avoid' });
+  await pressControl('button', { da: 'Fravalgte ingredienser', en: 'Ingredients to avoid' });
   await page.getByRole('checkbox', { name: /^Olive/ }).click();
   await capture(page, 'person-exclusions');
 

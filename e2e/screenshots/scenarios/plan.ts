@@ -46,7 +46,7 @@ export const capturePaidPlan: Scenario = async ({ backend, openApp, capture, loc
   await capture(page, 'plan-cheapest');
   await page.waitForTimeout(TOAST_DURATION_MS);
 
-  await getButton(page, localize({ da: 'Ny plan', en: 'New plan' })).click();
+  await getButton(page, localize({ da: 'Ny madplan', en: 'New plan' })).click();
   await capture(page, 'plan-regenerate');
   await getButton(page, localize({ da: 'Annuller', en: 'Cancel' })).click();
 

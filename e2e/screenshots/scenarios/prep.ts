@@ -102,7 +102,7 @@ export const capturePrepNight: Scenario = async (context) => {
   await capture(page, 'prep-paused');
   await getButton({ da: '^Afslut prep', en: '^End prep' }).click();
   await capture(page, 'prep-end-early');
-  await getButton({ da: '^Bliv i', en: '^Keep cooking' }).click();
+  await getButton({ da: '^Fortsæt madlavningen', en: '^Keep cooking' }).click();
   await getButton({ da: '^Fortsæt$', en: '^Resume$' }).click();
   await advanceClock(13);
   await capture(page, 'prep-alarm');
@@ -149,7 +149,7 @@ export const capturePrepWithoutPlan: Scenario = async (context) => {
   const paidUser = await backend.createUser({ tier: 'pro' });
   const { page, getButton, openTab } = await openPrepPage(context, paidUser.email);
   await openTab();
-  await getButton({ da: '^Gå til madplanen', en: '^Go to Plan' }).waitFor();
+  await getButton({ da: '^Åbn madplanen', en: '^Open the plan' }).waitFor();
   await capture(page, 'prep-no-plan');
 
   await page.getByRole('tab').first().click();
