@@ -54,7 +54,7 @@ export function RecipeSteps({
   return (
     <>
       {temperature !== undefined && (
-        <Notice tone="warning" icon="stove" message={t('steps.preheat', { temperature })} />
+        <Notice tone="warning" icon="toaster-oven" message={t('steps.preheat', { temperature })} />
       )}
       <MenuGroup>
         {recipe.steps.map((step, stepIndex) => (

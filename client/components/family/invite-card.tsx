@@ -32,6 +32,8 @@ function InviteCode({ code, expiresAt }: Invite): ReactElement {
         <Text
           selectable
           variant="display"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           color="primary"
           aria-label={[...code].join(' ')}
           className="text-center tracking-[3px]"

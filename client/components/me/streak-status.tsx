@@ -31,7 +31,7 @@ export function StreakCount({ streak, isInline }: StreakCountProps): ReactElemen
           {isInline ? currentText : streak.current}
         </Text>
       </View>
-      <Text variant="caption">{bestText}</Text>
+      {streak.best > 0 && <Text variant="caption">{bestText}</Text>}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { Equipment } from '@sparegryde/domain/schemas/recipe';
 import type { IconName } from '../ui/icon';
 
 export const EQUIPMENT_ICONS: Record<Equipment, IconName> = {
-  oven: 'stove',
+  oven: 'toaster-oven',
   pot: 'pot-steam-outline',
   pan: 'fire',
   none: 'timer-sand',

@@ -73,12 +73,14 @@ export function SupplyList({ overview }: { overview: NightOverview }): ReactElem
               className="flex-row items-center gap-3"
             >
               <IngredientIcon ingredientId={ingredient.ingredientId} size={24} />
-              <Text className="flex-1">{getIngredientName(ingredient)}</Text>
-              <Text variant="bodyStrong" isTabular className="max-w-[50%] text-right">
-                {ingredient.amounts
-                  .map(({ qty, unit }) => formatKitchenAmount(qty, unit, language))
-                  .join(' + ')}
-              </Text>
+              <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+                <Text className="shrink">{getIngredientName(ingredient)}</Text>
+                <Text variant="bodyStrong" isTabular className="ml-auto">
+                  {ingredient.amounts
+                    .map(({ qty, unit }) => formatKitchenAmount(qty, unit, language))
+                    .join(' + ')}
+                </Text>
+              </View>
             </View>
           ))}
         </View>
