@@ -9,7 +9,12 @@ import {
   createTestPerson,
   TEST_WEEK_ID,
 } from '@sparegryde/domain/testing/builders';
-import { listDinnerIds, listRecipeIds, requirePlan } from '@sparegryde/domain/testing/plan-queries';
+import {
+  getDish,
+  listDinnerIds,
+  listRecipeIds,
+  requirePlan,
+} from '@sparegryde/domain/testing/plan-queries';
 import { createSampleContext } from '@sparegryde/domain/testing/sample-plan';
 import { addWeeks } from '@sparegryde/domain/week';
 import countBy from 'lodash/countBy.js';
@@ -83,4 +88,29 @@ test('generatePlan uses a fruit on offer in at most three dishes', () => {
     recipe.ingredients.some(({ ingredientId }) => ingredientId === 'apple'),
   );
   expect(appleDishes.length).toBeLessThanOrEqual(3);
+});
+
+test('generatePlan has at most two meatless dinners when nobody is vegetarian', () => {
+  const plan = requirePlan(
+    generatePlan(
+      createSampleContext({ catalog, offers: [createTestOffer()] }),
+      createPreferences([], []),
+    ),
+  );
+  const meatlessIds = listDinnerIds(plan).filter(
+    (id) => getRecipeProfile(catalog, id).isVegetarian,
+  );
+  expect(meatlessIds.length).toBeLessThanOrEqual(2);
+});
+
+test('generatePlan does not repeat last week’s dessert', () => {
+  const dessertIds = planWeeks([]).map((plan) => getDish(plan, 'dessert').recipeId);
+  expect(dessertIds.filter((id, index) => id === dessertIds[index - 1])).toEqual([]);
+});
+
+test('generatePlan replaces some of the dinners from the week before last', () => {
+  const context = createSampleContext({ catalog });
+  const dinnerIds = listDinnerIds(requirePlan(generatePlan(context, createPreferences([], []))));
+  const plan = requirePlan(generatePlan(context, createPreferences([], [], dinnerIds)));
+  expect(intersection(listDinnerIds(plan), dinnerIds).length).toBeLessThanOrEqual(2);
 });

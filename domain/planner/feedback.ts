@@ -63,6 +63,7 @@ export function applyFeedbackChange(
 export function createPreferences(
   feedback: readonly DishFeedback[],
   lastWeekRecipeIds: readonly string[],
+  earlierRecipeIds: readonly string[] = [],
 ): Preferences {
   const weightByRecipeId = new Map<string, number>();
   for (const { recipeId, isLiked, skipCount } of feedback) {
@@ -74,5 +75,6 @@ export function createPreferences(
     weightByRecipeId,
     hiddenRecipeIds: new Set(hiddenFeedback.map(({ recipeId }) => recipeId)),
     lastWeekRecipeIds: new Set(lastWeekRecipeIds),
+    earlierRecipeIds: new Set(earlierRecipeIds),
   };
 }

@@ -170,6 +170,8 @@ export const weekPlanSchema = z.object({
   notices: z.array(planNoticeSchema),
   /** Null when there is nothing to undo. */
   undoState: undoStateSchema.nullable(),
+  /** The dishes that consecutive requests for a different plan have replaced, oldest first. */
+  rejectedRecipeIds: z.array(catalogIdSchema).optional(),
 
   // A snapshot of the inputs, so that later catalog and household changes do not affect the plan.
   settings: planningSettingsSchema,

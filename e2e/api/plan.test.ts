@@ -91,6 +91,14 @@ test('generatePlan chooses other dinners when the stored revision is rejected', 
   expect(intersection(listDinnerIds(requirePlan(week.plan)), listDinnerIds(plan))).toEqual([]);
 });
 
+test('generatePlan does not return to the first dinners when two plans are rejected', async () => {
+  const user = await backend.createUser();
+  const plan = await loadPlan(user);
+  await user.call(generatePlanEndpoint, { weekId, rejectedRevision: 1 });
+  await user.call(generatePlanEndpoint, { weekId, rejectedRevision: 2 });
+  expect(intersection(listDinnerIds(await loadPlan(user)), listDinnerIds(plan))).toEqual([]);
+});
+
 test('generatePlan has no further effect when the same revision is rejected again', async () => {
   const user = await backend.createUser();
   const request = { weekId, rejectedRevision: (await loadPlan(user)).revision };

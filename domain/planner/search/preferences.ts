@@ -12,6 +12,8 @@ export interface Preferences {
   weightByRecipeId: ReadonlyMap<string, number>;
   hiddenRecipeIds: ReadonlySet<string>;
   lastWeekRecipeIds: ReadonlySet<string>;
+  /** The dishes of the week before last. Avoiding them keeps two weeks from alternating. */
+  earlierRecipeIds?: ReadonlySet<string>;
 }
 
 export const NO_PREFERENCES: Preferences = {
@@ -30,7 +32,15 @@ const LIKE_VALUE_ORE: Record<MealType, number> = {
 };
 /** A liked dish may be repeated, but is not pushed into every single week. */
 const REPEATED_LIKE_SHARE = 0.1;
-const REPEATED_MEAL_COST_ORE = 200;
+/** The same breakfast two weeks running is normal; the same dessert is dull. */
+const REPEATED_MEAL_COST_ORE: Record<MealType, number> = {
+  dinner: 700,
+  lunch: 700,
+  breakfast: 300,
+  snack: 600,
+  dessert: 1500,
+};
+const EARLIER_DINNER_COST_ORE = 700;
 const MEAT_OR_FISH_DINNER_VALUE_ORE = 300;
 const CHILD_FRIENDLY_VALUE_ORE = 400;
 /** Keeps the default plan near full energy, where price alone would settle at the lower limit. */
@@ -44,8 +54,11 @@ const MAX_DISHES_PER_PRODUCE = 2;
 /** Per further dish and person. */
 const REPEATED_PRODUCE_COST_ORE = 1500;
 
-/** Returns the rules that keep one cheap fruit or vegetable from filling the whole week. */
-export function listProduceRules(context: PlanContext, profile: RecipeProfile): GroupRule[] {
+const MAX_MEATLESS_DINNERS = 2;
+/** Per further dinner and person. */
+const MEATLESS_DINNER_COST_ORE = 2500;
+
+function listProduceRules(context: PlanContext, profile: RecipeProfile): GroupRule[] {
   return profile.portionIngredients
     .filter(
       ({ ingredient, grams }) => ingredient.aisle === 'produce' && grams >= MIN_MARKING_PRODUCE_G,
@@ -57,11 +70,26 @@ export function listProduceRules(context: PlanContext, profile: RecipeProfile): 
     }));
 }
 
+/** Returns the rules that keep one cheap vegetable, or meatless dinners, from filling the week. */
+export function listMixRules(context: PlanContext, profile: RecipeProfile): GroupRule[] {
+  const rules = listProduceRules(context, profile);
+  if (profile.recipe.mealType === 'dinner' && profile.isVegetarian) {
+    const penaltyOre = MEATLESS_DINNER_COST_ORE * context.persons.length;
+    rules.push({ key: 'meatless-dinner', limit: MAX_MEATLESS_DINNERS, penaltyOre });
+  }
+  return rules;
+}
+
 function calculateLikeValue({ recipe }: RecipeProfile, preferences: Preferences): number {
   const weight = preferences.weightByRecipeId.get(recipe.id) ?? 0;
   const valueOre = weight * LIKE_VALUE_ORE[recipe.mealType];
-  if (!preferences.lastWeekRecipeIds.has(recipe.id)) return valueOre;
-  return weight > 0 ? valueOre * REPEATED_LIKE_SHARE : valueOre - REPEATED_MEAL_COST_ORE;
+  if (preferences.lastWeekRecipeIds.has(recipe.id)) {
+    if (weight > 0) return valueOre * REPEATED_LIKE_SHARE;
+    return valueOre - REPEATED_MEAL_COST_ORE[recipe.mealType];
+  }
+  const isEarlierDinner =
+    recipe.mealType === 'dinner' && preferences.earlierRecipeIds?.has(recipe.id);
+  return isEarlierDinner ? valueOre - EARLIER_DINNER_COST_ORE : valueOre;
 }
 
 /** Returns the part of a portion's preference cost that does not depend on the stores. */

@@ -21,7 +21,7 @@ import type { CostModel, PortionNeeds } from './cost-model';
 import {
   calculatePricePreferenceCost,
   calculateTasteCost,
-  listProduceRules,
+  listMixRules,
   type Preferences,
 } from './preferences';
 
@@ -103,7 +103,7 @@ export function createSearchProblem(context: PlanContext, request: SearchRequest
   );
   const meals = listPlannedMeals(context, positions);
 
-  const isProduceVaried = request.mode === 'balanced' && !context.settings.isStudent;
+  const hasMixRules = request.mode === 'balanced' && !context.settings.isStudent;
   const costModel = createCostModel(context, request.purchasedGrams);
   const getNeeds = memoize((profile: RecipeProfile) => registerRecipe(costModel, profile));
   const getGroupTally = memoize(
@@ -133,7 +133,7 @@ export function createSearchProblem(context: PlanContext, request: SearchRequest
       })),
       groups: [
         ...listGroupRules(profile, isDinnerPosition(position)),
-        ...(isProduceVaried ? listProduceRules(context, profile) : []),
+        ...(hasMixRules ? listMixRules(context, profile) : []),
       ].map(getGroupTally),
       fixedCostOre,
       ownCostOre: fixedCostOre,

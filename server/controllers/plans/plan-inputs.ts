@@ -102,6 +102,10 @@ async function loadMemberInputs(
   return { userId, cookedRecipeIds, feedback: summarizeFeedback(entries, nowMs) };
 }
 
+function listEatenRecipeIds(plan: WeekPlan | undefined): string[] {
+  return plan?.dishes.flatMap((dish) => (dish.portions > 0 ? [dish.recipeId] : [])) ?? [];
+}
+
 export async function loadPlanInputs(
   context: UserContext,
   key: PlanKey,
@@ -112,15 +116,17 @@ export async function loadPlanInputs(
   const { weekId } = key;
   const otherScopeKey = { ...key, scope: getOtherScope(key.scope) };
   const lastWeekId = addWeeks(weekId, -1);
-  const [household, { offers }, storedPlan, lastWeekPlan, freezerEntries] = await Promise.all([
-    loadPlanningHousehold(context, transaction),
-    loadWeekOffers(database, weekId),
-    findPlan(database, key, transaction),
-    findPlan(database, { ...key, weekId: lastWeekId }).then(
-      (plan) => plan ?? findPlan(database, { ...otherScopeKey, weekId: lastWeekId }),
-    ),
-    getFreezerEntries(database, key.userId, transaction),
-  ]);
+  const [household, { offers }, storedPlan, lastWeekPlan, earlierPlan, freezerEntries] =
+    await Promise.all([
+      loadPlanningHousehold(context, transaction),
+      loadWeekOffers(database, weekId),
+      findPlan(database, key, transaction),
+      findPlan(database, { ...key, weekId: lastWeekId }).then(
+        (plan) => plan ?? findPlan(database, { ...otherScopeKey, weekId: lastWeekId }),
+      ),
+      findPlan(database, { ...key, weekId: addWeeks(weekId, -2) }),
+      getFreezerEntries(database, key.userId, transaction),
+    ]);
   const [members, otherScopePlan, list] = await Promise.all([
     Promise.all(
       household.memberUserIds.map((userId) =>
@@ -132,9 +138,6 @@ export async function loadPlanInputs(
       ? findShoppingList(database, { householdId: key.userId, weekId }, transaction)
       : undefined,
   ]);
-  const lastWeekRecipeIds = lastWeekPlan?.dishes.flatMap((dish) =>
-    dish.portions > 0 ? [dish.recipeId] : [],
-  );
   return {
     key,
     nowMs,
@@ -148,7 +151,8 @@ export async function loadPlanInputs(
     purchasedGrams: list ? getPurchasedGrams(list) : new Map(),
     preferences: createPreferences(
       members.flatMap(({ feedback }) => feedback),
-      lastWeekRecipeIds ?? [],
+      listEatenRecipeIds(lastWeekPlan),
+      listEatenRecipeIds(earlierPlan),
     ),
     freezerEntries,
   };
