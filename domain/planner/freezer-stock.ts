@@ -11,6 +11,9 @@ import { getFixedFreezerPortions, type PlanProgress } from './plan-progress';
 /** Frozen portions are offered for this many weeks after the week in which they were cooked. */
 const FREEZER_LIFE_WEEKS = 8;
 
+/** Frozen portions are whole, so 3 of them must do for a family that eats 3.25. */
+const MIN_STOCK_SHARE = 0.9;
+
 /** Portions that a week's plan puts into the freezer, or takes out when `portions` is negative. */
 export const freezerEntrySchema = z.object({
   weekId: weekIdSchema,
@@ -54,7 +57,11 @@ export function getFreezerStock(entries: readonly FreezerEntry[], weekId: string
   return new Map(balances.filter(([, portions]) => portions > 0));
 }
 
-/** Turns each dish from the freezer that needs more portions than `stock` holds into a cooked one. */
+export function isCoveredByStock(stock: FreezerStock, recipeId: string, portions: number): boolean {
+  return (stock.get(recipeId) ?? 0) >= portions * MIN_STOCK_SHARE;
+}
+
+/** Turns each dish from the freezer that `stock` does not cover into a cooked one. */
 export function cookUnderstockedDishes(
   context: PlanContext,
   progress: PlanProgress,
@@ -62,7 +69,7 @@ export function cookUnderstockedDishes(
 ): WeekPlan {
   const { plan } = progress;
   const understockedPositions = plan.dishes
-    .filter((dish) => dish.isFromFreezer && dish.portions > (stock.get(dish.recipeId) ?? 0))
+    .filter((dish) => dish.isFromFreezer && !isCoveredByStock(stock, dish.recipeId, dish.portions))
     .map(({ position }) => position);
   if (understockedPositions.length === 0) return plan;
   const selection = getPlanSelection(plan);

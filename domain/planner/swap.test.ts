@@ -55,6 +55,15 @@ test('applySwap returns null for freezer portions that are not in stock', () => 
   ).toBeNull();
 });
 
+test('listSwapAlternatives offers 3 frozen portions for a packed lunch of 3.25', () => {
+  const persons = [34, 36, 5, 9].map((age) => createTestPerson({ id: `age-${age}`, age }));
+  const swapContext = createSwapContext({ persons }, { freezerStock: new Map([['beef-hash', 3]]) });
+  expect(listSwapAlternatives(swapContext, 'packedLunchA')[0]).toMatchObject({
+    recipeId: 'beef-hash',
+    isFromFreezer: true,
+  });
+});
+
 test('listSwapAlternatives omits a dish with an allergen', () => {
   const swapContext = createSwapContext({ persons: [createTestPerson({ allergens: ['nuts'] })] });
   expect(listAlternativeIds(createSwapContext(), 'dinnerA')).toContain('pesto-pasta');

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy.js';
 import type { SwapAlternative } from '../api/plan';
 import type { DishChoice, DishPosition, WeekPlan } from '../schemas/week-plan';
 import { buildPlan, getPlanSelection } from './build-plan';
-import type { FreezerStock } from './freezer-stock';
+import { isCoveredByStock, type FreezerStock } from './freezer-stock';
 import { getMissedGoals } from './notices';
 import type { PlanContext } from './plan-context';
 import { calculateCostChange, getFixedFreezerPortions, type PlanProgress } from './plan-progress';
@@ -36,7 +36,7 @@ function listAllowedSwaps(swapContext: SwapContext, position: DishPosition): Swa
   const canServeFrozenDinner = ['lunch', 'dinner'].includes(MEAL_TYPE_BY_POSITION[position]);
   const stockProfiles = visibleProfiles.filter(
     ({ recipe }) =>
-      canServeFrozenDinner && portions > 0 && (freezerStock.get(recipe.id) ?? 0) >= portions,
+      canServeFrozenDinner && portions > 0 && isCoveredByStock(freezerStock, recipe.id, portions),
   );
   const cookedProfiles = listPositionProfiles(visibleProfiles, position, meals, true);
   return [
