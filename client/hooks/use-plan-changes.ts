@@ -16,11 +16,13 @@ import { getErrorCode } from '../services/app-error';
 import { playSuccessHaptic } from '../services/haptics';
 import { useServices } from '../services/services';
 import { planWeeksResource, updatePlanWeek } from '../stores/plan-store';
+import { useHasShopped } from './use-has-shopped';
 import { useLocalizedText } from './use-language';
 
 /** Each change stores the new week and confirms with a toast. It rejects when the request fails. */
 interface PlanChanges {
-  regeneratePlan: () => Promise<void>;
+  /** With `rejectedRevision`, asks for other dishes than those of that revision. */
+  regeneratePlan: (rejectedRevision?: number) => Promise<void>;
   findCheapestWeek: () => Promise<void>;
   swapDish: (position: DishPosition, alternative: SwapAlternative) => Promise<void>;
   adjustWeek: (adjustments: WeekAdjustments) => Promise<void>;
@@ -31,6 +33,7 @@ export function usePlanChanges(weekId: string): PlanChanges {
   const { t } = useTranslation('plan');
   const { api } = useServices();
   const localize = useLocalizedText();
+  const hasShopped = useHasShopped(weekId);
 
   async function storeWeek<Response extends { week: PlanWeek }>(
     request: Promise<Response>,
@@ -61,15 +64,18 @@ export function usePlanChanges(weekId: string): PlanChanges {
 
   return {
     undoChange,
-    async regeneratePlan() {
-      const { week, isChanged } = await storeWeek(api.call(generatePlanEndpoint, { weekId }));
+    async regeneratePlan(rejectedRevision) {
+      const { week, isChanged } = await storeWeek(
+        api.call(generatePlanEndpoint, { weekId, rejectedRevision }),
+      );
       if (week.plan === null) return;
       if (isChanged) showToast(t('regenerate.changed'));
       else showInfoToast(t('regenerate.unchanged'));
     },
     async findCheapestWeek() {
       const { week, savedOre } = await storeWeek(api.call(cheapestWeekEndpoint, { weekId }));
-      if (savedOre === 0) showInfoToast(t('cheapest.none'));
+      if (savedOre === 0)
+        showInfoToast(t(hasShopped ? 'cheapest.noneAfterShopping' : 'cheapest.none'));
       else offerUndo(t('cheapest.saved', { amount: formatPrice(savedOre) }), week);
     },
     async swapDish(position, { recipeId, isFromFreezer, name }) {

@@ -29,6 +29,7 @@ export const plan = defineTranslations({
       action: 'Cheapest week',
       saved: 'Cheapest week saves you {{amount}}',
       none: 'No cheaper plan fits your goals',
+      noneAfterShopping: 'With what you have bought, we found no cheaper plan',
     },
     undone: 'Your plan is back as it was',
     ownerOnly: '{{name}} owns the household and changes the plan',
@@ -36,10 +37,12 @@ export const plan = defineTranslations({
       action: 'New plan',
       title: 'Make a new plan?',
       message:
-        'We plan the week again from your household, likes and skips. Dishes that you have cooked or swapped stay, and so do the ticks on your list.',
+        "We look for other dishes from the week's deals. Those that you have cooked or swapped stay.",
+      messageAfterShopping:
+        'You have already shopped for this plan. We use what you have bought where we can, but you may have to buy more. Dishes that you have begun or swapped stay.',
       confirm: 'Make a new plan',
       changed: 'Your new plan is ready',
-      unchanged: 'Nothing has changed, so the plan stays. Skip or swap a dish to get another.',
+      unchanged: 'We found nothing to change, so the plan stays',
     },
     outdated: {
       title: 'Your household has changed',
@@ -104,6 +107,7 @@ export const plan = defineTranslations({
       subtitle: 'Instead of {{name}}',
       freezer: 'In your freezer',
       suggestions: "Best first, with the change to the week's total",
+      suggestionsAfterShopping: 'Best first, with the change to what is left to buy',
       perPortion: '{{price}}/portion',
       deals_one: '{{count}} deal',
       deals_other: '{{count}} deals',
@@ -154,6 +158,7 @@ export const plan = defineTranslations({
       action: 'Billigste uge',
       saved: 'Du sparer {{amount}} med den billigste uge',
       none: 'Ingen billigere madplan passer til dine mål',
+      noneAfterShopping: 'Med det, du har købt, fandt vi ingen billigere madplan',
     },
     undone: 'Madplanen er som før',
     ownerOnly: 'Kun {{name}} kan ændre husstandens madplan',
@@ -161,11 +166,12 @@ export const plan = defineTranslations({
       action: 'Ny madplan',
       title: 'Vil du have en ny madplan?',
       message:
-        'Vi planlægger ugen igen ud fra din husstand, dine favoritter og dine fravalg. Retter, du har lavet eller byttet, bliver stående, og det gør fluebenene på din liste også.',
+        'Vi finder andre retter ud fra ugens tilbud. Dem, du har lavet eller byttet, bliver stående.',
+      messageAfterShopping:
+        'Du har allerede købt ind til denne madplan. Vi bruger så vidt muligt det, du har købt, men du skal måske købe mere. Retter, du er begyndt på eller har byttet, bliver stående.',
       confirm: 'Lav en ny madplan',
       changed: 'Din nye madplan er klar',
-      unchanged:
-        'Intet er ændret, så madplanen er den samme. Fravælg eller byt en ret for at få en anden.',
+      unchanged: 'Vi fandt intet at ændre, så madplanen er den samme',
     },
     outdated: {
       title: 'Din husstand er ændret',
@@ -230,6 +236,7 @@ export const plan = defineTranslations({
       subtitle: 'I stedet for {{name}}',
       freezer: 'I din fryser',
       suggestions: 'De bedste først. Beløbet er ændringen i ugens pris.',
+      suggestionsAfterShopping: 'De bedste først. Beløbet er ændringen i det, du mangler at købe.',
       perPortion: '{{price}}/portion',
       deals_one: '{{count}} tilbud',
       deals_other: '{{count}} tilbud',

@@ -10,13 +10,15 @@ import {
 } from '@sparegryde/domain/api/plan';
 import { getPlanSelection } from '@sparegryde/domain/planner/build-plan';
 import { NO_ADJUSTMENTS } from '@sparegryde/domain/schemas/week-plan';
+import { tickIngredient } from '@sparegryde/domain/testing/sample-list';
 import { createSamplePlanWeek } from '@sparegryde/domain/testing/sample-plan';
 import { getTimestamp } from '@sparegryde/domain/week';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { FakeApi } from '../../testing/fake-api';
 import { buildPlan, createPlanServices, findDay, PLAN_WEEK_ID } from '../../testing/plan-fixtures';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen, setIsOnline } from '../../testing/render-screen';
+import { seedListCache, SHOP_LIST } from '../../testing/render-shop';
 import { PlanScreen } from './plan-screen';
 
 const PRO_PROFILE = buildProfile({ tier: 'pro' });
@@ -148,6 +150,29 @@ describe('cheapest week', () => {
     expect(api.getRequests(undoPlanChangeEndpoint)).toEqual([
       { weekId: PLAN_WEEK_ID, revision: 2 },
     ]);
+  });
+});
+
+describe('new plan', () => {
+  test('rejects the revision that is shown', async () => {
+    const api = await renderPlan();
+    api.setHandler(generatePlanEndpoint, () => ({ week: changedWeek, isChanged: true }));
+
+    await pressLabel('New plan');
+    await pressLabel('Make a new plan');
+
+    expect(api.getRequests(generatePlanEndpoint)).toEqual([
+      { weekId: PLAN_WEEK_ID, rejectedRevision: originalPlan.revision },
+    ]);
+  });
+
+  test('warns that more may have to be bought when the list has a tick', async () => {
+    await renderPlan();
+    await act(() => seedListCache(tickIngredient(SHOP_LIST, 'rice')));
+
+    await pressLabel('New plan');
+
+    expect(await screen.findByText(/You have already shopped/)).toBeOnTheScreen();
   });
 });
 

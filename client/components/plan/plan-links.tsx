@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAction } from '../../hooks/use-action';
+import { useHasShopped } from '../../hooks/use-has-shopped';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { usePlanChangeGuard } from '../../hooks/use-plan-change-guard';
 import { usePlanChanges } from '../../hooks/use-plan-changes';
@@ -20,9 +21,10 @@ export function PlanLinks({ plan }: { plan: WeekPlan }): ReactElement {
   const { isHouseholdOwner } = useProfile();
   const { guardChange } = usePlanChangeGuard();
   const { regeneratePlan, undoChange } = usePlanChanges(plan.weekId);
-  const regenerate = useAction(regeneratePlan);
+  const regenerate = useAction(() => regeneratePlan(plan.revision));
   const undo = useAction(() => undoChange(plan.revision));
   const [isConfirming, setIsConfirming] = useState(false);
+  const hasShopped = useHasShopped(plan.weekId);
   const isCompact = useIsCompact();
   const canUndo = plan.undoState !== null && isHouseholdOwner;
   const hasIcons = !(isCompact && canUndo);
@@ -55,7 +57,7 @@ export function PlanLinks({ plan }: { plan: WeekPlan }): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('regenerate.title')}
-        message={t('regenerate.message')}
+        message={t(hasShopped ? 'regenerate.messageAfterShopping' : 'regenerate.message')}
         confirmLabel={t('regenerate.confirm')}
         onCancel={() => setIsConfirming(false)}
         onConfirm={() => {

@@ -52,7 +52,7 @@ export function PlanPrompt({ week, plan, todayDate }: PlanPromptProps): ReactEle
   const { t } = useTranslation('plan');
   const { isHouseholdOwner, settings, persons } = useProfile();
   const { regeneratePlan, adjustWeek } = usePlanChanges(week.weekId);
-  const regenerate = useAction(regeneratePlan);
+  const regenerate = useAction(() => regeneratePlan());
   const startToday = useAction(() =>
     adjustWeek({ ...plan.adjustments, startDay: getDayIndex(todayDate) }),
   );

@@ -5,6 +5,7 @@ import partition from 'lodash/partition';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/use-action';
+import { useHasShopped } from '../../hooks/use-has-shopped';
 import { useLocalizedText } from '../../hooks/use-language';
 import { usePlanChanges } from '../../hooks/use-plan-changes';
 import { useRequest } from '../../hooks/use-request';
@@ -29,6 +30,7 @@ export function SwapSheet({ weekId, meal, onClose }: SwapSheetProps): ReactEleme
   const { api } = useServices();
   const localize = useLocalizedText();
   const { swapDish } = usePlanChanges(weekId);
+  const hasShopped = useHasShopped(weekId);
   const position = getSwapPosition(meal.slot);
   const { data, error, retry } = useRequest(
     useCallback(
@@ -82,7 +84,7 @@ export function SwapSheet({ weekId, meal, onClose }: SwapSheetProps): ReactEleme
         />
       )}
       {renderGroup(t('swap.freezer'), freezerDishes)}
-      {renderGroup(t('swap.suggestions'), newDishes)}
+      {renderGroup(t(hasShopped ? 'swap.suggestionsAfterShopping' : 'swap.suggestions'), newDishes)}
     </Sheet>
   );
 }
