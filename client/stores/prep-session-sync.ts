@@ -3,6 +3,7 @@ import { getPrepSessionId, type PrepSession } from '@sparegryde/domain/schemas/p
 import without from 'lodash/without';
 import type { ApiClient } from '../services/api/api-client';
 import { getErrorCode, isConnectionError, type AppErrorCode } from '../services/app-error';
+import { setMemberLabels } from './member-label-store';
 import { planWeeksResource } from './plan-store';
 import { findStoredSession, mergeServerSession, usePrepSessionStore } from './prep-session-store';
 import { useSessionStore } from './session-store';
@@ -69,11 +70,13 @@ export async function uploadPrepSessions(api: ApiClient): Promise<void> {
   }
 }
 
-/** Fetches what the user has cooked on another phone or before signing in again. */
+/** Fetches what the household has cooked on other phones, and the user before signing in again. */
 export async function downloadPrepSessions(api: ApiClient, weekId: string): Promise<void> {
+  const userId = useSessionStore.getState().user?.id;
   try {
-    const { sessions } = await api.call(getPrepSessionsEndpoint, { weekId });
+    const { sessions, memberLabels } = await api.call(getPrepSessionsEndpoint, { weekId });
     sessions.filter(isSignedIn).forEach(mergeServerSession);
+    if (useSessionStore.getState().user?.id === userId) setMemberLabels(weekId, memberLabels);
   } catch (error) {
     reportFailure(`Downloading prep sessions (weekId=${weekId})`, error);
   }

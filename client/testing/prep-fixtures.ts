@@ -27,7 +27,7 @@ export async function advanceMinutes(minuteCount: number): Promise<void> {
 export function createPrepServices(notifierOverrides: Partial<Notifier> = {}): FakeServices {
   const services = createPlanServices([createSamplePlanWeek(buildPlan())]);
   services.api.setHandler(getProfileEndpoint, () => PAID_PROFILE);
-  services.api.setHandler(getPrepSessionsEndpoint, () => ({ sessions: [] }));
+  services.api.setHandler(getPrepSessionsEndpoint, () => ({ sessions: [], memberLabels: [] }));
   services.api.setHandler(savePrepSessionEndpoint, ({ session }) => ({ session }));
   const notifier = { ...services.notifier, ...notifierOverrides };
   return { ...services, notifier, clock: { now: () => Date.now() } };

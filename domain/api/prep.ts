@@ -1,16 +1,19 @@
 import { z } from 'zod';
 import { weekIdSchema } from '../schemas/common';
-import { prepSessionSchema } from '../schemas/prep-session';
+import { labelSchema, prepSessionSchema } from '../schemas/prep-session';
 import { defineEndpoint } from './endpoint';
 
-/** Lists the caller's own sessions of a week. */
+/** Lists the caller's own sessions of a week, and the boxes that other members have cooked. */
 export const getPrepSessionsEndpoint = defineEndpoint({
   functionName: 'handleApiRequest',
   method: 'GET',
   path: '/prep-sessions',
   access: 'paid',
   requestSchema: z.strictObject({ weekId: weekIdSchema }),
-  responseSchema: z.object({ sessions: z.array(prepSessionSchema) }),
+  responseSchema: z.object({
+    sessions: z.array(prepSessionSchema),
+    memberLabels: z.array(labelSchema),
+  }),
 });
 
 /**

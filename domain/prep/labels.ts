@@ -43,7 +43,7 @@ export function expiresBeforeMeal({ day, eatByDate }: Label, weekId: string): bo
 
 /** Returns where the slot's food is kept, or null when no session has a safe box for it. */
 export function findPreparedStorage(
-  sessions: readonly PrepSession[],
+  sessions: readonly Pick<PrepSession, 'weekId' | 'labels'>[],
   weekId: string,
   slot: Pick<Slot, 'day' | 'meal' | 'recipeId' | 'role'>,
 ): Storage | null {

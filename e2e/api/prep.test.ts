@@ -5,6 +5,7 @@ import { DAY_MS } from '@sparegryde/domain/clock';
 import { reduceSession } from '@sparegryde/domain/prep/session';
 import type { PrepSession } from '@sparegryde/domain/schemas/prep-session';
 import { createPlanSession, finishTestSession } from '@sparegryde/domain/testing/prep-builders';
+import { updateHousehold } from '@sparegryde/server/models/households';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { loadWeek } from '../support/plans';
 import {
@@ -145,4 +146,28 @@ test('savePrepSession refuses a finished session without labels', async () => {
   await expect(saveSession(user, { ...session, state: 'done' })).rejects.toMatchObject({
     code: 'invalid-request',
   });
+});
+
+test("getPrepSessions returns the labels of another member's finished night", async () => {
+  const { user: owner, session } = await createCook();
+  const member = await backend.createUser({ ownerUserId: owner.userId });
+  const finishedSession = finishTestSession(session, TEST_START_MS);
+  await saveSession(owner, finishedSession);
+  expect(await member.call(getPrepSessionsEndpoint, { weekId: TEST_WEEK_ID })).toEqual({
+    sessions: [],
+    memberLabels: finishedSession.labels,
+  });
+});
+
+test('getPrepSessions omits the labels that a member cooked for an earlier household', async () => {
+  const { user: member, session } = await createCook();
+  await saveSession(member, finishTestSession(session, TEST_START_MS));
+  const owner = await backend.createUser({ tier: 'family' });
+  const { database } = backend.services;
+  await database.runTransaction(async (transaction) => {
+    const memberUserIds = [owner.userId, member.userId];
+    updateHousehold(database, owner.userId, { memberUserIds }, transaction);
+  });
+  const { memberLabels } = await owner.call(getPrepSessionsEndpoint, { weekId: TEST_WEEK_ID });
+  expect(memberLabels).toEqual([]);
 });

@@ -7,7 +7,7 @@ import type { NotificationText, Notifier } from '../../services/notifier/notifie
 import { setNotificationEnabled } from '../../stores/preferences-store';
 import { TEST_NOW_MS, type FakeServices } from '../../testing/fake-services';
 import { tapNotification } from '../../testing/notifier-mock';
-import { buildPlan, PLAN_WEEK_ID } from '../../testing/plan-fixtures';
+import { buildPlan, findDay, PLAN_WEEK_ID } from '../../testing/plan-fixtures';
 import {
   advanceMinutes,
   createPrepServices,
@@ -164,10 +164,21 @@ test('a night that was finished offline is sent on reconnection after a restart'
 test('a night that was finished on another phone shows as done', async () => {
   const services = createServices();
   const session = finishTestSession(createPlanSession(buildPlan(), 1), TEST_NOW_MS);
-  services.api.setHandler(getPrepSessionsEndpoint, () => ({ sessions: [session] }));
+  services.api.setHandler(getPrepSessionsEndpoint, () => ({
+    sessions: [session],
+    memberLabels: [],
+  }));
   await openPrepTab(services);
   await fireEvent.press(await screen.findByRole('radio', { name: 'Night 1 · Mon' }));
   expect(await screen.findByText('Prep night 1 is done')).toBeOnTheScreen();
+});
+
+test('Plan shows the boxes from another member’s prep night as ready to reheat', async () => {
+  const services = createServices();
+  const { labels } = finishTestSession(createPlanSession(buildPlan(), 1), TEST_NOW_MS);
+  services.api.setHandler(getPrepSessionsEndpoint, () => ({ sessions: [], memberLabels: labels }));
+  await renderApp(services);
+  expect(await (await findDay(2)).findByText(/^Reheat/)).toBeOnTheScreen();
 });
 
 test('a waiting step in Dish detail schedules a notification', async () => {
