@@ -1,3 +1,4 @@
+import { suggestWeeklyBudgetOre } from '@sparegryde/domain/budget';
 import { personSchema } from '@sparegryde/domain/schemas/person';
 import {
   INITIAL_PLANNING_SETTINGS,
@@ -28,6 +29,16 @@ export const useOnboardingStore = createUserStore({
 
 export function updateDraftSettings(changes: Partial<PlanningSettings>): void {
   useOnboardingStore.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+}
+
+/** Opens `step`. A budget that still has its initial value is first fitted to the household. */
+export function advanceToStep(step: OnboardingStep): void {
+  const { settings, persons } = useOnboardingStore.getState();
+  const isBudgetInitial = settings.weeklyBudgetOre === INITIAL_PLANNING_SETTINGS.weeklyBudgetOre;
+  if (step === 'budget' && isBudgetInitial) {
+    updateDraftSettings({ weeklyBudgetOre: suggestWeeklyBudgetOre(persons) });
+  }
+  useOnboardingStore.setState({ step });
 }
 
 export function clearOnboardingDraft(): void {

@@ -78,6 +78,17 @@ test('OnboardingScreen restores the step and the draft after a restart', async (
   expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('21');
 });
 
+test('OnboardingScreen suggests a budget of 450 kr. for one adult', async () => {
+  const seedStores = (): void => {
+    useOnboardingStore.setState({ step: 'persons', persons: persons.slice(0, 1) });
+  };
+  await renderScreen(OnboardingScreen, { profile, seedStores });
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+
+  expect(screen.getByText('450 kr.')).toBeOnTheScreen();
+});
+
 test('OnboardingScreen saves a budget of 450 kr. when student mode is switched on', async () => {
   const services = createFakeServices();
   services.api.setHandler(saveHouseholdEndpoint, (household) => buildProfile(household));

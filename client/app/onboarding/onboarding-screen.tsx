@@ -14,6 +14,7 @@ import { useAndroidBackButton } from '../../hooks/use-android-back-button';
 import { playSuccessHaptic } from '../../services/haptics';
 import { useServices } from '../../services/services';
 import {
+  advanceToStep,
   clearOnboardingDraft,
   ONBOARDING_STEPS,
   useOnboardingStore,
@@ -72,7 +73,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
             label={t(nextStep ? 'common:next' : 'finish')}
             isDisabled={!isCompleteByStep[step]}
             isLoading={finish.isPending}
-            onPress={nextStep ? () => useOnboardingStore.setState({ step: nextStep }) : finish.run}
+            onPress={nextStep ? () => advanceToStep(nextStep) : finish.run}
           />
           {step === 'stores' && (
             <Button

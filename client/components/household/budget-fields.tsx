@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { suggestWeeklyBudgetOre } from '@sparegryde/domain/budget';
 import type { Person } from '@sparegryde/domain/schemas/person';
-import {
-  DEFAULT_STUDENT_BUDGET_ORE,
-  INITIAL_PLANNING_SETTINGS,
-} from '@sparegryde/domain/schemas/planning-settings';
+import { DEFAULT_STUDENT_BUDGET_ORE } from '@sparegryde/domain/schemas/planning-settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../stores/profile-store';
@@ -34,7 +32,7 @@ export function BudgetFields({
     if (isEnabled) {
       onChange({ isStudent: true, weeklyBudgetOre: DEFAULT_STUDENT_BUDGET_ORE });
     } else if (weeklyBudgetOre === DEFAULT_STUDENT_BUDGET_ORE) {
-      onChange({ isStudent: false, weeklyBudgetOre: INITIAL_PLANNING_SETTINGS.weeklyBudgetOre });
+      onChange({ isStudent: false, weeklyBudgetOre: suggestWeeklyBudgetOre(persons) });
     } else {
       onChange({ isStudent: false });
     }
