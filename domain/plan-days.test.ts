@@ -50,7 +50,8 @@ test('listDaysToFreeze returns Thursday for a dish that is cooked Tuesday and ke
 });
 
 test.each([
-  ['a day with meals ahead', '2026-11-19', 3],
+  ['a day with a meal', '2026-11-18', 2],
+  ['a day between two meals', '2026-11-19', 4],
   ['a day after the last meal', '2026-11-22', 4],
   ['a day in another week', '2026-11-15', 0],
 ])('getOpeningDay for %s (%s) returns %i', (_condition, todayDate, expectedDay) => {

@@ -94,9 +94,9 @@ export function listDaysToFreeze({ session, dish }: PlanMeal): number[] {
     .filter((day) => getPortionStorage(day - session.day, dish.fridgeLifeDays) === 'freezer');
 }
 
-/** Returns today's index, or that of the last day with a meal when no meal is left. 0 in other weeks. */
+/** Returns the first day from today that has a meal, or else the last that has one. 0 in other weeks. */
 export function getOpeningDay(days: readonly PlanDay[], todayDate: string): number {
-  const todayIndex = days.find(({ date }) => date === todayDate)?.day ?? 0;
-  const lastMealDay = days.filter(({ meals }) => meals.length > 0).at(-1)?.day ?? 0;
-  return Math.min(todayIndex, lastMealDay);
+  if (!days.some(({ date }) => date === todayDate)) return 0;
+  const mealDays = days.filter(({ meals }) => meals.length > 0);
+  return (mealDays.find(({ date }) => date >= todayDate) ?? mealDays.at(-1))?.day ?? 0;
 }

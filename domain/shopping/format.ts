@@ -6,9 +6,17 @@ import type { IngredientWeight } from './list-view';
 
 type Packs = Pick<PurchaseLine, 'packs' | 'packSize' | 'unit' | 'purchasedQty' | 'soldByWeight'>;
 
-/** Formats `2 × 500 g`, or only the weight of goods that are sold by weight. */
+/** A cut cannot be picked to the gram. */
+const WEIGHT_STEP_G = 50;
+
+/** Formats `2 × 500 g`, or only the amount of goods that are sold by weight or by the piece. */
 export function formatPacks(line: Packs, language: Language): string {
-  if (line.soldByWeight) return formatPackSize(line.purchasedQty, line.unit, language);
+  if (line.soldByWeight) {
+    const roundedQty = Math.ceil(line.purchasedQty / WEIGHT_STEP_G) * WEIGHT_STEP_G;
+    return formatPackSize(roundedQty, line.unit, language);
+  }
+  if (line.unit === 'pcs' && line.packSize === 1)
+    return formatPackSize(line.packs, 'pcs', language);
   return `${line.packs} × ${formatPackSize(line.packSize, line.unit, language)}`;
 }
 

@@ -11,6 +11,7 @@ import { createListServer } from '../../testing/list-server';
 import { buildProfile, TEST_USER } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
 import { SHOP_LIST, SHOP_PLAN, type RenderedShop } from '../../testing/render-shop';
+import { pressButton } from '../../testing/user-actions';
 import { DinnerClubScreen } from './dinner-club-screen';
 
 const RECIPE_ID = 'chicken-curry';
@@ -32,10 +33,6 @@ async function renderDinnerClub(tier: Tier = 'pro', recipeId = RECIPE_ID): Promi
 
 function getPeopleField(): ReturnType<typeof screen.getByLabelText> {
   return screen.getByLabelText('People');
-}
-
-function pressButton(name: string): Promise<void> {
-  return fireEvent.press(screen.getByRole('button', { name }));
 }
 
 test('minus leaves the count at 4', async () => {

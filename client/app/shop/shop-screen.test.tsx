@@ -14,12 +14,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderShop, SHOP_LIST, SHOP_PLAN } from '../../testing/render-shop';
+import { fillField, pressButton } from '../../testing/user-actions';
 
 const LIST_WITH_ITEM = applyEdits(SHOP_LIST, { kind: 'own-item', key: 'item', value: 'bleer' });
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function pressCheckbox(name: string): Promise<void> {
   await fireEvent.press(await screen.findByRole('checkbox', { name }));
@@ -70,7 +67,7 @@ test('the footer says so when every line is ticked', async () => {
 test('an own item is added with its name trimmed', async () => {
   const { server } = await renderShop();
   await pressButton('Add an item');
-  await fireEvent.changeText(screen.getByLabelText('Item'), ' bleer ');
+  await fillField('Item', ' bleer ');
   await pressButton('Add');
   await waitFor(() => expect(listOwnItems(server.list)).toMatchObject([{ name: 'bleer' }]));
 });
@@ -85,7 +82,7 @@ test('an own item with no name shows an error', async () => {
 test('typed text is kept when the add sheet is closed and opened again', async () => {
   await renderShop();
   await pressButton('Add an item');
-  await fireEvent.changeText(screen.getByLabelText('Item'), 'tandpas');
+  await fillField('Item', 'tandpas');
   await pressButton('Close');
   await pressButton('Add an item');
   expect(screen.getByLabelText('Item')).toHaveDisplayValue('tandpas');
@@ -94,7 +91,7 @@ test('typed text is kept when the add sheet is closed and opened again', async (
 test('an own item can be renamed', async () => {
   await renderShop({ list: LIST_WITH_ITEM });
   await pressButton('Edit bleer');
-  await fireEvent.changeText(screen.getByLabelText('Item'), 'bleer str. 4');
+  await fillField('Item', 'bleer str. 4');
   await pressButton('Save');
   expect(await screen.findByRole('checkbox', { name: 'bleer str. 4' })).toBeOnTheScreen();
 });
@@ -116,7 +113,7 @@ test('“I already have it all” takes the line off the list', async () => {
 test('an amount at home reduces the packs', async () => {
   const { server } = await renderShop();
   await pressButton('More about Minced beef');
-  await fireEvent.changeText(screen.getByLabelText('Or how much do you have?'), '400');
+  await fillField('Or how much do you have?', '400');
   await pressButton('Save');
   const expectedPackCount = getLine(SHOP_LIST, 'minced-beef').product.packs - 1;
   await waitFor(() =>
@@ -127,7 +124,7 @@ test('an amount at home reduces the packs', async () => {
 test('an amount at home that is not a number shows an error', async () => {
   await renderShop();
   await pressButton('More about Rice');
-  await fireEvent.changeText(screen.getByLabelText('Or how much do you have?'), 'a bit');
+  await fillField('Or how much do you have?', 'a bit');
   await pressButton('Save');
   expect(await screen.findByText(/Enter a number above 0/)).toBeOnTheScreen();
 });

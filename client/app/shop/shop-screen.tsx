@@ -20,6 +20,7 @@ import { useListAddress, useShoppingWeeks, useSyncContext } from '../../hooks/us
 import { useResource } from '../../hooks/use-resource';
 import { pollList } from '../../services/shopping/poll-list';
 import { useIsOnline } from '../../stores/network-store';
+import { usePlanWeeks } from '../../stores/plan-store';
 import { profileResource, useIsPaid } from '../../stores/profile-store';
 import { useListCacheStore, useSyncStatusStore } from '../../stores/shopping-stores';
 
@@ -98,7 +99,9 @@ function PaidShop(): ReactElement {
   // The profile names the members who tick, and one may have joined since it was loaded.
   useResource(profileResource);
 
-  const weekSwitch = currentWeekId !== planningWeekId && (
+  // A household whose first plan is next week's has no list for the week that is ending.
+  const hasCurrentWeek = usePlanWeeks()?.some((week) => week.weekId === currentWeekId) ?? true;
+  const weekSwitch = currentWeekId !== planningWeekId && hasCurrentWeek && (
     <SegmentedControl
       label={t('week.label')}
       options={[

@@ -4,14 +4,17 @@ import {
   POLL_INTERVAL_MS,
   pollShoppingListEndpoint,
 } from '@sparegryde/domain/api/shopping';
+import { getPlansEndpoint } from '@sparegryde/domain/api/plan';
 import { getProfileEndpoint } from '@sparegryde/domain/api/profile';
 import { listTickedIngredientIds } from '@sparegryde/domain/shopping/entries';
 import { tickIngredient } from '@sparegryde/domain/testing/sample-list';
+import { createSamplePlan, createSamplePlanWeek } from '@sparegryde/domain/testing/sample-plan';
 import { getTimestamp } from '@sparegryde/domain/week';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AppState, View } from 'react-native';
 import { useNetworkStore } from '../../stores/network-store';
+import { planWeeksResource } from '../../stores/plan-store';
 import { useChangeQueueStore, useListCacheStore } from '../../stores/shopping-stores';
 import { deleteUserStores, loadUserStores, unloadUserStores } from '../../stores/user-store';
 import { buildProfile, TEST_USER } from '../../testing/profile-builder';
@@ -119,6 +122,18 @@ test('Sunday opens next week’s list and can switch to this week’s', async ()
   expect(screen.getByRole('radio', { name: 'Next week' })).toBeChecked();
   await fireEvent.press(screen.getByRole('radio', { name: 'This week' }));
   expect(await screen.findByRole('checkbox', { name: 'Rice' })).toBeOnTheScreen();
+});
+
+test('Sunday offers no week switch when the first plan is next week’s', async () => {
+  const nextWeek = createSamplePlanWeek(createSamplePlan({ weekId: '2027-W03' }));
+  await renderShop({
+    nowMs: SUNDAY_MS,
+    prepare({ api }) {
+      planWeeksResource.setData([nextWeek]);
+      api.setHandler(getPlansEndpoint, () => ({ weeks: [nextWeek] }));
+    },
+  });
+  expect(screen.queryByRole('radio', { name: 'This week' })).toBeNull();
 });
 
 test('Sunday opens this week’s list offline when next week’s is not cached', async () => {

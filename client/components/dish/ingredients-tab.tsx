@@ -21,7 +21,11 @@ export function IngredientsTab({ plan, meal }: MealProps): ReactElement {
   const portions = getCookingPortions(plan, meal);
   const [staples, groceries] = partition(
     scaleRecipeIngredients(recipe, portions),
-    ({ ingredientId }) => getIngredient(ingredientMap, ingredientId).isStaple,
+    ({ ingredientId }) => {
+      // Tap water is a staple with no price, and nothing to check for.
+      const { isStaple, regularPack } = getIngredient(ingredientMap, ingredientId);
+      return isStaple && regularPack.priceOre > 0;
+    },
   );
   const title = t(dish.freezerPortions > 0 ? 'ingredients.titleWithFreezer' : 'ingredients.title', {
     portions: formatPortions(portions),

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { formatList } from '../../locales/list-format';
 
 export function formatStoreNames(storeIds: readonly StoreId[]): string {
-  return formatList(storeIds.map((storeId) => getStore(storeId).name));
+  // A no-break space keeps "REMA 1000" on one line.
+  return formatList(storeIds.map((storeId) => getStore(storeId).name.replace(' ', '\u00a0')));
 }
 
 export function useGoalName(): (goal: WeekGoal) => string {
