@@ -16,7 +16,9 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
-    roots: ['<rootDir>', '<rootDir>/../dev/client'],
+    roots: ['<rootDir>', '<rootDir>/../dev/client', '<rootDir>/../e2e/acceptance'],
+    // The acceptance checks without JSX run in Chromium, under Vitest.
+    testPathIgnorePatterns: ['/node_modules/', '/e2e/.*\\.ts$'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/testing/jest-setup.ts'],
     transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
