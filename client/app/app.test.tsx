@@ -6,6 +6,7 @@ import { createFakeAuth, createFakeServices } from '../testing/fake-services';
 import { buildProfile, buildSettings } from '../testing/profile-builder';
 import { renderApp } from '../testing/render-app';
 import { seedSession } from '../testing/render-screen';
+import { fillField, pressButton } from '../testing/user-actions';
 import { navigationRef } from './navigation/root-stack';
 
 const NEW_PROFILE = buildProfile({ settings: null, persons: [] });
@@ -15,10 +16,10 @@ test('App opens onboarding after a new user signs up', async () => {
   services.api.setHandler(getProfileEndpoint, () => NEW_PROFILE);
   await renderApp(services);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Create a free account' }));
-  await fireEvent.changeText(screen.getByLabelText('E-mail'), 'ida@example.com');
-  await fireEvent.changeText(screen.getByLabelText('Password'), 'long-enough');
-  await fireEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await pressButton('Create a free account');
+  await fillField('E-mail', 'ida@example.com');
+  await fillField('Password', 'long-enough');
+  await pressButton('Create account');
 
   expect(await screen.findByText('Where do you shop?')).toBeOnTheScreen();
 });
@@ -31,7 +32,7 @@ test('App opens the tabs when onboarding is saved', async () => {
   useOnboardingStore.setState({ step: 'budget', settings: buildSettings(), persons });
   await renderApp(services);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Make my plan' }));
+  await pressButton('Make my plan');
 
   expect(await screen.findByLabelText('Deals')).toBeOnTheScreen();
 });
@@ -73,13 +74,13 @@ async function leaveEditedStoreSettings(): Promise<void> {
   await screen.findByLabelText('Deals');
   await act(async () => navigationRef.navigate('StoreSettings'));
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Lidl' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 }
 
 test('App keeps unsaved settings when the user chooses to keep editing', async () => {
   await leaveEditedStoreSettings();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+  await pressButton('Keep editing');
 
   expect(screen.getByRole('checkbox', { name: 'Lidl' })).toBeChecked();
 });
@@ -87,7 +88,7 @@ test('App keeps unsaved settings when the user chooses to keep editing', async (
 test('App closes an editor with unsaved settings when the user discards them', async () => {
   await leaveEditedStoreSettings();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Discard changes' }));
+  await pressButton('Discard changes');
 
   expect(navigationRef.getCurrentRoute()?.name).toBe('Plan');
 });

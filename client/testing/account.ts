@@ -1,5 +1,4 @@
 import type { Profile } from '@sparegryde/domain/api/profile';
-import { fireEvent, screen } from '@testing-library/react-native';
 import type { Billing, Entitlement } from '../services/billing/billing';
 import { createUnconnectedBilling } from '../services/billing/unconnected-billing';
 import { buildProfile, TEST_USER } from './profile-builder';
@@ -43,14 +42,4 @@ export function buildFamilyProfile(role: 'owner' | 'member'): Profile {
       { userId: 'user-2', displayName: 'Jonas', isOwner: !isOwner },
     ],
   });
-}
-
-/** Presses the last button named `name`, which is the one in an open sheet. */
-export async function pressButton(name: string): Promise<void> {
-  const button = (await screen.findAllByRole('button', { name })).at(-1);
-  if (button) await fireEvent.press(button);
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@sparegryde/domain/clock';
 import type { PrepSession } from '@sparegryde/domain/schemas/prep-session';
 import { createTestDish, createTestSession } from '@sparegryde/domain/testing/prep-builders';
 import { createSamplePlanWeek } from '@sparegryde/domain/testing/sample-plan';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import type { Notifier } from '../services/notifier/notifier';
 import { dispatchSessionAction } from '../stores/prep-session-store';
 import { TEST_NOW_MS, type FakeServices } from './fake-services';
@@ -46,8 +46,4 @@ export function startPastaNight(): PrepSession {
   const salad = createTestDish('salad', [{ id: 'chop' }]);
   const session = createTestSession([pasta, salad], { weekId: PLAN_WEEK_ID });
   return dispatchSessionAction(session, { type: 'start' }, TEST_NOW_MS);
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -11,10 +11,10 @@ import { PasswordSheet } from '../../components/account/password-sheet';
 import { AppError } from '../../services/app-error';
 import { setPasswordPrompt } from '../../stores/password-prompt-store';
 import { useChangeQueueStore } from '../../stores/shopping-stores';
-import { fillField, pressButton } from '../../testing/account';
 import { createFakeServices, TEST_NOW_MS, type FakeServices } from '../../testing/fake-services';
 import { buildProfile, TEST_USER } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { fillField, pressButton } from '../../testing/user-actions';
 import { AccountScreen } from './account-screen';
 import { DeleteAccountScreen } from './delete-account-screen';
 

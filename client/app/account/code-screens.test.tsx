@@ -6,7 +6,6 @@ import {
 } from '@sparegryde/domain/api/account';
 import { screen } from '@testing-library/react-native';
 import { usePasswordPromptStore } from '../../stores/password-prompt-store';
-import { fillField, pressButton } from '../../testing/account';
 import {
   createFakeAuth,
   createFakeServices,
@@ -15,6 +14,7 @@ import {
 } from '../../testing/fake-services';
 import { buildProfile, TEST_USER } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { fillField, pressButton } from '../../testing/user-actions';
 import { CodeSignInScreen } from './code-sign-in-screen';
 import { StudentVerificationScreen } from './student-verification-screen';
 

@@ -9,10 +9,11 @@ import { updateProfileEndpoint } from '@sparegryde/domain/api/profile';
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { profileResource } from '../../stores/profile-store';
-import { buildFamilyProfile, fillField, pressButton, TEST_EXPIRY_MS } from '../../testing/account';
+import { buildFamilyProfile, TEST_EXPIRY_MS } from '../../testing/account';
 import { createFakeServices, type FakeServices } from '../../testing/fake-services';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { fillField, pressButton, pressLastButton } from '../../testing/user-actions';
 import { FamilyScreen } from './family-screen';
 import { JoinHouseholdScreen } from './join-household-screen';
 
@@ -66,7 +67,7 @@ test('FamilyScreen drops the member and the invite code after a confirmed remova
   api.setHandler(removeMemberEndpoint, () => buildProfile({ tier: 'family' }));
 
   await pressButton('Remove Jonas');
-  await pressButton('Remove Jonas');
+  await pressLastButton('Remove Jonas');
 
   expect(api.getRequests(removeMemberEndpoint)).toEqual([{ userId: 'user-2' }]);
   expect(screen.queryByText('Jonas')).toBeNull();

@@ -3,15 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AppError } from '../../services/app-error';
 import { BILLING_OFFERS } from '../../services/billing/unconnected-billing';
 import { profileResource } from '../../stores/profile-store';
-import {
-  buildSubscriberProfile,
-  createBillingMock,
-  pressButton,
-  TEST_ENTITLEMENT,
-} from '../../testing/account';
+import { buildSubscriberProfile, createBillingMock, TEST_ENTITLEMENT } from '../../testing/account';
 import { createFakeServices, type FakeServices } from '../../testing/fake-services';
 import { renderScreen, setIsOnline } from '../../testing/render-screen';
 import type { Billing } from '../../services/billing/billing';
+import { pressButton } from '../../testing/user-actions';
 import { PaywallScreen } from './paywall-screen';
 
 const TRIAL_LABEL = 'Start 7-day free trial';

@@ -1,14 +1,10 @@
 import type { Profile } from '@sparegryde/domain/api/profile';
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import {
-  buildFamilyProfile,
-  buildSubscriberProfile,
-  pressButton,
-  TEST_EXPIRY_MS,
-} from '../../testing/account';
+import { buildFamilyProfile, buildSubscriberProfile, TEST_EXPIRY_MS } from '../../testing/account';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { SubscriptionScreen } from './subscription-screen';
 
 const LAPSED_PROFILE: Profile = { ...buildSubscriberProfile(), tier: 'free' };

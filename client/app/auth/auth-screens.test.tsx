@@ -2,12 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AppError } from '../../services/app-error';
 import { createFakeServices } from '../../testing/fake-services';
 import { renderScreen } from '../../testing/render-screen';
+import { fillField, pressButton } from '../../testing/user-actions';
 import { SignInScreen } from './sign-in-screen';
 import { SignUpScreen } from './sign-up-screen';
 
 async function submitCredentials(email: string, password: string): Promise<void> {
-  await fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-  await fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await fillField('E-mail', email);
+  await fillField('Password', password);
   await fireEvent(screen.getByLabelText('Password'), 'submitEditing');
 }
 
@@ -40,8 +41,8 @@ test('SignInScreen shows the refusal when the credentials are wrong', async () =
 test('SignInScreen passes the typed address to ForgotPassword', async () => {
   const { onNavigate } = await renderScreen(SignInScreen, { profile: null });
 
-  await fireEvent.changeText(screen.getByLabelText('E-mail'), 'ida@example.com');
-  await fireEvent.press(screen.getByRole('button', { name: 'Forgot password?' }));
+  await fillField('E-mail', 'ida@example.com');
+  await pressButton('Forgot password?');
 
   expect(onNavigate).toHaveBeenCalledWith('ForgotPassword', { email: 'ida@example.com' });
 });

@@ -9,6 +9,7 @@ import { planWeeksResource } from '../../stores/plan-store';
 import { createFakeServices } from '../../testing/fake-services';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { DealDetailScreen } from './deal-detail-screen';
 
 const PLAN = createSamplePlan({ weekId: '2027-W02' });
@@ -67,13 +68,13 @@ test('DealDetailScreen says so when no dish suits the household', async () => {
 
 test("DealDetailScreen opens PriceAlertEditor for the deal's ingredient", async () => {
   const { onNavigate } = await renderDetail();
-  await fireEvent.press(screen.getByRole('button', { name: /^Price alert/ }));
+  await pressButton(/^Price alert/);
   expect(onNavigate).toHaveBeenCalledWith('PriceAlertEditor', { ingredientId: 'carrot' });
 });
 
 test("DealDetailScreen opens the paywall for a free user's price alert", async () => {
   const { onNavigate } = await renderDetail({ tier: 'free' });
-  await fireEvent.press(screen.getByRole('button', { name: /^Price alert/ }));
+  await pressButton(/^Price alert/);
   expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
 });
 
@@ -85,6 +86,6 @@ test('DealDetailScreen names the app and the ordinary price of a loyalty deal', 
 
 test('DealDetailScreen leads back when the deal is no longer listed', async () => {
   const { onGoBack } = await renderDetail({ deal: createTestDeal({ id: 'other' }) });
-  await fireEvent.press(screen.getByRole('button', { name: 'Back to deals' }));
+  await pressButton('Back to deals');
   expect(onGoBack).toHaveBeenCalled();
 });

@@ -1,8 +1,9 @@
 import { getDealRecipeEndpoint } from '@sparegryde/domain/api/deals';
 import { createTestRecipe } from '@sparegryde/domain/testing/builders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../testing/fake-services';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { DealRecipeScreen } from './deal-recipe-screen';
 
 const RECIPE = createTestRecipe({
@@ -28,7 +29,7 @@ test('DealRecipeScreen scales the ingredients to the household', async () => {
 
 test('DealRecipeScreen scales the ingredients to the chosen portions', async () => {
   await renderRecipe();
-  await fireEvent.press(await screen.findByRole('button', { name: 'Increase Portions' }));
+  await pressButton('Increase Portions');
   expect(screen.getByText('300 g')).toBeOnTheScreen();
 });
 

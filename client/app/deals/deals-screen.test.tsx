@@ -10,6 +10,7 @@ import { profileResource } from '../../stores/profile-store';
 import { createFakeServices } from '../../testing/fake-services';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen, setIsOnline } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { DealsScreen } from './deals-screen';
 import { useDealsEffects } from './use-deals-effects';
 
@@ -60,7 +61,7 @@ test.each(['REMA 1000', 'Dairy'])('DealsScreen filters by the chip %s', async (n
 test('DealsScreen offers a wider search when the query matches only outside the filters', async () => {
   await renderDeals(WEEK_DEALS);
   await fireEvent.changeText(await screen.findByPlaceholderText('Search deals'), 'ris');
-  await fireEvent.press(await screen.findByRole('button', { name: 'Search all deals' }));
+  await pressButton('Search all deals');
   expect(screen.getByText('Jasminris')).toBeOnTheScreen();
 });
 

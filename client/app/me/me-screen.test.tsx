@@ -7,6 +7,7 @@ import { useNetworkStore } from '../../stores/network-store';
 import { createFakeServices, type FakeServices } from '../../testing/fake-services';
 import { buildAlert, LAPSED_PROFILE, PRO_PROFILE } from '../../testing/me-fixtures';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { MeScreen } from './me-screen';
 
 const HISTORY = {
@@ -40,6 +41,10 @@ test('MeScreen shows a free user the current and the best streak', async () => {
 test.each([
   [{ current: 4 }, 'Mark a dish as cooked this week to keep your streak.'],
   [{ current: 0 }, 'Mark a dish as cooked this week to start a streak.'],
+  [
+    { lastWeekId: '2027-W03' },
+    'Next week already counts. Cook a dish today to count this week too.',
+  ],
   [{ isCurrentWeekCounted: true }, 'This week counts towards your streak.'],
 ])('MeScreen explains the streak %j', async (streak, expectedText) => {
   await renderScreen(MeScreen, { services: createServices(streak) });
@@ -119,7 +124,7 @@ test('MeScreen opens Subscription, not Paywall, for a user who has subscribed', 
     profile: LAPSED_PROFILE,
   });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Subscription' }));
+  await pressButton('Subscription');
 
   expect(onNavigate).toHaveBeenCalledWith('Subscription', undefined);
 });
@@ -140,7 +145,7 @@ test.each([
 ])('MeScreen button %s opens the route %s', async (name, expectedRoute) => {
   const { onNavigate } = await renderScreen(MeScreen, { services: createServices() });
 
-  await fireEvent.press(screen.getByRole('button', { name }));
+  await pressButton(name);
 
   expect(onNavigate).toHaveBeenCalledWith(expectedRoute, undefined);
 });

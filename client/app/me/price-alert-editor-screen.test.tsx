@@ -12,6 +12,7 @@ import { priceAlertsResource } from '../../stores/price-alert-resources';
 import { createFakeServices, type FakeServices } from '../../testing/fake-services';
 import { buildAlert, PRO_PROFILE } from '../../testing/me-fixtures';
 import { renderScreen } from '../../testing/render-screen';
+import { fillField, pressButton } from '../../testing/user-actions';
 import { PriceAlertEditorScreen } from './price-alert-editor-screen';
 
 const TARGET_LABEL = 'Target price per kg (optional)';
@@ -32,8 +33,8 @@ function renderEditor(
 }
 
 async function saveTarget(text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(TARGET_LABEL), text);
-  await fireEvent.press(screen.getByRole('button', { name: 'Save alert' }));
+  await fillField(TARGET_LABEL, text);
+  await pressButton('Save alert');
 }
 
 test.each([
@@ -101,7 +102,7 @@ test("PriceAlertEditorScreen shows this week's best deal for a new alert", async
 test('PriceAlertEditorScreen removes the alert', async () => {
   const { onGoBack } = await renderEditor(createServices([buildAlert()]));
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Remove alert' }));
+  await pressButton('Remove alert');
 
   await waitFor(() => expect(onGoBack).toHaveBeenCalled());
   expect(priceAlertsResource.getData()).toEqual({ alerts: [] });
@@ -109,7 +110,7 @@ test('PriceAlertEditorScreen removes the alert', async () => {
 
 test('PriceAlertEditorScreen restores a removed alert with its target on undo', async () => {
   await renderEditor(createServices([buildAlert({ targetOre: 1250 })]));
-  await fireEvent.press(await screen.findByRole('button', { name: 'Remove alert' }));
+  await pressButton('Remove alert');
 
   await fireEvent.press(await screen.findByText('Undo'));
 
@@ -121,8 +122,8 @@ test('PriceAlertEditorScreen restores a removed alert with its target on undo', 
 test('PriceAlertEditorScreen opens the form for a search result', async () => {
   await renderEditor(createServices(), {});
 
-  await fireEvent.changeText(await screen.findByLabelText('Search for an item'), 'carro');
-  await fireEvent.press(await screen.findByRole('button', { name: 'Carrots' }));
+  await fillField('Search for an item', 'carro');
+  await pressButton('Carrots');
 
   expect(await screen.findByRole('heading', { name: 'Carrots' })).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { setNotificationEnabled, usePreferencesStore } from '../../stores/prefer
 import { createFakeServices } from '../../testing/fake-services';
 import { buildAlert, LAPSED_PROFILE, PRO_PROFILE } from '../../testing/me-fixtures';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { PriceAlertsScreen } from './price-alerts-screen';
 
 function renderAlerts(alerts: PriceAlertStatus[]): ReturnType<typeof renderScreen> {
@@ -41,7 +42,7 @@ test('PriceAlertsScreen opens the editor for the alert that is pressed', async (
 test('PriceAlertsScreen opens the search from the empty state', async () => {
   const { onNavigate } = await renderAlerts([]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Add an item' }));
+  await pressButton('Add an item');
 
   expect(onNavigate).toHaveBeenCalledWith('PriceAlertEditor', {});
 });
@@ -50,7 +51,7 @@ test('PriceAlertsScreen turns the priceAlerts preference on from its notice', as
   setNotificationEnabled('priceAlerts', false);
   await renderAlerts([buildAlert()]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+  await pressButton('Turn on notifications');
 
   expect(usePreferencesStore.getState().notifications.priceAlerts).toBe(true);
 });

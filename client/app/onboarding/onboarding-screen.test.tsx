@@ -9,6 +9,7 @@ import { unloadUserStores } from '../../stores/user-store';
 import { createFakeServices } from '../../testing/fake-services';
 import { buildProfile, buildSettings } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { fillField, pressButton } from '../../testing/user-actions';
 import { OnboardingScreen } from './onboarding-screen';
 
 const profile = buildProfile({ settings: null, persons: [] });
@@ -21,7 +22,7 @@ function seedCompleteDraft(step: OnboardingStep): () => void {
 test('OnboardingScreen disables Next while no store is selected', async () => {
   await renderScreen(OnboardingScreen, { profile });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await pressButton('Next');
 
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   expect(screen.getByText('Where do you shop?')).toBeOnTheScreen();
@@ -31,7 +32,7 @@ test('OnboardingScreen continues to the postcode after one store is selected', a
   await renderScreen(OnboardingScreen, { profile });
 
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Netto' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await pressButton('Next');
 
   expect(screen.getByLabelText('Postcode')).toBeOnTheScreen();
 });
@@ -39,7 +40,7 @@ test('OnboardingScreen continues to the postcode after one store is selected', a
 test('OnboardingScreen opens Account, where the user can sign out or delete it', async () => {
   const { onNavigate } = await renderScreen(OnboardingScreen, { profile });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Account' }));
+  await pressButton('Account');
 
   expect(onNavigate).toHaveBeenCalledWith('Account', undefined);
 });
@@ -61,7 +62,7 @@ test('OnboardingScreen marks a chain that has no flyer this week', async () => {
 test('OnboardingScreen disables Next when the postcode is 0123', async () => {
   await renderScreen(OnboardingScreen, { profile, seedStores: seedCompleteDraft('shopping') });
 
-  await fireEvent.changeText(screen.getByLabelText('Postcode'), '0123');
+  await fillField('Postcode', '0123');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Enter a Danish postcode/);
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
@@ -69,7 +70,7 @@ test('OnboardingScreen disables Next when the postcode is 0123', async () => {
 
 test('OnboardingScreen restores the step and the draft after a restart', async () => {
   await renderScreen(OnboardingScreen, { profile, seedStores: seedCompleteDraft('shopping') });
-  await fireEvent.changeText(screen.getByLabelText('Postcode'), '21');
+  await fillField('Postcode', '21');
   await screen.unmount();
   unloadUserStores();
 
@@ -84,7 +85,7 @@ test('OnboardingScreen suggests a budget of 450 kr. for one adult', async () => 
   };
   await renderScreen(OnboardingScreen, { profile, seedStores });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+  await pressButton('Next');
 
   expect(screen.getByText('450 kr.')).toBeOnTheScreen();
 });
@@ -99,7 +100,7 @@ test('OnboardingScreen saves a budget of 450 kr. when student mode is switched o
   });
 
   await fireEvent(screen.getByLabelText('Student mode'), 'valueChange', true);
-  await fireEvent.press(screen.getByRole('button', { name: 'Make my plan' }));
+  await pressButton('Make my plan');
 
   expect(services.api.getRequests(saveHouseholdEndpoint)).toEqual([
     { settings: buildSettings({ isStudent: true, weeklyBudgetOre: 45_000 }), persons },
@@ -109,7 +110,7 @@ test('OnboardingScreen saves a budget of 450 kr. when student mode is switched o
 test('OnboardingScreen keeps the draft when saving fails', async () => {
   await renderScreen(OnboardingScreen, { profile, seedStores: seedCompleteDraft('budget') });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Make my plan' }));
+  await pressButton('Make my plan');
 
   expect(await screen.findByText(/We can't reach Sparegryde/)).toBeOnTheScreen();
   expect(useOnboardingStore.getState().persons).toEqual(persons);

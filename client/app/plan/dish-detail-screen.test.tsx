@@ -6,6 +6,7 @@ import { DishView } from '../../components/dish/dish-view';
 import { planWeeksResource } from '../../stores/plan-store';
 import { buildPlan, PLAN_WEEK_ID } from '../../testing/plan-fixtures';
 import { renderScreen, setIsOnline } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { DishDetailScreen } from './dish-detail-screen';
 
 const plan = buildPlan({
@@ -80,7 +81,7 @@ test('DishDetailScreen shows the not-medical-advice line', async () => {
 test('Dinner club opens for the dish', async () => {
   const { onNavigate } = await renderDish();
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Dinner club' }));
+  await pressButton('Dinner club');
 
   expect(onNavigate).toHaveBeenCalledWith('DinnerClub', {
     weekId: PLAN_WEEK_ID,
@@ -92,7 +93,7 @@ test('Mark as cooked saves the mark', async () => {
   const { services } = await renderDish();
   services.api.setHandler(setCookedEndpoint, ({ recipeIds }) => ({ cookedRecipeIds: recipeIds }));
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Mark as cooked' }));
+  await pressButton('Mark as cooked');
 
   await screen.findByText(/Marked as cooked/);
   expect(screen.getByRole('button', { name: 'Cooked' })).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import type { NamedDishFeedback } from '@sparegryde/domain/schemas/feedback';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFeedback, createPlanServices } from '../../testing/plan-fixtures';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { DishPreferencesScreen } from './dish-preferences-screen';
 
 async function renderPreferences(feedback: NamedDishFeedback[]): Promise<void> {
@@ -17,14 +18,14 @@ test('DishPreferencesScreen shows until when a dish is hidden', async () => {
 test('Bring back removes a hidden dish from the list', async () => {
   await renderPreferences([buildFeedback('cod-pie', { skipCount: 2 })]);
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Bring back: Cod pie' }));
+  await pressButton('Bring back: Cod pie');
 
   expect(await screen.findByText('No liked or hidden dishes yet')).toBeOnTheScreen();
 });
 
 test('Undo restores a like that was removed', async () => {
   await renderPreferences([buildFeedback('cod-pie', { isLiked: true })]);
-  await fireEvent.press(await screen.findByRole('button', { name: 'Remove like: Cod pie' }));
+  await pressButton('Remove like: Cod pie');
   await screen.findByText('No liked or hidden dishes yet');
 
   await fireEvent.press(await screen.findByText('Undo'));

@@ -2,12 +2,13 @@ import { compareStoreCountsEndpoint } from '@sparegryde/domain/api/plan';
 import { saveHouseholdEndpoint } from '@sparegryde/domain/api/profile';
 import { createPerson } from '@sparegryde/domain/portions';
 import { createSamplePlanWeek } from '@sparegryde/domain/testing/sample-plan';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { planWeeksResource } from '../../stores/plan-store';
 import { createFakeServices } from '../../testing/fake-services';
 import { buildPlan, PLAN_WEEK_ID } from '../../testing/plan-fixtures';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { PlanReasonsScreen } from './plan-reasons-screen';
 
 const persons = [createPerson({ id: 'alma', name: 'Alma', isChild: true, age: 5 })];
@@ -57,7 +58,7 @@ test("the notice about a child's energy saves the suggested portion override", a
   const { services } = await renderReasons();
   services.api.setHandler(saveHouseholdEndpoint, (household) => ({ ...profile, ...household }));
 
-  await fireEvent.press(await screen.findByRole('button', { name: /^Set Alma's portion to/ }));
+  await pressButton(/^Set Alma's portion to/);
 
   const [request] = services.api.getRequests(saveHouseholdEndpoint);
   expect(plan.notices).toContainEqual(

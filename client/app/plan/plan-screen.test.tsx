@@ -10,6 +10,7 @@ import { createFakeServices } from '../../testing/fake-services';
 import { buildPlan, createPlanServices, findDay } from '../../testing/plan-fixtures';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen, setIsOnline } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { PlanScreen } from './plan-screen';
 
 const PRO_PROFILE = buildProfile({ tier: 'pro' });
@@ -159,7 +160,7 @@ describe('PlanScreen without a current plan', () => {
       blockingRestrictions: [{ kind: 'goal', goal: 'noAddedSugar' }],
     });
 
-    await fireEvent.press(await screen.findByRole('button', { name: 'No added sugar' }));
+    await pressButton('No added sugar');
 
     expect(onNavigate).toHaveBeenCalledWith('HouseholdSettings', undefined);
   });

@@ -8,11 +8,11 @@ import {
   createPrepServices,
   installFakeClock,
   PAID_PROFILE,
-  pressButton,
   startPastaNight,
 } from '../../testing/prep-fixtures';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { PrepScreen } from './prep-screen';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

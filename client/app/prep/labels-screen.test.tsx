@@ -6,8 +6,8 @@ import * as Sharing from 'expo-sharing';
 import { mergeServerSession } from '../../stores/prep-session-store';
 import { TEST_NOW_MS } from '../../testing/fake-services';
 import { buildPlan, PLAN_WEEK_ID } from '../../testing/plan-fixtures';
-import { pressButton } from '../../testing/prep-fixtures';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { LabelsScreen } from './labels-screen';
 
 jest.mock('expo-print', () => ({

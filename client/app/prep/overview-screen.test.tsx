@@ -6,13 +6,9 @@ import { useNetworkStore } from '../../stores/network-store';
 import { planWeeksResource } from '../../stores/plan-store';
 import { setNotificationEnabled } from '../../stores/preferences-store';
 import { buildPlan, createPlanServices } from '../../testing/plan-fixtures';
-import {
-  createPrepServices,
-  installFakeClock,
-  PAID_PROFILE,
-  pressButton,
-} from '../../testing/prep-fixtures';
+import { createPrepServices, installFakeClock, PAID_PROFILE } from '../../testing/prep-fixtures';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { PrepScreen } from './prep-screen';
 
 const WEEK = createSamplePlanWeek(buildPlan());

@@ -13,11 +13,11 @@ import {
   createPrepServices,
   installFakeClock,
   PAID_PROFILE,
-  pressButton,
   startPastaNight,
 } from '../../testing/prep-fixtures';
 import { renderApp } from '../../testing/render-app';
 import { seedSession, setIsOnline } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { navigationRef } from '../navigation/root-stack';
 
 const TIMER_ID = 'prep-timer/pasta/boil';

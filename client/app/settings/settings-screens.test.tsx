@@ -9,6 +9,7 @@ import { profileResource } from '../../stores/profile-store';
 import { createFakeServices } from '../../testing/fake-services';
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen, setIsOnline } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { AboutScreen } from './about-screen';
 import { HouseholdSettingsScreen } from './household-settings-screen';
 import { NotificationSettingsScreen } from './notification-settings-screen';
@@ -28,7 +29,7 @@ test('StoreSettingsScreen updates the profile and closes after a save', async ()
   const { onGoBack } = await renderScreen(StoreSettingsScreen, { services });
 
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Lidl' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(profileResource.getData()?.settings?.storeIds).toEqual(['netto', 'rema-1000', 'lidl']);
   expect(onGoBack).toHaveBeenCalledTimes(1);
@@ -39,7 +40,7 @@ test('StoreSettingsScreen keeps the edits when the device is offline', async () 
   await setIsOnline(false);
 
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Lidl' }));
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(screen.getByRole('checkbox', { name: 'Lidl' })).toBeChecked();
   expect(onGoBack).not.toHaveBeenCalled();
@@ -78,7 +79,7 @@ test('HouseholdSettingsScreen regenerates an outdated plan on request', async ()
     seedStores: () => planWeeksResource.setData([{ ...week, isOutdated: true }]),
   });
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Make a new plan' }));
+  await pressButton('Make a new plan');
 
   expect(planWeeksResource.getData()).toEqual([week]);
   expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Plan' });
@@ -122,7 +123,7 @@ test('NotificationSettingsScreen offers a permission that is undetermined', asyn
     .mockResolvedValue({ status: 'undetermined', areExactAlarmsAllowed: true });
   await renderScreen(NotificationSettingsScreen, { services });
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+  await pressButton('Allow notifications');
 
   expect(services.notifier.requestPermission).toHaveBeenCalledTimes(1);
 });
@@ -138,7 +139,7 @@ test('AboutScreen shows the exact Frida credit', async () => {
 test('AboutScreen opens the configured privacy address in the browser', async () => {
   const { services } = await renderScreen(AboutScreen);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Privacy policy' }));
+  await pressButton('Privacy policy');
 
   expect(openBrowserAsync).toHaveBeenCalledWith(services.legalUrls.privacy);
 });

@@ -2,6 +2,7 @@ import { createPerson } from '@sparegryde/domain/portions';
 import type { Person } from '@sparegryde/domain/schemas/person';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing/render-screen';
+import { fillField } from '../../testing/user-actions';
 import { PersonEditor } from './person-editor';
 
 const ADULT = createPerson({ id: 'adult', name: 'Ida', isChild: false, age: 34 });
@@ -21,8 +22,8 @@ test('PersonEditor appends a child with the default calorie target of its age', 
   const onSave = await renderEditor([ADULT]);
 
   await pressControl('radio', 'Child');
-  await fireEvent.changeText(screen.getByLabelText('Name'), 'Emil');
-  await fireEvent.changeText(screen.getByLabelText('Age'), '5');
+  await fillField('Name', 'Emil');
+  await fillField('Age', '5');
   await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith([
@@ -34,7 +35,7 @@ test('PersonEditor appends a child with the default calorie target of its age', 
 test('PersonEditor refuses a child aged 18', async () => {
   const onSave = await renderEditor([CHILD], CHILD.id);
 
-  await fireEvent.changeText(screen.getByLabelText('Age'), '18');
+  await fillField('Age', '18');
   await pressControl('button', 'Save');
 
   expect(screen.getByText('Enter 1–17.')).toBeOnTheScreen();
@@ -44,7 +45,7 @@ test('PersonEditor refuses a child aged 18', async () => {
 test('PersonEditor drops adult-only goals when the age falls below 18', async () => {
   const onSave = await renderEditor([{ ...ADULT, goals: ['highFibre', 'lowCarb'] }], ADULT.id);
 
-  await fireEvent.changeText(screen.getByLabelText('Age'), '17');
+  await fillField('Age', '17');
   await pressControl('button', 'Save');
 
   expect(onSave).toHaveBeenCalledWith([{ ...ADULT, age: 17, goals: ['highFibre'] }]);
@@ -71,7 +72,7 @@ test('PersonEditor saves an excluded ingredient found by its Danish name', async
   const onSave = await renderEditor([ADULT], ADULT.id);
 
   await pressControl('button', 'Ingredients to avoid');
-  await fireEvent.changeText(screen.getByLabelText('Search ingredients'), 'blomkål');
+  await fillField('Search ingredients', 'blomkål');
   await pressControl('checkbox', 'Cauliflower');
   await pressControl('button', 'Done');
   await pressControl('button', 'Save');

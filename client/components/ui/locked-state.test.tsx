@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../testing/render-screen';
+import { pressButton } from '../../testing/user-actions';
 import { LockedState } from './locked-state';
 
 test('LockedState navigates to Paywall when its button is pressed', async () => {
@@ -7,7 +7,7 @@ test('LockedState navigates to Paywall when its button is pressed', async () => 
     <LockedState icon="shopping-outline" title="Shopping list" benefits={['Whole packs']} />
   ));
 
-  await fireEvent.press(screen.getByRole('button', { name: 'See subscriptions' }));
+  await pressButton('See subscriptions');
 
   expect(onNavigate).toHaveBeenCalledWith('Paywall', undefined);
 });
