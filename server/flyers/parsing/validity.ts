@@ -1,6 +1,5 @@
-import { isoDateSchema } from '@sparegryde/domain/schemas/common';
-import { addDays, countDaysBetween, getDayIndex } from '@sparegryde/domain/week';
-import minBy from 'lodash/minBy.js';
+import { addDays, getDayIndex } from '@sparegryde/domain/week';
+import { findNearestDate } from '../find-nearest-date';
 import type { RowFacts } from './row-facts';
 
 export interface Validity {
@@ -36,11 +35,7 @@ function resolveDate(
   const month =
     MONTH_PREFIXES.findIndex((prefix) => monthText.includes(prefix)) + 1 ||
     Number(monthText.replace(/\D/g, ''));
-  const monthAndDay = `${String(month).padStart(2, '0')}-${dayText.padStart(2, '0')}`;
-  const dates = [-1, 0, 1]
-    .map((yearOffset) => `${Number(referenceDate.slice(0, 4)) + yearOffset}-${monthAndDay}`)
-    .filter((date) => isoDateSchema.safeParse(date).success);
-  return minBy(dates, (date) => Math.abs(countDaysBetween(referenceDate, date)));
+  return findNearestDate(dayText, String(month), referenceDate);
 }
 
 function findNextWeekday(weekday: string, startDate: string): string {
