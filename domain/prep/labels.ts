@@ -3,7 +3,7 @@ import type { Box, Label, PrepDish, PrepSession, Storage } from '../schemas/prep
 import type { Slot } from '../schemas/week-plan';
 import { addDays, countDaysBetween, getDateInWeek } from '../week';
 
-export const FREEZER_LIFE_DAYS = 90;
+const FREEZER_LIFE_DAYS = 90;
 
 function getStorage(dish: PrepDish, ageDays: number | null): Storage {
   if (dish.recipe.servedFrozen) return 'freezer';

@@ -15,7 +15,7 @@ import { getDateInWeek, getTimestamp } from '../week';
 import { findPreparedStorage } from './labels';
 import { getFridgeLifeDays } from './prep-dishes';
 
-export const THAW_REMINDER_HOUR = 20;
+const THAW_REMINDER_HOUR = 20;
 
 export interface ThawInput {
   plan: WeekPlan;

@@ -5,10 +5,10 @@ export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snack', 'dessert'] a
 export const mealTypeSchema = z.enum(MEAL_TYPES);
 export type MealType = z.infer<typeof mealTypeSchema>;
 
-export const recipeUnitSchema = z.enum(['g', 'ml', 'pcs', 'tbsp', 'tsp', 'clove', 'slice']);
+const recipeUnitSchema = z.enum(['g', 'ml', 'pcs', 'tbsp', 'tsp', 'clove', 'slice']);
 export type RecipeUnit = z.infer<typeof recipeUnitSchema>;
 
-export const recipeIngredientSchema = z.strictObject({
+const recipeIngredientSchema = z.strictObject({
   ingredientId: catalogIdSchema,
   /** The quantity as purchased, for `servingsBase` standard portions. */
   qty: z.number().positive(),
@@ -18,7 +18,7 @@ export const recipeIngredientSchema = z.strictObject({
 });
 export type RecipeIngredient = z.infer<typeof recipeIngredientSchema>;
 
-export const equipmentSchema = z.enum(['oven', 'pot', 'pan', 'none']);
+const equipmentSchema = z.enum(['oven', 'pot', 'pan', 'none']);
 export type Equipment = z.infer<typeof equipmentSchema>;
 
 /** A step is `activeMin` of hands-on work followed by `passiveMin` of unattended time. */

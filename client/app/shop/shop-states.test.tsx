@@ -109,7 +109,7 @@ test('the banner shows a pending change when the request times out', async () =>
   expect(await screen.findByText('No connection · 1 change waiting')).toBeOnTheScreen();
 });
 
-test('a change that is refused for good is reported by name', async () => {
+test('a change that is refused permanently is reported by name', async () => {
   await renderShop({
     prepare: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'not-found'),
   });

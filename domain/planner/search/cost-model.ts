@@ -9,7 +9,7 @@ import type { RecipeProfile } from '../planner-catalog';
 import { createCostCurve, getCurveCost, type CostCurve } from './cost-curve';
 
 /** The running need and till price of one ingredient. */
-export interface IngredientTally {
+interface IngredientTally {
   ingredient: Ingredient;
   regularOrePerGram: number;
   /** The need less what is already bought, so negative while some of that is unused. */
