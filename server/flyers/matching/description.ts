@@ -41,7 +41,7 @@ function splitSentences(description: string): string[] {
 }
 
 /** True when `variety` names another food, as "Jordbær" does under "Skyr". */
-function namesFlavour(variety: Phrase, product: Product): boolean {
+function isFlavourName(variety: Phrase, product: Product): boolean {
   const isOtherFood = (noun: Lexeme | undefined): boolean =>
     noun !== undefined &&
     !noun.isGeneric &&
@@ -62,7 +62,7 @@ function namesFlavour(variety: Phrase, product: Product): boolean {
 }
 
 /** True when `variety` names what a fruit flavours, as "Yoghurt" does under "Jordbær". */
-function namesFlavouredFood(
+function isFlavouredFoodName(
   { head, brand }: Phrase,
   product: Product,
   context: ProductContext,
@@ -75,7 +75,7 @@ function namesFlavouredFood(
   );
 }
 
-function namesProcessedMeat({ head, traits }: Phrase): boolean {
+function isProcessedMeatName({ head, traits }: Phrase): boolean {
   const isKnownNoun = PROCESSED_MEAT_CATEGORIES.has(head?.category) && !traits.has('unknownPrefix');
   return isKnownNoun || traits.has('forPets');
 }
@@ -90,12 +90,13 @@ function readSentenceTraits(
   }
   if (
     varieties.every(
-      (variety) => namesFlavour(variety, product) || namesFlavouredFood(variety, product, context),
+      (variety) =>
+        isFlavourName(variety, product) || isFlavouredFoodName(variety, product, context),
     )
   ) {
     return ['mixed'];
   }
-  if (product.category === 'meat-fish' && varieties.every(namesProcessedMeat)) {
+  if (product.category === 'meat-fish' && varieties.every(isProcessedMeatName)) {
     return ['processed'];
   }
   if (
@@ -113,7 +114,7 @@ function readSentenceTraits(
   const treatments = selectTraits(relevantTraits, TREATMENT_TRAITS);
   const isEveryVarietyTreated = varieties.every(
     (variety) =>
-      treatments.some((trait) => variety.traits.has(trait)) || namesFlavour(variety, product),
+      treatments.some((trait) => variety.traits.has(trait)) || isFlavourName(variety, product),
   );
   return sharedTraits.length === 0 && isEveryVarietyTreated ? ['mixed'] : sharedTraits;
 }
