@@ -1,7 +1,7 @@
 import { listUsesToFreeze, PREP_NIGHT_DAYS, type PrepNight } from '../planner/food-safety';
 import { calculatePlanNeeds } from '../pricing/needs';
 import type { LocalizedText } from '../schemas/common';
-import type { PrepDish } from '../schemas/prep-session';
+import type { Label, PrepDish } from '../schemas/prep-session';
 import type { WeekPlan } from '../schemas/week-plan';
 import { getDateInWeek } from '../week';
 import { createLabels, expiresBeforeMeal } from './labels';
@@ -22,13 +22,26 @@ function listFrozenIngredientNames(plan: WeekPlan, dishes: readonly PrepDish[]):
     .map(({ ingredient }) => ingredient.name);
 }
 
-/** Returns null when the night has nothing to cook. */
+/** Spare portions have no day, so they cannot tell one night's batch of a dish from the other's. */
+function hasLabelledBox({ recipe, boxes }: PrepDish, labels: readonly Label[]): boolean {
+  return labels
+    .filter(({ recipeId, day }) => recipeId === recipe.id && day !== null)
+    .some((label) => boxes.some(({ day, meal }) => day === label.day && meal === label.meal));
+}
+
+/**
+ * Returns null when the night has nothing to cook. A dish is left out when `memberLabels` shows
+ * that another member of the household has cooked this night's batch.
+ */
 export function createNightOverview(
   plan: WeekPlan,
   night: PrepNight,
   cookedRecipeIds: readonly string[],
+  memberLabels: readonly Label[] = [],
 ): NightOverview | null {
-  const dishes = listPrepDishes(plan, night, cookedRecipeIds);
+  const dishes = listPrepDishes(plan, night, cookedRecipeIds).filter(
+    (dish) => !hasLabelledBox(dish, memberLabels),
+  );
   if (dishes.length === 0) return null;
   return {
     ...scheduleBatches(dishes),

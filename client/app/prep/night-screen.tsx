@@ -24,6 +24,7 @@ import { useDayNames } from '../../hooks/use-day-names';
 import { useStableValue } from '../../hooks/use-stable-value';
 import { useTimerPermissionRequest } from '../../hooks/use-timer-permission-request';
 import { useServices } from '../../services/services';
+import { useMemberLabelStore } from '../../stores/member-label-store';
 import {
   dispatchSessionAction,
   setUsesPrepNights,
@@ -60,10 +61,16 @@ export function NightScreen({
   const night = selectedNight ?? getDefaultNight(weekId, today, isFirstNightDone);
   const session = usePrepSession(weekId, night);
   const isDone = session?.state === 'done';
+  const memberLabels = useMemberLabelStore(
+    ({ weeks }) => weeks.find((week) => week.weekId === weekId)?.labels,
+  );
   // Every focus reloads the plan, and an unchanged one is not worth scheduling again.
-  const week = useStableValue({ plan, cookedRecipeIds });
+  const week = useStableValue({ plan, cookedRecipeIds, memberLabels });
   const overview = useMemo(
-    () => (isDone ? null : createNightOverview(week.plan, night, week.cookedRecipeIds)),
+    () =>
+      isDone
+        ? null
+        : createNightOverview(week.plan, night, week.cookedRecipeIds, week.memberLabels),
     [isDone, night, week],
   );
 
