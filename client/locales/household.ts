@@ -85,6 +85,7 @@ export const household = defineTranslations({
       title: 'Portions and targets (optional)',
       portion: 'Portion size',
       portionLabel: 'portion size',
+      portionValue: '{{percentage}}%',
       childNote:
         "The child's portions give about {{dailyKcal}} kcal a day, less than the target of {{kcalTarget}} kcal.",
       raise: 'Raise the portion to {{percentage}}%',
@@ -133,7 +134,7 @@ export const household = defineTranslations({
       verify: 'Bekræft, at du studerer',
       verifyHint: 'Kun nødvendigt for at få studieprisen',
       verified: 'Din studiemail er bekræftet.',
-      onePerson: 'I studietilstand planlægger vi til én person, så madplanen er kun til {{name}}.',
+      onePerson: 'Madplanen er kun til {{name}}, så længe studietilstand er slået til.',
     },
     person: {
       you: 'Om dig',
@@ -164,7 +165,7 @@ export const household = defineTranslations({
       title: 'Fravalgte ingredienser',
       none: 'Ingen',
       hint: 'Vi foreslår aldrig retter med dem.',
-      search: 'Søg efter ingredienser',
+      search: 'Søg ingrediens',
       noMatch: 'Ingen af vores opskrifter bruger “{{query}}”.',
       count_one: '{{count}} fravalgt ingrediens',
       count_other: '{{count}} fravalgte ingredienser',
@@ -180,6 +181,7 @@ export const household = defineTranslations({
       title: 'Portioner og dagsmål (valgfrit)',
       portion: 'Portion',
       portionLabel: 'portionen',
+      portionValue: '{{percentage}}\u00a0%',
       childNote:
         'Barnets portioner giver ca. {{dailyKcal}} kcal om dagen. Det er mindre end målet på {{kcalTarget}} kcal.',
       raise: 'Øg portionen til {{percentage}}\u00a0%',

@@ -25,16 +25,15 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
   const { displayName, email } = useProfile();
   const [isEditingName, setIsEditingName] = useState(false);
   const accountExport = useAction(() => shareAccountExport(api));
-  const name = displayName || t('family.unnamed');
 
   return (
     <Screen title={t('title')} hasBackButton>
       <OfflineBanner message={t('offline')} />
       <Card className="flex-row items-center gap-3">
-        <Avatar name={name} size="large" />
+        <Avatar name={displayName || (email ?? '')} size="large" />
         <View className="flex-1">
-          <Text variant="subheading">{name}</Text>
-          <Text variant="secondary" selectable>
+          {displayName !== '' && <Text variant="subheading">{displayName}</Text>}
+          <Text variant={displayName === '' ? 'bodyStrong' : 'secondary'} selectable>
             {email}
           </Text>
         </View>

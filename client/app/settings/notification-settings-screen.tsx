@@ -19,7 +19,7 @@ import { useIsPaid } from '../../stores/profile-store';
 const ICONS: Record<NotificationKind, IconName> = {
   timers: 'timer-outline',
   thawReminders: 'snowflake',
-  priceAlerts: 'tag-outline',
+  priceAlerts: 'bell-ring-outline',
 };
 
 export function NotificationSettingsScreen(): ReactElement {

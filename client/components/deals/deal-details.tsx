@@ -53,7 +53,7 @@ export function DealDetails({ deal, weekId }: { deal: Deal; weekId: string }): R
           {ingredients.map(({ id, name }) => (
             <MenuRow
               key={id}
-              icon="bell-outline"
+              icon="bell-ring-outline"
               title={t('detail.priceAlert', { name: localize(name) })}
               subtitle={t('detail.priceAlertHint')}
               trailing={isPaid ? undefined : <Icon name="lock-outline" color="text-muted" />}

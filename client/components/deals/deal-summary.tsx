@@ -2,6 +2,7 @@ import type { Deal } from '@sparegryde/domain/schemas/deal';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { useHasIconSpace } from '../../hooks/use-has-icon-space';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import { IngredientIcon } from '../artwork/ingredient-icon';
 import { Badge } from '../ui/badge';
@@ -21,19 +22,22 @@ interface DealSummaryProps {
 /** A deal's icon, name, badges and price. On a narrow screen the price moves under the name. */
 export function DealSummary({ deal, texts, isHeading = false }: DealSummaryProps): ReactElement {
   const isCompact = useIsCompact();
+  const hasIconSpace = useHasIconSpace();
   const badges = texts.badges.map(({ label, tone }) => (
     <Badge key={label} label={label} tone={tone} />
   ));
 
   return (
     <View className={twMerge('flex-row gap-3', !isCompact && 'items-center')}>
-      <View className="h-[52px] w-[52px] items-center justify-center rounded-xl bg-surface-muted">
-        <IngredientIcon
-          ingredientId={deal.ingredientIds[0] ?? null}
-          category={deal.category}
-          size={34}
-        />
-      </View>
+      {hasIconSpace && (
+        <View className="h-[52px] w-[52px] items-center justify-center rounded-xl bg-surface-muted">
+          <IngredientIcon
+            ingredientId={deal.ingredientIds[0] ?? null}
+            category={deal.category}
+            size={34}
+          />
+        </View>
+      )}
       <View className="flex-1 gap-0.5">
         <Text
           role={isHeading ? 'heading' : undefined}

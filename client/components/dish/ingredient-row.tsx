@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { useHasIconSpace } from '../../hooks/use-has-icon-space';
 import { IngredientTile } from '../artwork/ingredient-tile';
 import { Text } from '../ui/text';
 
@@ -19,9 +20,10 @@ export function IngredientRow({
   value,
   children,
 }: IngredientRowProps): ReactElement {
+  const hasIconSpace = useHasIconSpace();
   return (
     <View accessible className="flex-row items-center gap-3 px-4 py-2.5">
-      <IngredientTile ingredientId={ingredientId} />
+      {hasIconSpace && <IngredientTile ingredientId={ingredientId} />}
       <View className="flex-1 gap-0.5">
         <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}

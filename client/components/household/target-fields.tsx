@@ -60,7 +60,7 @@ export function TargetFields({ control }: PersonFieldsProps): ReactElement {
               aria-live="polite"
               className="min-w-14 text-center"
             >
-              {percentage}%
+              {t('targets.portionValue', { percentage })}
             </Text>
           </Stepper>
         </View>

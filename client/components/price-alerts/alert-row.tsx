@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { useHasIconSpace } from '../../hooks/use-has-icon-space';
 import { useIsCompact } from '../../hooks/use-is-compact';
 import {
   formatOffer,
@@ -36,6 +37,7 @@ export function AlertRow({ alert }: { alert: PriceAlertStatus }): ReactElement {
   const { t } = useTranslation('me');
   const navigation = useNavigation();
   const isCompact = useIsCompact();
+  const hasIconSpace = useHasIconSpace();
   const today = getLocalDate(useServices().clock.now());
   const { ingredientId, bestOffer, unit } = alert;
 
@@ -45,7 +47,7 @@ export function AlertRow({ alert }: { alert: PriceAlertStatus }): ReactElement {
       onPress={() => navigation.navigate('PriceAlertEditor', { ingredientId })}
       className={twMerge(ROW_CLASSES, 'active:bg-surface-muted', isCompact && 'items-start')}
     >
-      <IngredientTile ingredientId={ingredientId} />
+      {hasIconSpace && <IngredientTile ingredientId={ingredientId} />}
       <View className="flex-1 gap-1">
         <View>
           <Text variant="bodyStrong">{getAlertName(alert)}</Text>

@@ -52,7 +52,7 @@ export function Notice({
             role="button"
             aria-label={action.label}
             onPress={() => action.onPress()}
-            className="-mb-3 -mt-1 min-h-11 justify-center self-start active:opacity-60"
+            className="-mb-3 -mt-1 min-h-11 min-w-11 justify-center self-start active:opacity-60"
           >
             <Text variant="label" color={color} className="font-bold underline">
               {action.label}

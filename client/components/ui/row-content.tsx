@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useHasIconSpace } from '../../hooks/use-has-icon-space';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 import type { Tone } from './tones';
-
-/** Above this font scale a long word needs the width of the icon tile. */
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 export const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
 
@@ -29,7 +27,7 @@ export function RowContent({
   leading,
   isDestructive = false,
 }: RowContentProps): ReactElement {
-  const hasIconSpace = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const hasIconSpace = useHasIconSpace();
   return (
     <>
       {icon && hasIconSpace && <IconTile icon={icon} tone={isDestructive ? 'primary' : iconTone} />}
