@@ -1,8 +1,10 @@
 import type { Streak } from '@sparegryde/domain/streak';
+import { getCurrentWeekId } from '@sparegryde/domain/week';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ResourceState } from '../../hooks/use-resource';
+import { useServices } from '../../services/services';
 import { useIsPaid } from '../../stores/profile-store';
 import { Icon } from '../ui/icon';
 import { Notice } from '../ui/notice';
@@ -39,6 +41,7 @@ export function StreakCount({ streak, isInline }: StreakCountProps): ReactElemen
 /** Says whether this week counts, and otherwise how to make it count. */
 export function StreakHint({ streak }: { streak: ResourceState<Streak> }): ReactElement {
   const { t } = useTranslation(['me', 'common']);
+  const { clock } = useServices();
   const isPaid = useIsPaid();
 
   if (streak.isLoading) {
@@ -54,6 +57,10 @@ export function StreakHint({ streak }: { streak: ResourceState<Streak> }): React
   }
   if (streak.data.isCurrentWeekCounted) {
     return <Notice tone="success" message={t('streak.counted')} />;
+  }
+  // On Sunday, a tick on next week's list counts for next week.
+  if (streak.data.lastWeekId !== null && streak.data.lastWeekId > getCurrentWeekId(clock.now())) {
+    return <Notice icon="pot-steam-outline" message={t('streak.nextCounted')} />;
   }
   const goal = streak.data.current > 0 ? 'keep' : 'start';
   // Only a paid user has a shopping list to tick.
