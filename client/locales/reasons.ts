@@ -16,7 +16,7 @@ export const reasons = defineTranslations({
       mealOmitted: '{{meal}} is left out, because no recipe fits your exclusions.',
       childShortfall:
         "{{name}}'s portions give about {{portionKcal}} kcal a day, and the target is {{kcalTarget}}.",
-      raisePortion: "Set {{name}}'s portion to {{factor}}",
+      raisePortion: "Set {{name}}'s portion to {{percentage}}%",
     },
     deals: {
       title: 'Deals in this plan',
@@ -57,7 +57,7 @@ export const reasons = defineTranslations({
       mealOmitted: '{{meal}} er udeladt, fordi ingen opskrift passer til jeres fravalg.',
       childShortfall:
         'Portionerne til {{name}} giver ca. {{portionKcal}} kcal om dagen, og målet er {{kcalTarget}}.',
-      raisePortion: 'Sæt portionen til {{factor}} for {{name}}',
+      raisePortion: 'Giv {{name}} en portion på {{percentage}}\u00a0%',
     },
     deals: {
       title: 'Tilbud i madplanen',

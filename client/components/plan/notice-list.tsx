@@ -1,11 +1,9 @@
-import { formatDecimal } from '@sparegryde/domain/kitchen-amount';
 import type { PlanNotice } from '@sparegryde/domain/schemas/plan-notice';
 import type { WeekPlan } from '@sparegryde/domain/schemas/week-plan';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/use-action';
 import { useHousehold } from '../../hooks/use-household';
-import { useLanguage } from '../../hooks/use-language';
 import type { ButtonProps } from '../ui/button';
 import { Notice } from '../ui/notice';
 import { Section } from '../ui/section';
@@ -13,7 +11,6 @@ import { useNoticeText } from './use-notice-text';
 
 export function NoticeList({ plan }: { plan: WeekPlan }): ReactElement | null {
   const { t } = useTranslation('reasons');
-  const language = useLanguage();
   const getNoticeText = useNoticeText(plan);
   const { persons, isReadOnly, saveHousehold } = useHousehold();
   const overridePortion = useAction((personId: string, portionFactorOverride: number) =>
@@ -33,7 +30,7 @@ export function NoticeList({ plan }: { plan: WeekPlan }): ReactElement | null {
     return {
       label: t('notices.raisePortion', {
         name: child.name,
-        factor: formatDecimal(suggestedPortionFactor, language),
+        percentage: Math.round(suggestedPortionFactor * 100),
       }),
       onPress: () => overridePortion.run(personId, suggestedPortionFactor),
     };

@@ -42,11 +42,11 @@ export const capturePaidPlan: Scenario = async ({ backend, openApp, capture, loc
   await page.getByTestId('swap-alternative').last().click();
 
   await getButton(page, localize({ da: 'Billigste uge', en: 'Cheapest week' })).click();
-  await page.getByText(localize({ da: 'sparer dig', en: 'saves you' })).waitFor();
+  await page.getByText(localize({ da: 'med den billigste uge', en: 'saves you' })).waitFor();
   await capture(page, 'plan-cheapest');
   await page.waitForTimeout(TOAST_DURATION_MS);
 
-  await getButton(page, localize({ da: 'Ny madplan', en: 'New plan' })).click();
+  await getButton(page, localize({ da: 'Ny plan', en: 'New plan' })).click();
   await capture(page, 'plan-regenerate');
   await getButton(page, localize({ da: 'Annuller', en: 'Cancel' })).click();
 
