@@ -71,7 +71,7 @@ const swapAlternativeSchema = z.object({
   recipeId: catalogIdSchema,
   name: localizedTextSchema,
   isFromFreezer: z.boolean(),
-  /** The change to the week's `totalOre`; negative when the week gets cheaper. */
+  /** The change to what is left to pay for the week; negative when the week gets cheaper. */
   totalChangeOre: z.int(),
   pricePerPortionOre: oreSchema,
   kcalPerPortion: z.number(),
@@ -90,7 +90,13 @@ export const getSwapAlternativesEndpoint = defineEndpoint({
   access: 'paid',
   isOwnerOnly: true,
   requestSchema: weekRequestSchema.extend({ position: dishPositionSchema }),
-  responseSchema: z.object({ alternatives: z.array(swapAlternativeSchema) }),
+  responseSchema: z.object({
+    alternatives: z.array(swapAlternativeSchema),
+    /** True when `fishTwice` limits the alternatives to fish dishes. */
+    isFishRequired: z.boolean(),
+    /** Frozen dishes with too few portions left for this position. */
+    insufficientStock: z.array(z.object({ name: localizedTextSchema, portions: z.number() })),
+  }),
 });
 
 /** Fails with `conflict` when the recipe is not a valid alternative for the stored plan. */

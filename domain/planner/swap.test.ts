@@ -6,6 +6,7 @@ import { createSampleContext, createSamplePlan, type SampleOptions } from '../te
 import { NO_PREFERENCES } from './search/preferences';
 import { compareStoreCounts } from './store-comparison';
 import { applySwap, listSwapAlternatives, type SwapContext } from './swap';
+import { describeSwapLimits } from './swap-limits';
 
 function createSwapContext(
   options: SampleOptions = {},
@@ -63,6 +64,29 @@ test('listSwapAlternatives offers 3 frozen portions for a packed lunch of 3.25',
     isFromFreezer: true,
   });
 });
+
+test('describeSwapLimits lists a frozen dish that cannot cover the dinner', () => {
+  const swapContext = createSwapContext({}, { freezerStock: new Map([['beef-hash', 1]]) });
+  const alternatives = listSwapAlternatives(swapContext, 'dinnerD');
+  expect(describeSwapLimits(swapContext, 'dinnerD', alternatives).insufficientStock).toMatchObject([
+    { portions: 1 },
+  ]);
+});
+
+test.each([
+  ['dinnerD', true],
+  ['dinnerA', false],
+] as const)(
+  'describeSwapLimits at %s under fishTwice sets isFishRequired to %s',
+  (position, expected) => {
+    const swapContext = createSwapContext(
+      { persons: [createTestPerson({ goals: ['fishTwice'] })], recipeIds: { dinnerD: 'cod-pie' } },
+      { freezerStock: new Map([['cod-pie', 4]]) },
+    );
+    const alternatives = listSwapAlternatives(swapContext, position);
+    expect(describeSwapLimits(swapContext, position, alternatives).isFishRequired).toBe(expected);
+  },
+);
 
 test('listSwapAlternatives omits a dish with an allergen', () => {
   const swapContext = createSwapContext({ persons: [createTestPerson({ allergens: ['nuts'] })] });

@@ -24,6 +24,10 @@ export interface SwapContext {
 
 export type Swap = Omit<DishChoice, 'swapped'>;
 
+export function canServeFrozenDinner(position: DishPosition): boolean {
+  return ['lunch', 'dinner'].includes(MEAL_TYPE_BY_POSITION[position]);
+}
+
 /** Returns the swaps that the exclusions, food safety and the freezer stock allow at `position`. */
 function listAllowedSwaps(swapContext: SwapContext, position: DishPosition): Swap[] {
   const { context, progress, preferences, freezerStock } = swapContext;
@@ -33,10 +37,11 @@ function listAllowedSwaps(swapContext: SwapContext, position: DishPosition): Swa
     ({ recipe }) => !preferences.hiddenRecipeIds.has(recipe.id),
   );
   const portions = sumPortions(meals, position);
-  const canServeFrozenDinner = ['lunch', 'dinner'].includes(MEAL_TYPE_BY_POSITION[position]);
   const stockProfiles = visibleProfiles.filter(
     ({ recipe }) =>
-      canServeFrozenDinner && portions > 0 && isCoveredByStock(freezerStock, recipe.id, portions),
+      canServeFrozenDinner(position) &&
+      portions > 0 &&
+      isCoveredByStock(freezerStock, recipe.id, portions),
   );
   const cookedProfiles = listPositionProfiles(visibleProfiles, position, meals, true);
   return [

@@ -34,6 +34,7 @@ const COD_PIE: SwapAlternative = {
   isLiked: false,
   missedGoals: [],
 };
+const NO_SWAP_LIMITS = { isFishRequired: false, insufficientStock: [] };
 const originalPlan = buildPlan();
 const originalWeek = createSamplePlanWeek(originalPlan);
 const changedWeek = createSamplePlanWeek({
@@ -60,7 +61,10 @@ async function pressMondaySwap(): Promise<void> {
 describe('swapping', () => {
   test('lists each alternative with its change to the total', async () => {
     const api = await renderPlan();
-    api.setHandler(getSwapAlternativesEndpoint, () => ({ alternatives: [COD_PIE] }));
+    api.setHandler(getSwapAlternativesEndpoint, () => ({
+      ...NO_SWAP_LIMITS,
+      alternatives: [COD_PIE],
+    }));
 
     await pressMondaySwap();
 
@@ -70,6 +74,7 @@ describe('swapping', () => {
   test('replaces the dish with the chosen freezer dish', async () => {
     const api = await renderPlan();
     api.setHandler(getSwapAlternativesEndpoint, () => ({
+      ...NO_SWAP_LIMITS,
       alternatives: [{ ...COD_PIE, isFromFreezer: true }],
     }));
     api.setHandler(swapDishEndpoint, () => ({ week: changedWeek }));
@@ -83,9 +88,35 @@ describe('swapping', () => {
     ]);
   });
 
+  test('says why only fish dishes are listed', async () => {
+    const api = await renderPlan();
+    api.setHandler(getSwapAlternativesEndpoint, () => ({
+      ...NO_SWAP_LIMITS,
+      alternatives: [COD_PIE],
+      isFishRequired: true,
+    }));
+
+    await pressMondaySwap();
+
+    expect(await screen.findByText(/Only fish dishes/)).toBeOnTheScreen();
+  });
+
+  test('names the frozen dishes that have too few portions', async () => {
+    const api = await renderPlan();
+    api.setHandler(getSwapAlternativesEndpoint, () => ({
+      ...NO_SWAP_LIMITS,
+      alternatives: [],
+      insufficientStock: [{ name: COD_PIE.name, portions: 2 }],
+    }));
+
+    await pressMondaySwap();
+
+    expect(await screen.findByText(/too little.*Cod pie \(2 portions\)/)).toBeOnTheScreen();
+  });
+
   test('asks for lunch alternatives when the card is a packed lunch', async () => {
     const api = await renderPlan();
-    api.setHandler(getSwapAlternativesEndpoint, () => ({ alternatives: [] }));
+    api.setHandler(getSwapAlternativesEndpoint, () => ({ ...NO_SWAP_LIMITS, alternatives: [] }));
     const lunchCard = within((await findDay(1)).getByTestId('lunch-card'));
 
     await fireEvent.press(lunchCard.getByLabelText('Actions for Spaghetti bolognese'));
@@ -99,7 +130,10 @@ describe('swapping', () => {
 
   test('keeps the sheet open with the error when the swap fails', async () => {
     const api = await renderPlan();
-    api.setHandler(getSwapAlternativesEndpoint, () => ({ alternatives: [COD_PIE] }));
+    api.setHandler(getSwapAlternativesEndpoint, () => ({
+      ...NO_SWAP_LIMITS,
+      alternatives: [COD_PIE],
+    }));
     api.setFailure(swapDishEndpoint, 'timeout');
 
     await pressMondaySwap();

@@ -9,8 +9,10 @@ import { useHasShopped } from '../../hooks/use-has-shopped';
 import { useLocalizedText } from '../../hooks/use-language';
 import { usePlanChanges } from '../../hooks/use-plan-changes';
 import { useRequest } from '../../hooks/use-request';
+import { formatList } from '../../locales/list-format';
 import { getErrorText } from '../../services/error-text';
 import { useServices } from '../../services/services';
+import { useDishFormat } from '../dish/use-dish-format';
 import { EmptyState } from '../ui/empty-state';
 import { ErrorState } from '../ui/error-state';
 import { ListSkeleton } from '../ui/list-skeleton';
@@ -30,6 +32,7 @@ export function SwapSheet({ weekId, meal, onClose }: SwapSheetProps): ReactEleme
   const { api } = useServices();
   const localize = useLocalizedText();
   const { swapDish } = usePlanChanges(weekId);
+  const { formatPortions } = useDishFormat();
   const hasShopped = useHasShopped(weekId);
   const position = getSwapPosition(meal.slot);
   const { data, error, retry } = useRequest(
@@ -65,6 +68,9 @@ export function SwapSheet({ weekId, meal, onClose }: SwapSheetProps): ReactEleme
   }
 
   const [freezerDishes, newDishes] = partition(data?.alternatives, 'isFromFreezer');
+  const insufficientDishes = (data?.insufficientStock ?? []).map(
+    ({ name, portions }) => `${localize(name)} (${formatPortions(portions)})`,
+  );
   return (
     <Sheet
       isVisible
@@ -82,6 +88,10 @@ export function SwapSheet({ weekId, meal, onClose }: SwapSheetProps): ReactEleme
           title={t('swap.emptyTitle')}
           message={t('swap.emptyMessage')}
         />
+      )}
+      {data?.isFishRequired && <Notice message={t('swap.fishRequired')} />}
+      {insufficientDishes.length > 0 && (
+        <Notice message={t('swap.insufficientStock', { dishes: formatList(insufficientDishes) })} />
       )}
       {renderGroup(t('swap.freezer'), freezerDishes)}
       {renderGroup(t(hasShopped ? 'swap.suggestionsAfterShopping' : 'swap.suggestions'), newDishes)}

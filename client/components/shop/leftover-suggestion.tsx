@@ -27,7 +27,8 @@ export function LeftoverSuggestion(): ReactElement | null {
   }
 
   const names = leftovers.map(
-    (leftover) => `${leftover.ingredient.name[language]} (${formatWeight(leftover, language)})`,
+    (leftover) =>
+      `${leftover.ingredient.name[language]} (${formatWeight(leftover, language).replace(' ', '\u00a0')})`,
   );
   return (
     <Card className="gap-3">

@@ -1,6 +1,7 @@
 import type { EndpointRequest, EndpointResponse } from '@sparegryde/domain/api/endpoint';
 import type { getSwapAlternativesEndpoint } from '@sparegryde/domain/api/plan';
 import { listSwapAlternatives } from '@sparegryde/domain/planner/swap';
+import { describeSwapLimits } from '@sparegryde/domain/planner/swap-limits';
 import type { UserContext } from '../../request-context';
 import { createEditContext } from './current-plan';
 import { getOpenPlanKey, loadPlanInputs } from './plan-inputs';
@@ -10,5 +11,7 @@ export async function getSwapAlternatives(
   { weekId, position }: EndpointRequest<typeof getSwapAlternativesEndpoint>,
 ): Promise<EndpointResponse<typeof getSwapAlternativesEndpoint>> {
   const inputs = await loadPlanInputs(context, getOpenPlanKey(context, weekId));
-  return { alternatives: listSwapAlternatives(createEditContext(inputs), position) };
+  const swapContext = createEditContext(inputs);
+  const alternatives = listSwapAlternatives(swapContext, position);
+  return { alternatives, ...describeSwapLimits(swapContext, position, alternatives) };
 }
