@@ -143,9 +143,10 @@ export const me = defineTranslations({
       counted: 'Godt gået. Denne uge tæller med.',
       nextCounted: 'Næste uge tæller allerede med. Lav en ret i dag, så tæller denne uge også.',
       keep: 'Markér en ret som lavet i denne uge, så får du endnu en uge i træk.',
-      keepPaid: 'Lav en ret, eller kryds en vare af i denne uge, så får du endnu en uge i træk.',
+      keepPaid:
+        'Du får endnu en uge i træk, når du laver en ret eller krydser en vare af i denne uge.',
       start: 'Markér en ret som lavet hver uge, så tæller vi dine uger i træk.',
-      startPaid: 'Lav en ret, eller kryds en vare af hver uge, så tæller vi dine uger i træk.',
+      startPaid: 'Her tæller vi de uger i træk, hvor du laver en ret eller krydser en vare af.',
       failed: 'Vi kunne ikke hente dine uger i træk.',
     },
     savings: {

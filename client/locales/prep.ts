@@ -203,7 +203,7 @@ export const prep = defineTranslations({
       nightOption: 'Aften {{night}} · {{day}}',
       dishCount_one: '{{count}} ret',
       dishCount_other: '{{count}} retter',
-      saving: 'Du sparer {{duration}}',
+      saving: 'Spar {{duration}}',
       together: 'Prep-aften',
       oneByOne: 'Én ad gangen',
       dishes: 'Retter',

@@ -2,7 +2,7 @@ import type { StepTimer } from '@sparegryde/domain/prep/session-timers';
 import { formatCountdown, getRemainingMs, type TimerChange } from '@sparegryde/domain/prep/timer';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from '../ui/card';
 import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
@@ -10,6 +10,9 @@ import { usePrepTexts } from './prep-texts';
 import { StepImage } from './step-image';
 import { TimerControls } from './timer-controls';
 import { TimerRing } from './timer-ring';
+
+/** At the normal text size. A longer name is cut, so that two timers fit side by side. */
+const MAX_TILE_TEXT_WIDTH = 112;
 
 interface TimerTileProps {
   stepTimer: StepTimer;
@@ -20,6 +23,7 @@ interface TimerTileProps {
 function TimerTile({ stepTimer, nowMs, onPress }: TimerTileProps): ReactElement {
   const { t } = useTranslation('prep');
   const { getTimerName, getEquipmentName } = usePrepTexts();
+  const { fontScale } = useWindowDimensions();
   const { step, timer } = stepTimer;
   const name = getTimerName(stepTimer);
   const countdown = formatCountdown(getRemainingMs(timer, nowMs));
@@ -32,7 +36,7 @@ function TimerTile({ stepTimer, nowMs, onPress }: TimerTileProps): ReactElement 
       <TimerRing timer={timer} nowMs={nowMs} size={52}>
         <StepImage step={step} size={36} isRound />
       </TimerRing>
-      <View className="max-w-28">
+      <View style={{ maxWidth: MAX_TILE_TEXT_WIDTH * fontScale }}>
         <Text variant="heading" isTabular>
           {countdown}
         </Text>

@@ -19,7 +19,7 @@ export const capturePaywall: Scenario = async ({ backend, openApp, capture, loca
   await capture(page, 'paywall');
 
   await page.getByRole('radio', { name: localize({ da: 'Årligt', en: 'Yearly' }) }).click();
-  await page.getByRole('radio', { name: /^Stude/ }).click();
+  await page.getByRole('radio', { name: /^(Student|Studie),/ }).click();
   await capture(page, 'paywall-student-yearly');
 
   await pressButton(page, /^(Verify that|Bekræft, at)/);
