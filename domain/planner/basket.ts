@@ -1,24 +1,20 @@
 import maxBy from 'lodash/maxBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { roundOre } from '../money';
-import { calculatePurchase, getRegularOrePerGram, type Purchase } from '../pricing/purchase';
+import { getRegularOrePerGram } from '../pricing/purchase';
 import type { Ingredient } from '../schemas/ingredient';
-import type { PriceOption } from '../schemas/price';
 import type { IngredientCost } from '../schemas/week-plan';
 import type { PortionIngredient, RecipeProfile } from './planner-catalog';
+import type { PriceBook } from './price-book';
 
 /** The week's needs so far, with the prices that they are bought at. */
 export interface Basket {
   gramsByIngredientId: Map<string, number>;
-  getOptions(ingredient: Ingredient): PriceOption[];
+  prices: PriceBook;
 }
 
 function getNeedGrams(basket: Basket, ingredient: Ingredient): number {
   return basket.gramsByIngredientId.get(ingredient.id) ?? 0;
-}
-
-function priceGrams(basket: Basket, ingredient: Ingredient, grams: number): Purchase {
-  return calculatePurchase(ingredient, grams, basket.getOptions(ingredient));
 }
 
 export function addPortions(basket: Basket, profile: RecipeProfile, portions: number): void {
@@ -37,8 +33,8 @@ export function calculateAddedCost(
   return sumBy(profile.portionIngredients, ({ ingredient, grams }) => {
     if (ingredient.isStaple) return 0;
     const needGrams = getNeedGrams(basket, ingredient);
-    const addedPurchase = priceGrams(basket, ingredient, needGrams + grams * portions);
-    return addedPurchase.totalOre - priceGrams(basket, ingredient, needGrams).totalOre;
+    const addedPurchase = basket.prices.getPurchase(ingredient, needGrams + grams * portions);
+    return addedPurchase.totalOre - basket.prices.getPurchase(ingredient, needGrams).totalOre;
   });
 }
 
@@ -48,7 +44,7 @@ function getUnitPrice(
 ): { orePerGram: number; deal: IngredientCost['deal'] } {
   if (ingredient.isStaple) return { orePerGram: getRegularOrePerGram(ingredient), deal: null };
   // A dish that nobody eats needs nothing, and is priced as if one portion were bought.
-  const purchase = priceGrams(basket, ingredient, getNeedGrams(basket, ingredient) || grams);
+  const purchase = basket.prices.getPurchase(ingredient, getNeedGrams(basket, ingredient) || grams);
   const offerLines = purchase.lines.filter(({ offer }) => offer !== null);
   const line = maxBy(offerLines, 'lineOre');
   return {

@@ -1,17 +1,14 @@
-import memoize from 'lodash/memoize.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import uniq from 'lodash/uniq.js';
 import { calculatePlanNeeds } from '../pricing/needs';
-import { calculatePurchase } from '../pricing/purchase';
-import type { Ingredient } from '../schemas/ingredient';
 import { DISH_POSITIONS, getPlanId } from '../schemas/week-plan';
 import type { DishChoice, PlanDish, Slot, UndoState, WeekPlan } from '../schemas/week-plan';
 import { addPortions, listIngredientCosts, type Basket } from './basket';
 import { countFreezerPortions } from './freezer-portions';
 import { listNotices } from './notices';
 import { calculatePersonNutrition } from './person-nutrition';
-import { listPriceOptions, type PlanContext } from './plan-context';
+import type { PlanContext } from './plan-context';
 import { getRecipeProfile, type RecipeProfile } from './planner-catalog';
 import { createSlots, listPlannedMeals, sumPortions } from './slots';
 import { isDinnerPosition } from './week-structure';
@@ -81,10 +78,8 @@ function assemblePlan(
     }),
   );
 
-  const getOptions = memoize((ingredient: Ingredient) =>
-    listPriceOptions(context, ingredient, storeIds),
-  );
-  const basket: Basket = { gramsByIngredientId: new Map(), getOptions };
+  const prices = context.getPriceBook(storeIds);
+  const basket: Basket = { gramsByIngredientId: new Map(), prices };
   const cookedDrafts = drafts.filter(
     ({ choice, mealPortions }) => !choice.isFromFreezer && mealPortions > 0,
   );
@@ -109,7 +104,7 @@ function assemblePlan(
   const needs = calculatePlanNeeds({ slots, recipes, ingredients });
   const purchases = needs
     .filter(({ ingredient }) => !ingredient.isStaple)
-    .map(({ ingredient, grams }) => calculatePurchase(ingredient, grams, getOptions(ingredient)));
+    .map(({ ingredient, grams }) => prices.getPurchase(ingredient, grams));
   const totalOre = sumBy(purchases, 'totalOre');
   const dishByPosition = new Map(drafts.map(({ choice, profile }) => [choice.position, profile]));
 
@@ -142,7 +137,7 @@ function assemblePlan(
     recipes,
     ingredients,
     priceOptions: Object.fromEntries(
-      ingredients.map((ingredient) => [ingredient.id, getOptions(ingredient)]),
+      ingredients.map((ingredient) => [ingredient.id, prices.getOptions(ingredient)]),
     ),
   };
 }

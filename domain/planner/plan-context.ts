@@ -1,14 +1,14 @@
 import groupBy from 'lodash/groupBy.js';
-import { createPriceOptions, filterUsableOffers } from '../pricing/price-options';
-import type { Ingredient } from '../schemas/ingredient';
+import memoize from 'lodash/memoize.js';
+import { filterUsableOffers } from '../pricing/price-options';
 import type { Offer } from '../schemas/offer';
 import type { Person } from '../schemas/person';
 import type { PlanningSettings } from '../schemas/planning-settings';
-import type { PriceOption } from '../schemas/price';
 import type { StoreId } from '../schemas/store';
 import type { WeekPlan } from '../schemas/week-plan';
 import { hasGoal, isRecipeAllowed, listExclusions } from './exclusions';
 import type { PlannerCatalog, RecipeProfile } from './planner-catalog';
+import { createPriceBook, type PriceBook } from './price-book';
 
 /** The inputs that a plan is made for. */
 export type PlanBasis = Pick<
@@ -30,6 +30,7 @@ export interface PlanContext extends PlanBasis {
   allowedProfiles: RecipeProfile[];
   /** The offers that the plan may use. */
   offersByIngredientId: ReadonlyMap<string, Offer[]>;
+  getPriceBook(storeIds: readonly StoreId[]): PriceBook;
   /** The selected stores that have a flyer for the week. */
   availableStoreIds: StoreId[];
   isFishRuledOut: boolean;
@@ -54,6 +55,7 @@ export function createPlanContext(
   );
   const loyaltyStoreIds = scope === 'full' ? settings.loyaltyStoreIds : [];
   const usableOffers = filterUsableOffers(offers, shoppingDate, loyaltyStoreIds);
+  const offersByIngredientId = new Map(Object.entries(groupBy(usableOffers, 'ingredientId')));
   const flyerStoreIds = new Set(offers.map(({ storeId }) => storeId));
   return {
     userId,
@@ -66,21 +68,16 @@ export function createPlanContext(
     adjustments,
     catalog,
     allowedProfiles,
-    offersByIngredientId: new Map(Object.entries(groupBy(usableOffers, 'ingredientId'))),
+    offersByIngredientId,
+    getPriceBook: memoize(
+      (storeIds: readonly StoreId[]) => createPriceBook(offersByIngredientId, storeIds),
+      (storeIds) => storeIds.join(),
+    ),
     availableStoreIds: settings.storeIds.filter((storeId) => flyerStoreIds.has(storeId)),
     isFishRuledOut:
       persons.some(({ allergens }) => allergens.includes('fish')) ||
       !allowedProfiles.some(({ isFish, recipe }) => isFish && recipe.mealType === 'dinner'),
   };
-}
-
-export function listPriceOptions(
-  context: PlanContext,
-  ingredient: Ingredient,
-  storeIds: readonly StoreId[],
-): PriceOption[] {
-  const offers = context.offersByIngredientId.get(ingredient.id) ?? [];
-  return createPriceOptions(ingredient, offers, storeIds);
 }
 
 export function areCarbGoalsCancelled({ persons }: PlanContext): boolean {

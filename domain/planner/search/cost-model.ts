@@ -3,7 +3,7 @@ import { createSupply } from '../../pricing/pack-cover';
 import { getRegularOrePerGram } from '../../pricing/purchase';
 import type { Ingredient } from '../../schemas/ingredient';
 import { STORE_IDS, type StoreId } from '../../schemas/store';
-import { listPriceOptions, type PlanContext } from '../plan-context';
+import type { PlanContext } from '../plan-context';
 import type { PurchasedGrams } from '../plan-progress';
 import type { RecipeProfile } from '../planner-catalog';
 import { createCostCurve, getCurveCost, type CostCurve } from './cost-curve';
@@ -43,7 +43,7 @@ function createTally(
   ingredient: Ingredient,
 ): IngredientTally {
   const offers = context.offersByIngredientId.get(ingredient.id) ?? [];
-  const options = listPriceOptions(context, ingredient, context.availableStoreIds);
+  const options = context.getPriceBook(context.availableStoreIds).getOptions(ingredient);
   const regularOptions = options.filter(({ offer }) => offer === null);
   const curve = createCostCurve(createSupply(ingredient, regularOptions));
   return {
@@ -84,7 +84,7 @@ export function selectStores(model: CostModel, storeIds: readonly StoreId[]): vo
     const curveKey = storeMask & tally.offerStoreMask;
     let curve = tally.curveByStoreMask.get(curveKey);
     if (!curve) {
-      const options = listPriceOptions(model.context, tally.ingredient, storeIds);
+      const options = model.context.getPriceBook(storeIds).getOptions(tally.ingredient);
       curve = createCostCurve(createSupply(tally.ingredient, options));
       tally.curveByStoreMask.set(curveKey, curve);
     }
