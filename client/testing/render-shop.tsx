@@ -19,7 +19,7 @@ export interface ShopOptions {
   profile?: Profile;
   nowMs?: number;
   /** Runs after the server's handlers are set and the user's stores are loaded. */
-  prepare?: (services: FakeServices) => void;
+  configureServices?: (services: FakeServices) => void;
 }
 
 export type RenderedShop = Awaited<ReturnType<typeof renderScreen>> & { server: ListServer };
@@ -43,6 +43,6 @@ export async function renderShop(options: ShopOptions = {}): Promise<RenderedSho
   const services = createFakeServices({ clock: { now: () => nowMs } });
   const server = createListServer(list, services.clock);
   server.connect(services.api, profile.userId);
-  const seedStores = (): void => options.prepare?.(services);
+  const seedStores = (): void => options.configureServices?.(services);
   return { ...(await renderScreen(ShopWithEffects, { services, profile, seedStores })), server };
 }

@@ -160,7 +160,7 @@ test('a list that is opened before Plan makes the plan and then fills in', async
   const planMade = new Promise<void>((resolve) => (resolvePlan = resolve));
   const { server } = await renderShop({
     list: { ...createEmptyList(SHOP_LIST), revision: 1 },
-    prepare: ({ api }) =>
+    configureServices: ({ api }) =>
       api.setHandler(getPlansEndpoint, async () => {
         await planMade;
         return { weeks: [createSamplePlanWeek(SHOP_PLAN)], feedback: [] };

@@ -44,7 +44,7 @@ async function tickRice(): Promise<void> {
 }
 
 async function tickRiceOffline(): Promise<RenderedShop> {
-  const shop = await renderShop({ prepare: startOffline });
+  const shop = await renderShop({ configureServices: startOffline });
   await tickRice();
   return shop;
 }
@@ -66,7 +66,7 @@ test('the list locks and keeps its queue when the server reports a lapsed subscr
 
 test('a failed first load can be retried', async () => {
   const { services, server } = await renderShop({
-    prepare: ({ api }) => api.setFailure(pollShoppingListEndpoint, 'internal'),
+    configureServices: ({ api }) => api.setFailure(pollShoppingListEndpoint, 'internal'),
   });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
   server.connect(services.api, TEST_USER.id);
@@ -104,14 +104,16 @@ test('the next user gets neither the list nor the queued ticks after a sign-out'
 });
 
 test('the banner shows a pending change when the request times out', async () => {
-  await renderShop({ prepare: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'timeout') });
+  await renderShop({
+    configureServices: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'timeout'),
+  });
   await tickRice();
   expect(await screen.findByText('No connection · 1 change waiting')).toBeOnTheScreen();
 });
 
 test('a change that is refused permanently is reported by name', async () => {
   await renderShop({
-    prepare: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'not-found'),
+    configureServices: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'not-found'),
   });
   await tickRice();
   expect(await screen.findByRole('alert')).toHaveTextContent(/no longer have access.*Rice/s);
@@ -128,7 +130,7 @@ test('Sunday offers no week switch when the first plan is next week’s', async 
   const nextWeek = createSamplePlanWeek(createSamplePlan({ weekId: '2027-W03' }));
   await renderShop({
     nowMs: SUNDAY_MS,
-    prepare({ api }) {
+    configureServices({ api }) {
       planWeeksResource.setData([nextWeek]);
       api.setHandler(getPlansEndpoint, () => ({ weeks: [nextWeek] }));
     },
@@ -137,7 +139,7 @@ test('Sunday offers no week switch when the first plan is next week’s', async 
 });
 
 test('Sunday opens this week’s list offline when next week’s is not cached', async () => {
-  await renderShop({ nowMs: SUNDAY_MS, prepare: startOffline });
+  await renderShop({ nowMs: SUNDAY_MS, configureServices: startOffline });
   expect(screen.getByRole('radio', { name: 'This week' })).toBeChecked();
 });
 
@@ -176,7 +178,7 @@ describe('with fake timers', () => {
 
   test('the banner shows syncing while a request is slow', async () => {
     await renderShop({
-      prepare: ({ api }) =>
+      configureServices: ({ api }) =>
         api.setHandler(changeShoppingListEndpoint, () => new Promise(() => undefined)),
     });
     await tickRice();
@@ -186,7 +188,7 @@ describe('with fake timers', () => {
 
   test('a change whose request failed is sent again with no user action', async () => {
     const { services, server } = await renderShop({
-      prepare: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'timeout'),
+      configureServices: ({ api }) => api.setFailure(changeShoppingListEndpoint, 'timeout'),
     });
     await tickRice();
     server.connect(services.api, TEST_USER.id);
