@@ -10,6 +10,7 @@ export const plan = defineTranslations({
     streakLabel: 'Streak: {{weeks}}',
     offline: 'Your plan and its recipes still work.',
     stale: "We couldn't update your plan, so this is the saved one.",
+    loadingNewWeek: "Getting this week's plan…",
     summary: {
       savings: 'About {{amount}} saved',
       perPortion: '/portion',
@@ -141,6 +142,7 @@ export const plan = defineTranslations({
     streakLabel: '{{weeks}} i træk',
     offline: 'Madplanen og opskrifterne virker stadig.',
     stale: 'Vi kunne ikke opdatere madplanen, så du ser den gemte.',
+    loadingNewWeek: 'Vi henter ugens nye madplan …',
     summary: {
       savings: 'Ca. {{amount}} sparet',
       perPortion: '/portion',

@@ -182,6 +182,18 @@ describe('PlanScreen without a current plan', () => {
     expect(screen.getAllByTestId('dinner-card')).toHaveLength(3);
   });
 
+  test('says that the new plan is loading while the cached week has ended', async () => {
+    const services = createPlanServices([]);
+    services.api.setHandler(getPlansEndpoint, () => new Promise(() => undefined));
+    const lastWeek = createSamplePlanWeek(buildPlan({ scope: 'free', weekId: '2027-W01' }));
+    await renderScreen(PlanScreen, {
+      services,
+      seedStores: () => planWeeksResource.setData([lastWeek]),
+    });
+
+    expect(await screen.findByText("Getting this week's plan…")).toBeOnTheScreen();
+  });
+
   test('shows the cached plan when the device is offline', async () => {
     await setIsOnline(false);
     await renderScreen(PlanScreen, { seedStores: () => planWeeksResource.setData([freeWeek]) });

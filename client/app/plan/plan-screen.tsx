@@ -82,6 +82,9 @@ export function PlanScreen(): ReactElement {
       />
     ),
     !isOnline && <OfflineBanner key="offline" message={plan ? t('offline') : undefined} />,
+    isOnline && error === null && getPlanStatus(week, nowMs) === 'archived' && (
+      <Notice key="loading" message={t('loadingNewWeek')} />
+    ),
     isOnline && error !== null && (
       <Notice
         key="stale"
