@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { setOffline, setServerDown } from '../../support/browser';
+import { setOffline, setServerDown, signIn } from '../../support/browser';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 async function openDeals(page: Page, localize: ScenarioContext['localize']): Promise<void> {
@@ -77,4 +77,15 @@ export const captureFreeDeals: Scenario = async ({ backend, openApp, capture, lo
   await searchField.fill('');
   await setOffline(page, true);
   await capture(page, 'deals-offline');
+};
+
+export const captureDealsLoading: Scenario = async ({ backend, openApp, capture, localize }) => {
+  await backend.importFlyers();
+  const user = await backend.createUser();
+  const page = await openApp();
+  // The request stays pending.
+  await page.route(/\/handleApiRequest\/deals(\?|$)/, () => undefined);
+  await signIn(page, user.email);
+  await openDeals(page, localize);
+  await capture(page, 'deals-loading');
 };

@@ -120,6 +120,11 @@ export const capturePrepNight: Scenario = async (context) => {
   await capture(page, 'prep-offline');
   await page.getByRole('radio', { name: /1 ·/ }).click();
   await capture(page, 'prep-done');
+
+  await setOffline(page, false);
+  await page.getByRole('tab').first().click();
+  await getButton({ da: '^onsdag 13', en: '^Wednesday 13' }).click();
+  await capture(page, 'plan-after-prep-night');
 };
 
 export const capturePrepPermissions: Scenario = async (context) => {
