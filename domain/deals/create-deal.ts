@@ -13,7 +13,7 @@ const MAX_DESCRIPTION_LENGTH = 400;
 /** The regular price is an estimate, so a smaller difference from it means nothing. */
 const MIN_ESTIMATED_DISCOUNT = 0.1;
 /** A larger difference points to another product or size than the catalog's, not to a bargain. */
-const MAX_ESTIMATED_DISCOUNT = 0.65;
+export const MAX_ESTIMATED_DISCOUNT = 0.65;
 
 export function getIngredientIds(offers: readonly Offer[]): string[] {
   return uniq(offers.flatMap((offer) => offer.ingredientId ?? []));

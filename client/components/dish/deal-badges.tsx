@@ -1,4 +1,5 @@
 import { getStore } from '@sparegryde/catalog/stores';
+import { MAX_ESTIMATED_DISCOUNT } from '@sparegryde/domain/deals/create-deal';
 import { calculateSavingPercent } from '@sparegryde/domain/plan-overview';
 import type { IngredientCost } from '@sparegryde/domain/schemas/week-plan';
 import type { ReactElement } from 'react';
@@ -16,9 +17,10 @@ export function DealBadges({ cost }: DealBadgesProps): ReactElement | null {
   if (cost.deal === null) return null;
   const store = getStore(cost.deal.storeId).name;
   const percent = calculateSavingPercent(cost);
+  const isPlausible = percent > 0 && percent / 100 <= MAX_ESTIMATED_DISCOUNT;
   return (
     <View className="flex-row flex-wrap gap-1">
-      <Badge tone="success" label={percent > 0 ? t('deal.discount', { store, percent }) : store} />
+      <Badge tone="success" label={isPlausible ? t('deal.discount', { store, percent }) : store} />
       {cost.deal.loyaltyOnly && <Badge tone="warning" label={t('deal.loyalty')} />}
     </View>
   );
