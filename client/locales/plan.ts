@@ -21,6 +21,8 @@ export const plan = defineTranslations({
       overBudget: '{{amount}} over your {{budget}} budget',
       withinCap: '{{total}} in all · within your {{budget}} cap',
       overCap: '{{total}} in all · {{amount}} over your {{budget}} cap',
+      listTotal:
+        'Your shopping list comes to {{total}} because it counts what you have already bought, have at home or added.',
       budget: 'Budget used',
       reasons: 'Why this plan',
       undoLabel: 'Undo the last change to the plan',
@@ -153,6 +155,8 @@ export const plan = defineTranslations({
       overBudget: '{{amount}} over dit budget på {{budget}}',
       withinCap: '{{total}} i alt · under dit loft på {{budget}}',
       overCap: '{{total}} i alt · {{amount}} over dit loft på {{budget}}',
+      listTotal:
+        'Indkøbslisten lyder på {{total}}, fordi den tager højde for det, du allerede har købt, har hjemme eller har tilføjet.',
       budget: 'Brugt af budgettet',
       reasons: 'Bag om planen',
       undoLabel: 'Fortryd den seneste ændring af madplanen',

@@ -13,6 +13,7 @@ import { Button } from '../ui/button';
 import { Card } from '../ui/card';
 import { Text } from '../ui/text';
 import { BudgetMeter } from './budget-meter';
+import { ListTotalNote } from './list-total-note';
 import { PlanLinks } from './plan-links';
 
 /** Smaller savings would be shown as 0 kr. */
@@ -57,6 +58,7 @@ export function PlanSummary({ plan }: { plan: WeekPlan }): ReactElement {
           />
         </View>
         <BudgetMeter plan={plan} />
+        {plan.scope === 'full' && <ListTotalNote plan={plan} />}
       </View>
       <PlanLinks plan={plan} />
     </Card>
