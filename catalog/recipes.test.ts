@@ -19,6 +19,16 @@ test.each(LANGUAGES)('recipe names are unique in language %s', (language) => {
   expect(findDuplicates(recipes.map(({ name }) => name[language]))).toEqual([]);
 });
 
+test.each([
+  ['white-fish', /torsk|rødspætte|\bsej\b|\bcod\b|plaice|saithe/i],
+  ['pork-roast', /svær|nakkefilet|crackling|\bneck\b/i],
+])('no name of a recipe with %s promises one variety of it', (ingredientId, varietyPattern) => {
+  const names = recipes
+    .filter((recipe) => recipe.ingredients.some((item) => item.ingredientId === ingredientId))
+    .flatMap(({ name }) => Object.values(name));
+  expect(names.filter((name) => varietyPattern.test(name))).toEqual([]);
+});
+
 test.each(Object.entries(RECIPE_RULES))('every recipe %s', (_requirement, checkRule) => {
   const violations = recipes.flatMap((recipe) =>
     checkRule(recipe, ingredientMap).map((message) => `${recipe.id}: ${message}`),

@@ -93,6 +93,9 @@ function lacksVariety(
   const otherDinners = progress.plan.dishes
     .filter((dish) => isDinnerPosition(dish.position) && dish.position !== position)
     .map(({ recipeId }) => getRecipeProfile(context.catalog, recipeId));
+  const { dishFamily } = profile.recipe;
+  if (dishFamily && otherDinners.some(({ recipe }) => recipe.dishFamily === dishFamily))
+    return true;
   return (['mainProtein', 'mainStarch'] as const).some((key) => {
     const similarDinners = otherDinners.filter((other) => other[key] === profile[key]);
     return profile[key] !== undefined && similarDinners.length >= MAX_DINNERS_PER_MAIN_INGREDIENT;

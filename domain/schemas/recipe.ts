@@ -43,6 +43,8 @@ export const recipeSchema = z.strictObject({
   name: localizedTextSchema,
   description: localizedTextSchema,
   mealType: mealTypeSchema,
+  /** Shared by variants of one dinner, such as two pea soups. The planner picks one a week. */
+  dishFamily: catalogIdSchema.optional(),
   servingsBase: z.int().positive(),
   /** `batch` is cooked once and stored; `assemble` takes at most 10 minutes and no cooking. */
   preparation: z.enum(['batch', 'assemble']),

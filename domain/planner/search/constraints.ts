@@ -18,6 +18,7 @@ export const PENALTY_ORE = {
   missedEnergy: 1e7,
   missedNutrientGoal: 2e6,
   repeatedDinner: 3e5,
+  repeatedDishFamily: 1e5,
 };
 
 export const MAX_DINNERS_PER_MAIN_INGREDIENT = 2;
@@ -52,6 +53,14 @@ export function listGroupRules(profile: RecipeProfile, isDinner: boolean): Group
       key: `main:${mainIngredient}`,
       limit: MAX_DINNERS_PER_MAIN_INGREDIENT,
       penaltyOre: PENALTY_ORE.lackOfVariety,
+    });
+  }
+  const { dishFamily } = profile.recipe;
+  if (isDinner && dishFamily !== undefined) {
+    rules.push({
+      key: `family:${dishFamily}`,
+      limit: 1,
+      penaltyOre: PENALTY_ORE.repeatedDishFamily,
     });
   }
   return rules;

@@ -1,9 +1,9 @@
 name:
-  da: Bagt torsk på linser
-  en: Baked cod on lentils
+  da: Bagt fisk på linser
+  en: Baked fish on lentils
 description:
-  da: Citronbagt torsk på lune, franske linser med bladselleri og gulerod.
-  en: Lemon-baked cod on warm French-style lentils with celery and carrot.
+  da: Citronbagt hvid fisk på lune, franske linser med bladselleri og gulerod.
+  en: Lemon-baked white fish on warm French-style lentils with celery and carrot.
 servingsBase: 4
 preparation: batch
 freezable: true
@@ -18,7 +18,7 @@ ingredients:
   - { ingredientId: water, qty: 800, unit: ml }
   - { ingredientId: vegetable-stock-cube, qty: 1, unit: pcs }
   - { ingredientId: dried-thyme, qty: 2, unit: tsp }
-  - { ingredientId: white-fish, qty: 500, unit: g, note: { da: torsk, en: cod } }
+  - { ingredientId: white-fish, qty: 500, unit: g, note: { da: gerne torsk, en: ideally cod } }
   - { ingredientId: lemon, qty: 1, unit: pcs }
   - { ingredientId: salt, qty: 0.5, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
@@ -42,8 +42,8 @@ steps:
     ingredientShares: { olive-oil: 0.5 }
   - id: bake-cod
     text:
-      da: Læg torsken i et fad med olie, revet citronskal, salt og peber. Bag i ca. 13 minutter, til den er hvid og deler sig i flager.
-      en: Put the cod in a dish with oil, grated lemon zest, salt and pepper. Bake for about 13 minutes, until opaque and flaking.
+      da: Læg fisken i et fad med olie, revet citronskal, salt og peber. Rul tynde fileter sammen. Bag i ca. 13 minutter, til den er hvid og deler sig i flager.
+      en: Put the fish in a dish with oil, grated lemon zest, salt and pepper. Roll up thin fillets. Bake for about 13 minutes, until opaque and flaking.
     activeMin: 4
     passiveMin: 13
     equipment: oven
@@ -52,8 +52,8 @@ steps:
     ingredientShares: { olive-oil: 0.25 }
   - id: dress-lentils
     text:
-      da: Rør olie, balsamico og lidt citronsaft i linserne, og anret dem med torsken ovenpå.
-      en: Stir oil, the balsamic vinegar and a little lemon juice into the lentils and portion out with the cod on top.
+      da: Rør olie, balsamico og lidt citronsaft i linserne, og anret dem med fisken ovenpå.
+      en: Stir oil, the balsamic vinegar and a little lemon juice into the lentils and portion out with the fish on top.
     activeMin: 3
     dependsOn: [simmer-lentils, bake-cod]
     ingredientIds: [olive-oil, balsamic-vinegar]

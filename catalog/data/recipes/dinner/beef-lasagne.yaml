@@ -4,6 +4,7 @@ name:
 description:
   da: Lag på lag af kødsovs, grøntsager og bechamel under et gyldent ostelåg.
   en: Layers of meat sauce, vegetables and béchamel under a golden cheese crust.
+dishFamily: lasagne
 servingsBase: 6
 preparation: batch
 freezable: true

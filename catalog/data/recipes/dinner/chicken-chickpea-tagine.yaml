@@ -4,6 +4,7 @@ name:
 description:
   da: Møre kyllingelår med græskar, kikærter og abrikoser i en duftende marokkansk sovs.
   en: Tender chicken legs with squash, chickpeas and apricots in a fragrant Moroccan sauce.
+dishFamily: tagine
 servingsBase: 4
 preparation: batch
 freezable: true

@@ -4,6 +4,7 @@ name:
 description:
   da: En røget gryde med masser af bønner, som kun bliver bedre af at stå til i morgen.
   en: A smoky pot, generous with beans, that tastes even better tomorrow.
+dishFamily: chili
 servingsBase: 4
 preparation: batch
 freezable: true

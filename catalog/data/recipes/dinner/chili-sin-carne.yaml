@@ -4,6 +4,7 @@ name:
 description:
   da: Mild, fyldig bønnegryde med kanel og spidskommen, som mætter for små penge.
   en: A mild, hearty pot of beans with cinnamon and cumin that costs very little.
+dishFamily: chili
 servingsBase: 4
 preparation: batch
 freezable: true

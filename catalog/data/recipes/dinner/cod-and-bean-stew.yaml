@@ -1,9 +1,9 @@
 name:
-  da: Spansk torskegryde med bønner
-  en: Spanish cod and bean stew
+  da: Spansk fiskegryde med bønner
+  en: Spanish fish and bean stew
 description:
-  da: Torsk dampet oven på hvide bønner, peberfrugt og røget tomatsovs.
-  en: Cod steamed on top of white beans, peppers and smoky tomato sauce.
+  da: Hvid fisk dampet oven på hvide bønner, peberfrugt og røget tomatsovs.
+  en: White fish steamed on top of white beans, peppers and smoky tomato sauce.
 servingsBase: 4
 preparation: batch
 freezable: true
@@ -24,7 +24,7 @@ ingredients:
       ingredientId: white-fish,
       qty: 500,
       unit: g,
-      note: { da: torsk eller sej, en: cod or saithe },
+      note: { da: gerne torsk eller sej, en: ideally cod or saithe },
     }
   - { ingredientId: salt, qty: 1, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
@@ -57,8 +57,8 @@ steps:
     ingredientShares: { salt: 0.5 }
   - id: steam-cod
     text:
-      da: Del fisken i store stykker, krydr med peber og resten af saltet, og læg den ovenpå. Damp under låg i ca. 8 minutter, til den er hvid og deler sig i flager.
-      en: Cut the fish into large pieces, season with the pepper and remaining salt and lay on top. Cover and steam for about 8 minutes, until opaque and flaking.
+      da: Del fisken i store stykker, krydr med peber og resten af saltet, og læg den ovenpå. Rul tynde fileter sammen. Damp under låg i ca. 8 minutter, til den er hvid og deler sig i flager.
+      en: Cut the fish into large pieces, season with the pepper and remaining salt and lay on top. Roll up thin fillets. Cover and steam for about 8 minutes, until opaque and flaking.
     activeMin: 3
     passiveMin: 8
     equipment: pot

@@ -1,9 +1,9 @@
 name:
-  da: Torsk med sennepssovs
-  en: Cod with mustard sauce
+  da: Fisk med sennepssovs
+  en: Fish with mustard sauce
 description:
-  da: Nytårstorsken i hverdagsudgave med kartofler, hakket æg og bagte rødbeder.
-  en: A weekday take on Danish New Year's cod, with potatoes, chopped egg and roast beetroot.
+  da: Hvid fisk serveret som til nytår, med kartofler, hakket æg og bagte rødbeder.
+  en: White fish served the Danish New Year's way, with potatoes, chopped egg and roast beetroot.
 servingsBase: 4
 preparation: batch
 freezable: false
@@ -15,7 +15,7 @@ ingredients:
   - { ingredientId: vinegar, qty: 1, unit: tbsp }
   - { ingredientId: potato, qty: 1000, unit: g }
   - { ingredientId: egg, qty: 3, unit: pcs }
-  - { ingredientId: white-fish, qty: 600, unit: g, note: { da: torsk, en: cod } }
+  - { ingredientId: white-fish, qty: 600, unit: g, note: { da: gerne torsk, en: ideally cod } }
   - { ingredientId: salt, qty: 0.5, unit: tsp }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
   - { ingredientId: butter, qty: 40, unit: g }
@@ -70,8 +70,8 @@ steps:
     dependsOn: [boil-eggs]
   - id: bake-cod
     text:
-      da: Læg torsken i et lille fad, og krydr med salt og peber. Lad rødbederne blive i ovnen, og bag torsken ved siden af i ca. 13 minutter, til den er hvid og deler sig i flager.
-      en: Put the cod in a small dish and season with salt and pepper. Leave the beetroot in the oven and bake the cod beside it for about 13 minutes, until opaque and flaking.
+      da: Læg fisken i et lille fad, rul tynde fileter sammen, og krydr med salt og peber. Lad rødbederne blive i ovnen, og bag fisken ved siden af i ca. 13 minutter, til den er hvid og deler sig i flager.
+      en: Put the fish in a small dish, roll up thin fillets and season with salt and pepper. Leave the beetroot in the oven and bake the fish beside it for about 13 minutes, until opaque and flaking.
     activeMin: 2
     passiveMin: 13
     equipment: oven
@@ -87,8 +87,8 @@ steps:
     ingredientIds: [butter, wheat-flour, milk, mustard]
   - id: portion-meal
     text:
-      da: Anret torsken med kartofler, sennepssovs, hakket æg og rødbeder.
-      en: Portion out the cod with the potatoes, mustard sauce, chopped egg and beetroot.
+      da: Anret fisken med kartofler, sennepssovs, hakket æg og rødbeder.
+      en: Portion out the fish with the potatoes, mustard sauce, chopped egg and beetroot.
     activeMin: 2
     dependsOn: [drain-potatoes, peel-eggs, bake-cod, make-sauce]
 reheating:

@@ -4,6 +4,7 @@ name:
 description:
   da: Oksekød og linser i timiansky under et låg af mos med sprøde riller.
   en: Beef and lentils in thyme gravy under a crisp, ridged lid of mash.
+dishFamily: cottage-pie
 servingsBase: 4
 preparation: batch
 freezable: true

@@ -4,6 +4,7 @@ name:
 description:
   da: Bagte squashskiver træder i stedet for pasta mellem linsesovs og cremet ost.
   en: Roasted courgette stands in for pasta between lentil sauce and creamy cheese.
+dishFamily: lasagne
 servingsBase: 4
 preparation: batch
 freezable: true

@@ -18,7 +18,7 @@ ingredients:
       ingredientId: white-fish,
       qty: 600,
       unit: g,
-      note: { da: torsk eller sej, en: cod or saithe },
+      note: { da: gerne torsk eller sej, en: ideally cod or saithe },
     }
   - { ingredientId: black-pepper, qty: 0.25, unit: tsp }
   - { ingredientId: onion, qty: 1, unit: pcs }

@@ -4,6 +4,7 @@ name:
 description:
   da: Løse, stegte ris med æg, ærter og gulerod, krydret med soja og sesamolie.
   en: Fluffy fried rice with egg, peas and carrot, seasoned with soy and sesame oil.
+dishFamily: fried-rice
 servingsBase: 4
 preparation: batch
 freezable: false

@@ -4,6 +4,7 @@ name:
 description:
   da: Kogte æg i den milde, gule karrysovs med æble, som børn kender fra boller i karry.
   en: Boiled eggs in the mild, yellow Danish curry sauce with apple that children love.
+dishFamily: curry-sauce
 servingsBase: 4
 preparation: batch
 freezable: false

@@ -1,6 +1,6 @@
 name:
-  da: Stegt rødspætte med persillesovs
-  en: Fried plaice with parsley sauce
+  da: Stegt fisk med persillesovs
+  en: Fried fish with parsley sauce
 description:
   da: Sprødt panerede fileter med kartofler, gulerødder og rigtig persillesovs.
   en: Crisply crumbed fillets with potatoes, carrots and proper parsley sauce.
@@ -17,7 +17,7 @@ ingredients:
       ingredientId: white-fish,
       qty: 550,
       unit: g,
-      note: { da: rødspættefileter, en: plaice fillets },
+      note: { da: gerne rødspætte, en: ideally plaice },
     }
   - { ingredientId: egg, qty: 1, unit: pcs }
   - { ingredientId: breadcrumbs, qty: 80, unit: g }
@@ -61,8 +61,8 @@ steps:
     ingredientShares: { butter: 0.63, salt: 0.5 }
   - id: fry-fish
     text:
-      da: Steg fileterne i olie og smør i ca. 2 minutter på hver side, til de er gyldne og kødet er hvidt og deler sig i flager.
-      en: Fry the fillets in the oil and butter for about 2 minutes a side, until golden, with opaque flesh that flakes.
+      da: Steg fileterne i olie og smør i ca. 2 minutter på hver side, tykke stykker i ca. 4, til de er gyldne og kødet er hvidt og deler sig i flager.
+      en: Fry the fillets in the oil and butter for about 2 minutes a side, or 4 for thick pieces, until golden, with opaque flesh that flakes.
     activeMin: 12
     equipment: pan
     dependsOn: [crumb-fish]

@@ -4,6 +4,7 @@ name:
 description:
   da: Fyldig tomatsovs med linser og revet gulerod, der hænger godt fast i spaghettien.
   en: A rich tomato sauce with lentils and grated carrot that clings to the spaghetti.
+dishFamily: bolognese
 servingsBase: 4
 preparation: batch
 freezable: true

@@ -4,6 +4,7 @@ name:
 description:
   da: Linser, gulerødder og ærter i timiansovs under et gyldent låg af mos.
   en: Lentils, carrots and peas in thyme gravy under a golden lid of mash.
+dishFamily: cottage-pie
 servingsBase: 4
 preparation: batch
 freezable: true

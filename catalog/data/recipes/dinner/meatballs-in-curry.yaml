@@ -4,6 +4,7 @@ name:
 description:
   da: Bløde kødboller i mild karrysovs med æble, gulerod og ris til.
   en: Tender poached meatballs in a mild curry sauce with apple and carrot, served with rice.
+dishFamily: curry-sauce
 servingsBase: 4
 preparation: batch
 freezable: true

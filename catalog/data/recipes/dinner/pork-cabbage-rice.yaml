@@ -4,6 +4,7 @@ name:
 description:
   da: Lidt kød rækker langt, når det steges sprødt med kål, gulerod og karry.
   en: A little mince goes a long way, fried crisp with cabbage, carrot and curry powder.
+dishFamily: fried-rice
 servingsBase: 4
 preparation: batch
 freezable: true

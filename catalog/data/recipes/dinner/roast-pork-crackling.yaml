@@ -1,6 +1,6 @@
 name:
-  da: Flæskesteg med sprød svær
-  en: Roast pork with crackling
+  da: Flæskesteg med rødkålssalat
+  en: Roast pork with red cabbage salad
 description:
   da: Den store klassiker med kartofler, skysovs og frisk rødkålssalat.
   en: The great Danish classic, with potatoes, gravy and a fresh red cabbage salad.
@@ -15,7 +15,7 @@ ingredients:
       ingredientId: pork-roast,
       qty: 1100,
       unit: g,
-      note: { da: svinekam med svær, en: loin with rind },
+      note: { da: gerne med svær, en: ideally with rind },
     }
   - { ingredientId: red-cabbage, qty: 700, unit: g }
   - { ingredientId: apple, qty: 2, unit: pcs }
@@ -30,8 +30,8 @@ ingredients:
 steps:
   - id: score-rind
     text:
-      da: Rids sværen helt ned til fedtet, men ikke i kødet. Dup den tør, gnid saltet ned i ridserne, og stik laurbærbladene i.
-      en: Score the rind down to the fat but not into the meat. Pat it dry, rub the salt into the cuts and tuck in the bay leaves.
+      da: Har stegen svær, så rids den ned til fedtet, men ikke i kødet. Dup stegen tør, gnid den med saltet, og stik laurbærbladene i ridserne eller under stegen.
+      en: If the joint has rind, score it down to the fat but not into the meat. Pat dry, rub with the salt and tuck the bay leaves into the cuts or underneath.
     activeMin: 5
     ingredientIds: [pork-roast, salt, bay-leaf]
   - id: roast-pork
@@ -67,8 +67,8 @@ steps:
     dependsOn: [boil-potatoes]
   - id: crisp-rind
     text:
-      da: Hæld skyen fra fadet i en gryde. Giv stegen ca. 12 minutter ved 250 °C, til sværen bobler, og kødet er mindst 65 °C. Se til den undervejs.
-      en: Pour the juices into a saucepan. Roast the pork at 250 °C for about 12 minutes, until the rind blisters and the meat is at least 65 °C. Check it as it goes.
+      da: Hæld skyen fra fadet i en gryde. Giv stegen ca. 12 minutter ved 250 °C, til den er brun, en eventuel svær bobler, og kødet er mindst 65 °C. Se til den undervejs.
+      en: Pour the juices into a saucepan. Roast the pork at 250 °C for about 12 minutes, until it is brown, any rind blisters and the meat is at least 65 °C. Check it as it goes.
     activeMin: 2
     passiveMin: 12
     equipment: oven
@@ -86,10 +86,10 @@ steps:
     ingredientShares: { water: 0.25 }
   - id: carve-pork
     text:
-      da: Fjern laurbærbladene, og skær stegen i skiver langs ridserne. Anret med kartofler, sovs og rødkålssalat.
-      en: Remove the bay and carve along the score lines. Portion out with the potatoes, gravy and cabbage salad.
+      da: Fjern laurbærbladene, og skær stegen i skiver. Anret med kartofler, sovs og rødkålssalat.
+      en: Remove the bay and carve into slices. Portion out with the potatoes, gravy and cabbage salad.
     activeMin: 4
     dependsOn: [make-salad, drain-potatoes, make-gravy]
 reheating:
-  da: Varm kødskiver og kartofler i sovsen, til de er rygende varme. Gem sværen for sig, og giv den 5 minutter ved 200 °C. Salaten spises kold.
-  en: Warm the sliced pork and potatoes in the gravy until piping hot. Keep the crackling apart and crisp it for 5 minutes at 200 °C. Eat the salad cold.
+  da: Varm kødskiver og kartofler i sovsen, til de er rygende varme. Gem en eventuel svær for sig, og giv den 5 minutter ved 200 °C. Salaten spises kold.
+  en: Warm the sliced pork and potatoes in the gravy until piping hot. Keep any crackling apart and crisp it for 5 minutes at 200 °C. Eat the salad cold.

@@ -4,6 +4,7 @@ name:
 description:
   da: Lys lasagne med laks, spinat og en nem sovs af flødeost og citron.
   en: A white lasagne of salmon and spinach, with an easy cream cheese and lemon sauce.
+dishFamily: lasagne
 servingsBase: 4
 preparation: batch
 freezable: true

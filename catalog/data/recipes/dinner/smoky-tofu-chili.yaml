@@ -4,6 +4,7 @@ name:
 description:
   da: Sprødstegt tofusmulder og sorte bønner i en mørk, røget tomatsovs.
   en: Crisp-fried tofu crumbs and black beans in a dark, smoky tomato sauce.
+dishFamily: chili
 servingsBase: 4
 preparation: batch
 freezable: true

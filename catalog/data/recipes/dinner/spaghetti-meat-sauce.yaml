@@ -4,6 +4,7 @@ name:
 description:
   da: Hverdagens sikre vinder, hvor revne gulerødder gør sovsen sød og drøj.
   en: The weeknight favourite, with grated carrot to sweeten the sauce and make it go further.
+dishFamily: bolognese
 servingsBase: 4
 preparation: batch
 freezable: true

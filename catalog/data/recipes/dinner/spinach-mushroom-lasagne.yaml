@@ -4,6 +4,7 @@ name:
 description:
   da: Lag på lag af svamperagout, spinat og hytteost, uden bechamel at piske.
   en: Layer upon layer of mushroom ragù, spinach and cottage cheese, with no white sauce to whisk.
+dishFamily: lasagne
 servingsBase: 4
 preparation: batch
 freezable: true

@@ -1,16 +1,22 @@
 name:
-  da: Gule ærter med nakkefilet
+  da: Gule ærter med grisekød
   en: Split pea soup with pork
 description:
   da: Tyk, gammeldags ærtesuppe med mørt kød, urter og masser af timian.
   en: A thick, old-fashioned pea soup with tender pork, vegetables and plenty of thyme.
+dishFamily: split-pea-soup
 servingsBase: 4
 preparation: batch
 freezable: true
 vegetarian: false
 fish: false
 ingredients:
-  - { ingredientId: pork-roast, qty: 450, unit: g, note: { da: nakkefilet, en: neck fillet } }
+  - {
+      ingredientId: pork-roast,
+      qty: 450,
+      unit: g,
+      note: { da: gerne nakkefilet, en: ideally neck fillet },
+    }
   - { ingredientId: onion, qty: 2, unit: pcs }
   - {
       ingredientId: yellow-split-peas,
@@ -30,8 +36,8 @@ ingredients:
 steps:
   - id: cut-pork
     text:
-      da: Hak løgene, og skær kødet i stykker på 4 cm.
-      en: Chop the onions and cut the pork into 4 cm pieces.
+      da: Hak løgene, skær en eventuel svær af, og skær kødet i stykker på 4 cm.
+      en: Chop the onions, trim off any rind and cut the pork into 4 cm pieces.
     activeMin: 5
     ingredientIds: [pork-roast, onion]
   - id: simmer-peas

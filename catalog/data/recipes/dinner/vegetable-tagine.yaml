@@ -4,6 +4,7 @@ name:
 description:
   da: Aubergine, gulerod og kikærter simret med kanel, spidskommen og søde rosiner.
   en: Aubergine, carrot and chickpeas simmered with cinnamon, cumin and sweet raisins.
+dishFamily: tagine
 servingsBase: 4
 preparation: batch
 freezable: true

@@ -4,6 +4,7 @@ name:
 description:
   da: Den tykke, danske vintersuppe med timian og røget paprika i stedet for flæsk.
   en: The thick Danish winter soup, with thyme and smoked paprika in place of pork.
+dishFamily: split-pea-soup
 servingsBase: 4
 preparation: batch
 freezable: true
