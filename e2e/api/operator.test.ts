@@ -108,6 +108,14 @@ test("operator import keeps the earlier offers when the file is another week's",
   expect(await loadOffers()).toMatchObject([{ sourceId: 'current' }]);
 });
 
+test('operator import names the cause for a file with only a header row', async () => {
+  const { importRows } = await startBackOffice();
+  expect(await importRows([])).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('no offer rows'),
+  });
+});
+
 test('operator import reports why the server cannot read a file', async () => {
   const { run } = await startBackOffice();
   const result = await run('import', await createTemporaryFile('feed.json', '[{'));

@@ -1,5 +1,6 @@
 import { weekIdSchema } from '@sparegryde/domain/schemas/common';
 import { STORE_IDS } from '@sparegryde/domain/schemas/store';
+import { addWeeks } from '@sparegryde/domain/week';
 import { CellError } from '@sparegryde/server/flyers/tables/read-cell';
 import { InvalidArgumentError, Option } from 'commander';
 
@@ -15,7 +16,8 @@ export function createWeekOption(
     `ISO week, such as 2026-W47 (default: ${defaultDescription})`,
   ).argParser((value) => {
     const weekId = value.toUpperCase();
-    if (!weekIdSchema.safeParse(weekId).success) {
+    // Most years have no week 53; `addWeeks` maps such an id to week 1 of the next year.
+    if (!weekIdSchema.safeParse(weekId).success || addWeeks(weekId, 0) !== weekId) {
       throw new InvalidArgumentError('Expected an ISO week, such as 2026-W47.');
     }
     return weekId;

@@ -20,6 +20,7 @@ test('runOperator names the missing settings and exits with 2', async () => {
 
 test.each([
   [['status', '--week', '47'], 'Expected an ISO week'],
+  [['status', '--week', '2027-W53'], 'Expected an ISO week'],
   [['fetch', '--chain', 'irma'], 'Allowed choices'],
   [['correct', 'x1', '--price', 'ti'], 'must be a number above 0'],
   [['correct', 'x1', '--size', '400'], 'must be given together'],

@@ -28,6 +28,9 @@ export async function importFile(
   request: EndpointRequest<typeof importFileEndpoint>,
 ): Promise<EndpointResponse<typeof importFileEndpoint>> {
   const content = await readUpload(request.contentBase64, request.format);
+  if (content.rows.length === 0 && content.rowErrors.length === 0) {
+    throw new ApiError('invalid-file', 'The file has no offer rows.');
+  }
   const { weekId = getPlanningWeekId(context.nowMs), storeIds = listStoreIds(content) } = request;
   const report = await importFlyerContent(context.services, weekId, content, storeIds);
   await followUpImport(context, report);
