@@ -164,3 +164,26 @@ test('an operator’s grant lasts through lastDate', async () => {
   backend.setTime(getDayMs(1));
   expect(await getTier(user)).toBe('free');
 });
+
+async function createSubscriberWithGrant(receipt: FakeReceipt): Promise<TestUser> {
+  const operator = await backend.createUser({ isOperator: true });
+  const user = await backend.createUser();
+  await submitReceipt(user, receipt);
+  const grant = { tier: 'student', lastDate: '2027-01-20' } as const;
+  await operator.call(grantTierEndpoint, { email: user.email, grant });
+  return user;
+}
+
+test('a resubmitted receipt does not replace an operator’s grant', async () => {
+  const receipt = createReceipt();
+  const user = await createSubscriberWithGrant(receipt);
+  expect(await submitReceipt(user, receipt)).toMatchObject({ tier: 'student' });
+});
+
+test('a purchase of another tier replaces an operator’s grant', async () => {
+  const receipt = createReceipt();
+  const user = await createSubscriberWithGrant(receipt);
+  expect(await submitReceipt(user, { ...receipt, tier: 'family' })).toMatchObject({
+    tier: 'family',
+  });
+});

@@ -1,11 +1,12 @@
 import { entityIdSchema, timestampSchema } from '@sparegryde/domain/schemas/common';
+import { paidTierSchema, type PaidTier } from '@sparegryde/domain/schemas/user';
 import { z } from 'zod';
 import { defineCollection, type Database, type Transaction } from './collection';
 
 /** Binds a store subscription to one account. The id is a hash of the subscription id. */
 export const receiptCollection = defineCollection(
   'receipts',
-  z.object({ schemaVersion: z.literal(1), userId: entityIdSchema }),
+  z.object({ schemaVersion: z.literal(1), userId: entityIdSchema, tier: paidTierSchema }),
 );
 
 /**
@@ -20,12 +21,13 @@ export const trialCollection = defineCollection(
 export function saveReceiptOwner(
   database: Database,
   receiptId: string,
-  userId: string,
+  { userId, tier }: { userId: string; tier: PaidTier },
   transaction: Transaction,
 ): void {
   transaction.set(receiptCollection.getDocumentReference(database, receiptId), {
     schemaVersion: 1,
     userId,
+    tier,
   });
 }
 

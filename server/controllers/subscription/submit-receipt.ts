@@ -34,6 +34,10 @@ async function applyReceipt(
   if (receiptOwner && receiptOwner.userId !== userId) {
     throw new ApiError('receipt-in-use', 'receipt belongs to another account');
   }
+  // The app resubmits its receipt whenever it opens. Only a new purchase replaces an operator's grant.
+  const hasGrant = user.receiptId === null && nowMs < (user.tierExpiresAt ?? 0);
+  if (hasGrant && receiptOwner?.tier === receipt.tier) return;
+
   if (!isExpired && receipt.tier === 'student' && user.studentVerifiedAt === null) {
     throw new ApiError('student-verification-required', 'the student tier requires verification');
   }
@@ -54,7 +58,7 @@ async function applyReceipt(
     trialEndsAt,
   };
   await saveEntitlement(database, userId, entitlement, transaction);
-  saveReceiptOwner(database, receiptId, userId, transaction);
+  saveReceiptOwner(database, receiptId, { userId, tier: receipt.tier }, transaction);
   if (trialEndsAt !== null) saveTrial(database, trialId, trialEndsAt, transaction);
 }
 
