@@ -20,6 +20,8 @@ export interface WeightLot {
   option: PriceOption;
   orePerGram: number;
   minimumGrams: number;
+  /** Infinity without a purchase limit. */
+  maximumGrams: number;
 }
 
 /** An ingredient's price options, prepared for repeated calls of `findCheapestCover`. */
@@ -57,6 +59,15 @@ function createPackLots(ingredient: Ingredient, option: PriceOption): PackLot[] 
   return lots;
 }
 
+/** A purchase limit on weighed goods counts whole cuts, none lighter than the priced weight. */
+function createWeightLot(ingredient: Ingredient, option: PriceOption): WeightLot {
+  const rateGrams = convertToGrams(ingredient, option.packSize, option.unit);
+  const minimumGrams = ingredient.minimumWeightG ?? 0;
+  const cutGrams = Math.max(ingredient.gramsPerPiece ?? 0, minimumGrams, rateGrams);
+  const maximumGrams = (option.purchaseLimit?.maxPackCount ?? Infinity) * cutGrams;
+  return { option, orePerGram: option.priceOre / rateGrams, minimumGrams, maximumGrams };
+}
+
 /** Returns true when some cheapest cover never needs `lot`, because `other` can replace it. */
 function isDominatedBy(lot: PackLot, other: PackLot): boolean {
   if (other.maxPackCount !== Infinity) return false;
@@ -76,11 +87,7 @@ export function createSupply(ingredient: Ingredient, options: readonly PriceOpti
   }
   const [weightLot] = options
     .filter((option) => option.soldByWeight)
-    .map((option): WeightLot => {
-      const rateGrams = convertToGrams(ingredient, option.packSize, option.unit);
-      const minimumGrams = ingredient.minimumWeightG ?? 0;
-      return { option, orePerGram: option.priceOre / rateGrams, minimumGrams };
-    })
+    .map((option) => createWeightLot(ingredient, option))
     .sort((left, right) => left.orePerGram - right.orePerGram);
   const minOrePerGram = Math.min(
     packLots[0]?.orePerGram ?? Infinity,
@@ -134,16 +141,17 @@ export function findCheapestCover({ packLots, weightLot }: Supply, needGrams: nu
       recordCover(costOre, lotIndex, 0);
       return;
     }
-    if (weightLot) {
-      const wholeGrams = Math.ceil(remainingGrams - GRAM_TOLERANCE);
-      const weightGrams = Math.max(wholeGrams, weightLot.minimumGrams);
+    const wholeGrams = Math.ceil(remainingGrams - GRAM_TOLERANCE);
+    const weightGrams = Math.max(wholeGrams, weightLot?.minimumGrams ?? 0);
+    const canWeighRemainder = weightLot !== undefined && weightGrams <= weightLot.maximumGrams;
+    if (canWeighRemainder) {
       recordCover(costOre + calculateWeightCost(weightLot, weightGrams), lotIndex, weightGrams);
     }
     const lot = packLots[lotIndex];
     if (!lot) return;
     // When weighing is as cheap as this lot, the cover above beats any mix with further packs.
-    const mixedOrePerGram =
-      weightLot && weightLot.orePerGram > lot.orePerGram ? weightLot.orePerGram : Infinity;
+    const isWeighingCheapest = canWeighRemainder && weightLot.orePerGram <= lot.orePerGram;
+    const mixedOrePerGram = weightLot && !isWeighingCheapest ? weightLot.orePerGram : Infinity;
     const minCostOre = calculateLowerBound(
       packLots,
       lotIndex,

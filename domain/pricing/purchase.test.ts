@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import minBy from 'lodash/minBy.js';
 import partition from 'lodash/partition.js';
 import range from 'lodash/range.js';
 import { expect, test } from 'vitest';
@@ -104,6 +105,27 @@ test('calculatePurchase adds weighed goods to a cheaper pack', () => {
   ]);
 });
 
+test('calculatePurchase buys regular packs beyond the purchase limit of goods sold by weight', () => {
+  const purchaseLimit = { maxPackCount: 2, excessPriceOre: null };
+  const { lines } = priceNeed(3400, [{ priceOre: 700, soldByWeight: true, purchaseLimit }], {
+    gramsPerPiece: 1200,
+  });
+  expect(lines).toMatchObject([
+    { offer: null, packs: 2 },
+    { soldByWeight: true, purchasedQty: 2400 },
+  ]);
+});
+
+/** Returns the price of `grams` at the lowest rate, or Infinity above that offer's limit. */
+function calculateWeighedTotal(grams: number, weighedOffers: readonly Offer[]): number {
+  const offer = minBy(weighedOffers, ({ priceOre, packSize }) => priceOre / packSize);
+  if (!offer) return Infinity;
+  const weightGrams = Math.max(grams, MINIMUM_WEIGHT_G);
+  const cutCount = weightGrams / Math.max(offer.packSize, MINIMUM_WEIGHT_G);
+  if (cutCount > (offer.purchaseLimit?.maxPackCount ?? Infinity)) return Infinity;
+  return roundOre((weightGrams * offer.priceOre) / offer.packSize);
+}
+
 /** Tries every pack count of every pack offer, and weighs what is left. */
 function searchExhaustively(
   grams: number,
@@ -112,14 +134,7 @@ function searchExhaustively(
 ): number {
   if (grams <= 0) return 0;
   const [offer, ...otherOffers] = offers;
-  if (!offer) {
-    const weightGrams = Math.max(grams, MINIMUM_WEIGHT_G);
-    return Math.min(
-      ...weighedOffers.map(({ priceOre, packSize }) =>
-        roundOre((weightGrams * priceOre) / packSize),
-      ),
-    );
-  }
+  if (!offer) return calculateWeighedTotal(grams, weighedOffers);
   const maxCount = Math.min(
     Math.ceil(grams / offer.packSize),
     offer.purchaseLimit?.maxPackCount ?? Infinity,
