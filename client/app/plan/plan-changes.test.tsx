@@ -19,6 +19,7 @@ import { buildPlan, createPlanServices, findDay, PLAN_WEEK_ID } from '../../test
 import { buildProfile } from '../../testing/profile-builder';
 import { renderScreen, setIsOnline } from '../../testing/render-screen';
 import { seedListCache, SHOP_LIST } from '../../testing/render-shop';
+import { PlanScreen } from './plan-screen';
 
 const PRO_PROFILE = buildProfile({ tier: 'pro' });
 const COD_PIE: SwapAlternative = {
