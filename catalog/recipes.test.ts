@@ -21,6 +21,7 @@ test.each(LANGUAGES)('recipe names are unique in language %s', (language) => {
 
 test.each([
   ['white-fish', /torsk|rødspætte|\bsej\b|\bcod\b|plaice|saithe/i],
+  ['beef-roast', /culotte|cuvette|\brump\b/i],
   ['pork-roast', /svær|nakkefilet|crackling|\bneck\b/i],
 ])('no name of a recipe with %s promises one variety of it', (ingredientId, varietyPattern) => {
   const names = recipes

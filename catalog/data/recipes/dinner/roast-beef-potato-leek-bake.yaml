@@ -1,8 +1,8 @@
 name:
-  da: Culotte med flødekartofler
+  da: Oksesteg med flødekartofler
   en: Roast beef with creamy potatoes
 description:
-  da: Rosa steg med sprød fedtkant, flødekartofler med porrer og tomatsalat.
+  da: Rosa steg med sprød skorpe, flødekartofler med porrer og tomatsalat.
   en: Pink roast beef with a crisp edge, potatoes and leeks baked in cream, and a tomato salad.
 servingsBase: 6
 preparation: batch
@@ -11,7 +11,12 @@ vegetarian: false
 fish: false
 childFriendly: true
 ingredients:
-  - { ingredientId: beef-roast, qty: 900, unit: g, note: { da: culotte, en: rump cap } }
+  - {
+      ingredientId: beef-roast,
+      qty: 900,
+      unit: g,
+      note: { da: gerne culotte, en: ideally rump cap },
+    }
   - { ingredientId: potato, qty: 1300, unit: g }
   - { ingredientId: leek, qty: 2, unit: pcs }
   - { ingredientId: garlic, qty: 3, unit: clove }
@@ -42,16 +47,16 @@ steps:
     ingredientShares: { salt: 0.5 }
   - id: sear-beef
     text:
-      da: Rids fedtet i tern, og gnid stegen med peber og resten af saltet. Brun den på en tør pande, først 5 minutter på fedtsiden og så hele vejen rundt.
-      en: Score the fat and rub the joint with the pepper and remaining salt. Brown in a dry pan, fat down for 5 minutes and then on every side.
+      da: Rids en eventuel fedtkant i tern, og gnid stegen med peber og resten af saltet. Brun den på en tør pande, først 5 minutter på den fedeste side og så hele vejen rundt.
+      en: Score any fat cap and rub the joint with the pepper and remaining salt. Brown in a dry pan, fattiest side down for 5 minutes and then on every side.
     activeMin: 8
     equipment: pan
     ingredientIds: [beef-roast, salt, black-pepper]
     ingredientShares: { salt: 0.5 }
   - id: roast-beef
     text:
-      da: Læg stegen i et fad med fedtet opad, og steg den i ca. 35 minutter, til den er 56-58 °C i midten.
-      en: Put the beef in a dish, fat side up, and roast for about 35 minutes, until 56–58 °C in the centre.
+      da: Læg stegen i et fad med den fedeste side opad, og steg den i ca. 35 minutter, til den er 56-58 °C i midten.
+      en: Put the beef in a dish, fattiest side up, and roast for about 35 minutes, until 56–58 °C in the centre.
     activeMin: 1
     passiveMin: 35
     equipment: oven
