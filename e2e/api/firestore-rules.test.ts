@@ -6,7 +6,7 @@ import { LOOPBACK_HOST, PORTS } from '@sparegryde/dev/addresses';
 import { REPOSITORY_ROOT } from '@sparegryde/tools/repository-root';
 import { setLogLevel } from 'firebase/firestore';
 import { afterAll, describe, expect, test } from 'vitest';
-import { listCollections } from '../support/list-collections';
+import { listCollectionNames } from '../support/list-collection-names';
 
 const OWNER_ID = 'owner';
 const PERMISSION_DENIED = { code: 'permission-denied' };
@@ -22,7 +22,7 @@ const environment = await initializeTestEnvironment({
 });
 afterAll(() => environment.cleanup());
 
-const collectionNames = (await listCollections()).map(({ name }) => name);
+const collectionNames = await listCollectionNames();
 await environment.withSecurityRulesDisabled(async (context) => {
   const database = context.firestore();
   for (const name of collectionNames) {
@@ -30,8 +30,8 @@ await environment.withSecurityRulesDisabled(async (context) => {
   }
 });
 
-test('listCollections finds the collections of server/models', () => {
-  expect(collectionNames).toEqual(expect.arrayContaining(['users', 'households']));
+test('listCollectionNames finds exported and unexported collections', () => {
+  expect(collectionNames).toEqual(expect.arrayContaining(['users', 'streaks']));
 });
 
 describe.each([
