@@ -7,7 +7,7 @@ import { SAMPLE_RECIPES } from '../testing/sample-recipes';
 import { generatePlan } from './generate-plan';
 import { createPlannerCatalog, type PlannerCatalog } from './planner-catalog';
 import { NO_PREFERENCES } from './search/preferences';
-import { listSwapAlternatives } from './swap';
+import { listSwapAlternatives } from './swap-alternatives';
 
 function createCatalog(familyRecipeIds: readonly string[]): PlannerCatalog {
   const recipes = SAMPLE_RECIPES.map((recipe) =>

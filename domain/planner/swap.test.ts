@@ -5,7 +5,8 @@ import { requirePlan } from '../testing/plan-queries';
 import { createSampleContext, createSamplePlan, type SampleOptions } from '../testing/sample-plan';
 import { NO_PREFERENCES } from './search/preferences';
 import { compareStoreCounts } from './store-comparison';
-import { applySwap, listSwapAlternatives, type SwapContext } from './swap';
+import { applySwap, type SwapContext } from './swap';
+import { listSwapAlternatives } from './swap-alternatives';
 import { describeSwapLimits } from './swap-limits';
 
 function createSwapContext(

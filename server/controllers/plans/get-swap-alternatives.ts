@@ -1,6 +1,6 @@
 import type { EndpointRequest, EndpointResponse } from '@sparegryde/domain/api/endpoint';
 import type { getSwapAlternativesEndpoint } from '@sparegryde/domain/api/plan';
-import { listSwapAlternatives } from '@sparegryde/domain/planner/swap';
+import { listSwapAlternatives } from '@sparegryde/domain/planner/swap-alternatives';
 import { describeSwapLimits } from '@sparegryde/domain/planner/swap-limits';
 import type { UserContext } from '../../request-context';
 import { createEditContext } from './current-plan';
