@@ -4,7 +4,6 @@ import which from 'which';
 import { LOOPBACK_HOST } from '../addresses';
 import { StartupError } from './startup-error';
 
-const MIN_NODE_VERSION = '22.13';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findCommand(command: string): string | null {
@@ -12,10 +11,6 @@ function findCommand(command: string): string | null {
 }
 
 export function assertEmulatorPrerequisites(): void {
-  const nodeVersion = process.versions.node;
-  if (nodeVersion.localeCompare(MIN_NODE_VERSION, 'en', { numeric: true }) < 0) {
-    throw new StartupError(`Missing: Node ${MIN_NODE_VERSION} or newer (found ${nodeVersion}).`);
-  }
   if (!findCommand('firebase')) {
     throw new StartupError('Missing: the Firebase CLI (`firebase` is not on PATH).');
   }
